@@ -1,0 +1,29 @@
+"""The steps that every write to an album shares: lock it, change it, record the change."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from gridoodle.albums.models import Album
+from gridoodle.realtime.channel import notify_album_changed
+
+
+async def lock_album(session: AsyncSession, album_id: UUID) -> Album | None:
+    """Take the row lock that orders all changes to the album. Lock several albums in ID order."""
+    statement = select(Album).where(Album.id == album_id).with_for_update(key_share=True)
+    return await session.scalar(statement.execution_options(populate_existing=True))
+
+
+async def record_album_change(session: AsyncSession, album: Album) -> None:
+    """Give the change the next sequence number and notify connected clients on commit. `album` must be locked."""
+    album.sequence += 1
+    await notify_album_changed(session, album_id=album.id, sequence=album.sequence)
+
+
+async def record_album_edit(session: AsyncSession, album: Album, now: datetime) -> None:
+    """Record a change that counts as an edit, which restarts the cleanup period."""
+    album.last_edit_at = now
+    album.purge_warned_at = None
+    await record_album_change(session, album)

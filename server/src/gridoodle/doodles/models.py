@@ -1,0 +1,27 @@
+from datetime import datetime
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import JSON, BigInteger, ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from gridoodle.database import Base
+
+
+class DoodleItem(Base):
+    __tablename__ = "doodle_items"
+    __table_args__ = (Index(None, "album_id", "sequence"),)
+
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    album_id: Mapped[UUID]
+    photo_id: Mapped[UUID] = mapped_column(ForeignKey("photos.id", ondelete="CASCADE"), index=True)
+    # Not a foreign key: the tombstones of a deleted account outlive its user row.
+    author_id: Mapped[UUID] = mapped_column(index=True)
+    updated_by: Mapped[UUID]
+    # NULL marks a tombstone, which keeps a resent add deleted.
+    data: Mapped[dict[str, Any] | None] = mapped_column(JSON(none_as_null=True))
+    # The album sequence number of the add, which is the stacking order.
+    z: Mapped[int] = mapped_column(BigInteger)
+    # The album sequence number of the latest change to this row.
+    sequence: Mapped[int] = mapped_column(BigInteger)
+    created_at: Mapped[datetime]
