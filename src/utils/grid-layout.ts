@@ -1,0 +1,64 @@
+export const MAX_PHOTO_COUNT = 16;
+
+const LAYOUT_SIZES = [1, 2, 3, 4, 9, MAX_PHOTO_COUNT] as const;
+
+export type LayoutSize = (typeof LAYOUT_SIZES)[number];
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+export interface Rect extends Size {
+  x: number;
+  y: number;
+}
+
+export interface GridLayout extends Size {
+  /** Square cells in `cellIndex` order. */
+  cells: Rect[];
+}
+
+export function getLayoutSize(photoCount: number): LayoutSize {
+  return LAYOUT_SIZES.find((size) => size >= photoCount) ?? MAX_PHOTO_COUNT;
+}
+
+/** How many more photos complete the grid. A single photo is not a grid yet. */
+export function getMissingPhotoCount(photoCount: number): number {
+  return getLayoutSize(Math.max(photoCount, 2)) - photoCount;
+}
+
+export function getGridLayout(layoutSize: LayoutSize, width: number, gap: number): GridLayout {
+  if (layoutSize === 3) {
+    const smallCells = getUniformCells(2, 2, width, gap).map((cell) => ({ ...cell, y: width + gap }));
+    return measureCells([{ x: 0, y: 0, width, height: width }, ...smallCells], width);
+  }
+  const columnCount = layoutSize === 2 ? 1 : Math.sqrt(layoutSize);
+  return measureCells(getUniformCells(layoutSize, columnCount, width, gap), width);
+}
+
+/** The square part of a photo that its cell shows. `cropOffset` runs from 0 to 1 along the long edge. */
+export function getCropRect({ width, height, cropOffset }: Size & { cropOffset: number }): Rect {
+  const side = Math.min(width, height);
+  return { x: (width - side) * cropOffset, y: (height - side) * cropOffset, width: side, height: side };
+}
+
+/** The largest size with the aspect ratio of `content` that fits inside `bounds`. */
+export function fitSize(content: Size, bounds: Size): Size {
+  const scale = Math.min(bounds.width / content.width, bounds.height / content.height);
+  return { width: content.width * scale, height: content.height * scale };
+}
+
+function getUniformCells(cellCount: number, columnCount: number, width: number, gap: number): Rect[] {
+  const side = (width - gap * (columnCount - 1)) / columnCount;
+  return Array.from({ length: cellCount }, (_, index) => ({
+    x: (index % columnCount) * (side + gap),
+    y: Math.floor(index / columnCount) * (side + gap),
+    width: side,
+    height: side,
+  }));
+}
+
+function measureCells(cells: Rect[], width: number): GridLayout {
+  return { width, height: Math.max(...cells.map((cell) => cell.y + cell.height)), cells };
+}
