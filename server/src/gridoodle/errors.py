@@ -16,3 +16,25 @@ class ApiError(Exception):
 
     def to_response(self) -> ErrorResponse:
         return ErrorResponse(code=self.code, message=str(self))
+
+
+class InvalidRequestError(ApiError):
+    status_code = 422
+    code = "invalid_request"
+
+
+class RequestTooLargeError(ApiError):
+    status_code = 413
+    code = "request_too_large"
+
+
+class IdConflictError(ApiError):
+    """A client-generated ID is already in use. The message reveals nothing about the existing row."""
+
+    status_code = 409
+    code = "id_conflict"
+
+
+class InternalError(ApiError):
+    status_code = 500
+    code = "internal_error"

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from gridoodle.database import Base
@@ -11,10 +11,11 @@ class DoodleLink(Base):
     """Grants access to one photo. Revoking a link deletes its row, and with it every guest's access."""
 
     __tablename__ = "doodle_links"
+    __table_args__ = (UniqueConstraint("photo_id", "created_by"),)
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     token: Mapped[str] = mapped_column(unique=True)
-    photo_id: Mapped[UUID] = mapped_column(ForeignKey("photos.id", ondelete="CASCADE"), index=True)
+    photo_id: Mapped[UUID] = mapped_column(ForeignKey("photos.id", ondelete="CASCADE"))
     created_by: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
     created_at: Mapped[datetime]
 

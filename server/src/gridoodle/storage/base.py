@@ -1,7 +1,21 @@
 from collections.abc import AsyncIterator, Sequence
 from dataclasses import dataclass
-from datetime import datetime
+from datetime import datetime, timedelta
 from typing import Protocol
+
+from gridoodle.errors import ApiError
+
+SIGNED_URL_LIFETIME = timedelta(hours=6)
+
+
+class ObjectNotFoundError(ApiError):
+    status_code = 404
+    code = "object_not_found"
+
+
+class StorageUnavailableError(ApiError):
+    status_code = 503
+    code = "storage_unavailable"
 
 
 @dataclass(frozen=True)

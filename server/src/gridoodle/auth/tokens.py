@@ -1,0 +1,41 @@
+"""Access tokens: short-lived JWTs that any process can verify without a query."""
+
+from dataclasses import dataclass
+from datetime import UTC, datetime, timedelta
+from uuid import UUID
+
+import jwt
+
+from gridoodle.auth.errors import InvalidTokenError, TokenExpiredError
+from gridoodle.settings import Settings
+
+ACCESS_TOKEN_LIFETIME = timedelta(hours=1)
+ALGORITHM = "HS256"
+
+
+@dataclass(frozen=True)
+class AccessClaims:
+    user_id: UUID
+    expires_at: datetime
+
+
+def create_access_token(settings: Settings, user_id: UUID, now: datetime) -> str:
+    claims = {"sub": str(user_id), "exp": now + ACCESS_TOKEN_LIFETIME}
+    return jwt.encode(claims, settings.jwt_secret.get_secret_value(), ALGORITHM)
+
+
+def verify_access_token(settings: Settings, token: str, now: datetime) -> AccessClaims:
+    try:
+        # PyJWT would compare `exp` with the system time, not with `now`.
+        payload = jwt.decode(
+            token,
+            settings.jwt_secret.get_secret_value(),
+            [ALGORITHM],
+            options={"require": ["sub", "exp"], "verify_exp": False},
+        )
+    except jwt.InvalidTokenError as error:
+        raise InvalidTokenError("The access token is missing, malformed or has an invalid signature") from error
+    claims = AccessClaims(user_id=UUID(payload["sub"]), expires_at=datetime.fromtimestamp(payload["exp"], UTC))
+    if claims.expires_at <= now:
+        raise TokenExpiredError(f"The access token expired at {claims.expires_at.isoformat()}")
+    return claims

@@ -1,0 +1,29 @@
+from collections.abc import AsyncIterator
+from contextlib import AsyncExitStack, asynccontextmanager
+
+from fastapi import FastAPI
+
+from gridoodle.backends import Backends
+from gridoodle.context import AppContext, create_context
+from gridoodle.error_handlers import add_error_handlers
+from gridoodle.request_limits import RequestLimitMiddleware
+from gridoodle.routes import create_api_router
+from gridoodle.settings import Settings
+
+
+@asynccontextmanager
+async def run_background_tasks(app: FastAPI) -> AsyncIterator[None]:
+    context: AppContext = app.state.context
+    async with AsyncExitStack() as stack:
+        stack.push_async_callback(context.engine.dispose)
+        yield
+
+
+def create_app(settings: Settings, backends: Backends) -> FastAPI:
+    context = create_context(settings, backends)
+    app = FastAPI(title="Gridoodle", lifespan=run_background_tasks, openapi_url=None)
+    app.state.context = context
+    app.include_router(create_api_router())
+    app.add_middleware(RequestLimitMiddleware, context=context)
+    add_error_handlers(app)
+    return app

@@ -1,0 +1,126 @@
+import asyncio
+import os
+from uuid import uuid4
+
+import httpx
+import pytest
+from sqlalchemy import text
+
+from dev.database import DEFAULT_DATABASE_URL, create_database_if_missing, drop_database, replace_database_name
+from dev.disk_storage import DiskStorage
+from dev.google import CLIENT_ID, FakeGoogle
+from gridoodle.backends import Backends
+from gridoodle.database import create_engine
+from gridoodle.main import create_app
+from gridoodle.migrate import migrate_database
+from gridoodle.settings import Settings
+from tests.support.clock import FrozenClock
+from tests.support.factory import Factory
+from tests.support.live_server import serve_app
+
+PUBLIC_URL = "https://gridoodle.test"
+
+
+@pytest.fixture(scope="session")
+async def migrated_database_url():
+    url = replace_database_name(os.environ.get("DATABASE_URL", DEFAULT_DATABASE_URL), f"gridoodle_test_{uuid4().hex}")
+    await create_database_if_missing(url)
+    try:
+        await asyncio.to_thread(migrate_database, url)
+        yield url
+    finally:
+        await drop_database(url)
+
+
+@pytest.fixture
+async def database_url(migrated_database_url):
+    """The worker's temporary database, emptied. Tests commit for real, so that races and triggers are real too."""
+    engine = create_engine(migrated_database_url)
+    async with engine.begin() as connection:
+        table_names = await connection.scalars(
+            text("SELECT tablename FROM pg_tables WHERE schemaname = 'public' AND tablename <> 'alembic_version'")
+        )
+        await connection.execute(text(f"TRUNCATE {', '.join(table_names)}"))
+    await engine.dispose()
+    return migrated_database_url
+
+
+@pytest.fixture
+def settings(database_url):
+    return Settings(
+        database_url=database_url,
+        public_url=PUBLIC_URL,
+        jwt_secret="a-test-secret-of-at-least-32-characters",
+        google_client_id=CLIENT_ID,
+    )
+
+
+@pytest.fixture
+def clock():
+    return FrozenClock()
+
+
+@pytest.fixture
+def storage(tmp_path, clock):
+    return DiskStorage(tmp_path / "objects", PUBLIC_URL, "storage-secret", clock)
+
+
+@pytest.fixture(scope="session")
+def google():
+    return FakeGoogle()
+
+
+@pytest.fixture
+def backends(clock, storage, google):
+    return Backends(
+        clock=clock,
+        storage=storage,
+        google=google.create_client(),
+    )
+
+
+@pytest.fixture
+async def app(settings, backends, storage):
+    app = create_app(settings, backends)
+    app.include_router(storage.create_router())
+    is_started, is_finished = asyncio.Event(), asyncio.Event()
+
+    # A fixture's setup and teardown run in different tasks, but a task group must exit in the task that entered it.
+    async def run_lifespan():
+        async with app.router.lifespan_context(app):
+            is_started.set()
+            await is_finished.wait()
+
+    lifespan_task = asyncio.create_task(run_lifespan())
+    lifespan_task.add_done_callback(lambda _: is_started.set())
+    await is_started.wait()
+    yield app
+    is_finished.set()
+    await lifespan_task
+
+
+@pytest.fixture
+def context(app):
+    return app.state.context
+
+
+@pytest.fixture
+def session_factory(context):
+    return context.session_factory
+
+
+@pytest.fixture
+def factory(context):
+    return Factory(context)
+
+
+@pytest.fixture
+async def client(app):
+    async with httpx.AsyncClient(transport=httpx.ASGITransport(app), base_url=PUBLIC_URL) as client:
+        yield client
+
+
+@pytest.fixture
+async def live_server(app):
+    async with serve_app(app) as server:
+        yield server

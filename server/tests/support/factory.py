@@ -1,0 +1,101 @@
+import secrets
+from dataclasses import dataclass
+from datetime import timedelta
+from uuid import UUID, uuid4
+
+from sqlalchemy import func, inspect, select
+
+from gridoodle.albums.invite_codes import generate_invite_code
+from gridoodle.albums.models import Album, Membership
+from gridoodle.auth.tokens import create_access_token
+from gridoodle.context import AppContext
+from gridoodle.links.models import DoodleLink, LinkGuest
+from gridoodle.photos.models import Photo, PhotoSource
+from gridoodle.users.models import User
+from tests.support.images import create_jpeg, decode_image
+
+
+@dataclass(frozen=True)
+class SignedInUser:
+    """A user whose token is valid at the clock's current time."""
+
+    id: UUID
+    context: AppContext
+
+    @property
+    def access_token(self):
+        return create_access_token(self.context.settings, self.id, self.context.clock.now())
+
+    @property
+    def headers(self):
+        return {"Authorization": f"Bearer {self.access_token}"}
+
+
+@dataclass(frozen=True)
+class Factory:
+    """Commits rows directly, bypassing the API's rules. Keyword arguments override column values."""
+
+    context: AppContext
+
+    async def add_rows(self, *rows):
+        async with self.context.session_factory.begin() as session:
+            for row in rows:
+                session.add(row)
+                await session.flush()
+
+    async def reload(self, row):
+        async with self.context.session_factory() as session:
+            return await session.get(type(row), inspect(row).identity)
+
+    async def create_user(self, name="Mia", *, is_premium=False, **columns):
+        now = self.context.clock.now()
+        defaults = {"google_subject": uuid4().hex, "email": f"{name.lower()}@example.com", "created_at": now}
+        if is_premium:
+            defaults |= {"premium_since": now, "premium_until": now + timedelta(days=365)}
+        user = User(display_name=name, **defaults | columns)
+        await self.add_rows(user)
+        return SignedInUser(user.id, self.context)
+
+    async def create_album(self, owner, *, members=(), **columns):
+        now = self.context.clock.now()
+        defaults = {
+            "id": uuid4(),
+            "title": "Lisbon",
+            "invite_code": generate_invite_code(),
+            "last_edit_at": now,
+            "created_at": now,
+        }
+        album = Album(owner_id=owner.id, **defaults | columns)
+        memberships = [
+            Membership(album_id=album.id, user_id=user.id, color_index=index, joined_at=now + timedelta(0, 0, index))
+            for index, user in enumerate([owner, *members])
+        ]
+        await self.add_rows(album, *memberships)
+        return album
+
+    async def create_photo(self, album, user, *, content=None, **columns):
+        content = content or create_jpeg()
+        photo_id = columns.pop("id", uuid4())
+        width, height = decode_image(content).size
+        async with self.context.session_factory() as session:
+            photo_count = await session.scalar(select(func.count()).where(Photo.album_id == album.id))
+        keys = {f"{name}_key": f"photos/{photo_id}/{name}.jpg" for name in ("thumbnail", "preview", "original")}
+        defaults = {
+            "cell_index": photo_count,
+            "source": PhotoSource.LIBRARY,
+            "width": width,
+            "height": height,
+            "added_at": self.context.clock.now(),
+        }
+        photo = Photo(id=photo_id, album_id=album.id, added_by=user.id, **defaults | keys | columns)
+        for key in filter(None, [photo.thumbnail_key, photo.preview_key, photo.original_key]):
+            await self.context.storage.put_object(key, content, "image/jpeg")
+        await self.add_rows(photo)
+        return photo
+
+    async def create_link(self, photo, creator, *, guests=()):
+        now = self.context.clock.now()
+        token = secrets.token_hex(16)
+        link = DoodleLink(id=uuid4(), token=token, photo_id=photo.id, created_by=creator.id, created_at=now)
+        await self.add_rows(link, *(LinkGuest(link_id=link.id, user_id=guest.id, joined_at=now) for guest in guests))
+        return link
