@@ -6,7 +6,8 @@ from gridoodle.vision.arrays import FloatArray
 from gridoodle.vision.schemas import CutoutKind
 
 FALLBACK_KINDS = (CutoutKind.SCISSOR, CutoutKind.STAMP, CutoutKind.TORN)
-STAMP_NOTCHES_PER_SHORT_EDGE = 8
+STAMP_NOTCHES_PER_SHORT_EDGE = 9
+MAX_STAMP_NOTCHES = 24
 
 
 def create_fallback_outline(kind: CutoutKind, size: FloatArray, random: np.random.Generator) -> FloatArray:
@@ -31,9 +32,9 @@ def _create_stamp_outline(size: FloatArray, _random: np.random.Generator) -> Flo
     angles = np.linspace(0, np.pi, 7)[:, None]
     parts = []
     for start, direction, inward, length in _list_edges(size):
-        notch_count = round(STAMP_NOTCHES_PER_SHORT_EDGE * length / size.min())
+        notch_count = min(round(STAMP_NOTCHES_PER_SHORT_EDGE * length / size.min()), MAX_STAMP_NOTCHES)
         spacing = length / notch_count
-        notch = 0.3 * spacing * (inward * np.sin(angles) - direction * np.cos(angles))
+        notch = 0.3 * size.min() / STAMP_NOTCHES_PER_SHORT_EDGE * (inward * np.sin(angles) - direction * np.cos(angles))
         parts += [start[None], *(start + direction * spacing * index + notch for index in range(1, notch_count))]
     return np.concatenate(parts)
 

@@ -13,7 +13,9 @@ from gridoodle.vision.detector import Face
 SEGMENTATION_INPUT_SIZE = 256
 FACE_INPUT_SIZE = 192
 FACE_ANCHOR_STRIDE = 4
-MIN_FACE_SCORE = 0.6
+MIN_FACE_SCORE = 0.55
+# False detections are mostly small textures, which only the tiles resolve.
+MIN_TILE_FACE_SCORE = 0.68
 MAX_FACE_OVERLAP = 0.2
 TILE_FRACTION = 0.6
 
@@ -31,8 +33,9 @@ class MediaPipeDetector:
         for top in (0, height - tile_height):
             for left in (0, width - tile_width):
                 tile = image[top : top + tile_height, left : left + tile_width]
+                detections = self._detect_in_tile(tile, left, top)
                 # A tile can truncate a face, so a detection in the whole image takes precedence.
-                candidates += [(score / 2, face) for score, face in self._detect_in_tile(tile, left, top)]
+                candidates += [(score / 2, face) for score, face in detections if score > MIN_TILE_FACE_SCORE]
         boxes = [[*(face.center - face.size / 2), face.size, face.size] for _, face in candidates]
         indexes = cv2.dnn.NMSBoxes(boxes, [score for score, _ in candidates], 0, MAX_FACE_OVERLAP)
         return [candidates[index][1] for index in indexes]
