@@ -6,14 +6,62 @@ Positions are integers on a 4096 x 4096 grid stretched over the whole upright ph
 
 from typing import Annotated, Literal
 
-from pydantic import Field
+import regex
+from pydantic import AfterValidator, Field
 
+from gridoodle.doodles.points import GRID_SIZE, MAX_ENCODED_LENGTH, decode_points
 from gridoodle.schemas import ApiModel
 
-GRID_SIZE = 4096
+MAX_TEXT_GRAPHEMES = 200
+# A grapheme can stack any number of combining marks, so code points have a limit of their own.
+MAX_GRAPHEME_LENGTH = 32
+MAX_SHAPE_COUNT = 1000
+MAX_PATH_LENGTH = 65_536
+
+_GRAPHEME = regex.compile(r"\X")
+_EMOJI = regex.compile(r"(?=\p{Extended_Pictographic}|\p{Regional_Indicator}{2}|[#*0-9]\uFE0F?\u20E3)\X")
+_PAIR = r"(?:[ ,]*+-?[0-9]{1,5}+(?:\.[0-9]++)?+(?![0-9])){2}"
+_PATH = regex.compile(rf"(?=[Mm])(?:(?:[MmLl](?:{_PAIR})++|[Qq](?:{_PAIR * 2})++|[Cc](?:{_PAIR * 3})++|[Zz]) *+)++")
+
+
+def validate_points(points: str) -> str:
+    decode_points(points)
+    return points
+
+
+def _validate_text(text: str) -> str:
+    if not text.strip() or "\x00" in text:
+        raise ValueError("text must not be blank or contain NUL")
+    grapheme_count = len(_GRAPHEME.findall(text))
+    if grapheme_count > MAX_TEXT_GRAPHEMES:
+        raise ValueError(f"text must have at most {MAX_TEXT_GRAPHEMES} graphemes, got {grapheme_count}")
+    return text
+
+
+def _validate_emoji(emoji: str) -> str:
+    if not _EMOJI.fullmatch(emoji):
+        raise ValueError("emoji must be exactly one emoji")
+    return emoji
+
+
+def _validate_path(path: str) -> str:
+    if not _PATH.fullmatch(path):
+        raise ValueError("path must be SVG path data of M, L, Q, C and Z commands that starts with M")
+    return path
+
 
 Color = Annotated[str, Field(pattern=r"^#[0-9A-F]{6}$")]
 Coordinate = Annotated[int, Field(ge=0, le=GRID_SIZE)]
+StrokeWidth = Annotated[int, Field(ge=1, le=512)]
+EncodedPoints = Annotated[
+    str,
+    Field(
+        max_length=MAX_ENCODED_LENGTH,
+        description="Base64 of zigzag LEB128 varints: x and y, then the deltas of each next point.",
+    ),
+    AfterValidator(validate_points),
+]
+PathData = Annotated[str, Field(max_length=MAX_PATH_LENGTH), AfterValidator(_validate_path)]
 
 
 class Transform(ApiModel):
@@ -28,13 +76,13 @@ class Transform(ApiModel):
 class StrokeData(ApiModel):
     type: Literal["stroke"]
     color: Color
-    width: int = Field(ge=1, le=512)
-    points: str = Field(description="Base64 of zigzag LEB128 varints: x and y, then the deltas of each next point.")
+    width: StrokeWidth
+    points: EncodedPoints
 
 
 class TextData(ApiModel):
     type: Literal["text"]
-    text: str
+    text: Annotated[str, Field(max_length=MAX_TEXT_GRAPHEMES * MAX_GRAPHEME_LENGTH), AfterValidator(_validate_text)]
     color: Color
     font: Literal["handwriting", "marker", "serif"]
     has_background: bool
@@ -43,7 +91,7 @@ class TextData(ApiModel):
 
 class EmojiData(ApiModel):
     type: Literal["emoji"]
-    emoji: str
+    emoji: Annotated[str, Field(max_length=MAX_GRAPHEME_LENGTH), AfterValidator(_validate_emoji)]
     transform: Transform
 
 
@@ -54,7 +102,7 @@ class StickerData(ApiModel):
 
 
 class VectorShape(ApiModel):
-    path: str = Field(description="SVG path data in length units, with the item's centre as the origin.")
+    path: PathData = Field(description="SVG path data in length units, with the item's centre as the origin.")
     fill: Color | None
     stroke: Color | None
     stroke_width: int = Field(ge=0, le=512)
@@ -63,8 +111,8 @@ class VectorShape(ApiModel):
 
 class AiData(ApiModel):
     type: Literal["ai"]
-    shapes: list[VectorShape] = Field(description="In drawing order.")
-    subject_path: str | None = Field(
+    shapes: list[VectorShape] = Field(min_length=1, max_length=MAX_SHAPE_COUNT, description="In drawing order.")
+    subject_path: PathData | None = Field(
         description="SVG path data on the photo's grid. Shapes with isBehindSubject are not drawn inside it."
     )
     transform: Transform
