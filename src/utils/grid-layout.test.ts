@@ -1,13 +1,27 @@
 import { getCropRect, getGridLayout, getLayoutSize, getMissingPhotoCount } from "./grid-layout";
 
-test.each([[0, 1], [1, 1], [2, 2], [3, 3], [4, 4], [5, 9], [9, 9], [10, 16], [16, 16]])(
-  "%i photos use the %i-cell layout",
-  (photoCount, expectedSize) => {
-    expect(getLayoutSize(photoCount)).toBe(expectedSize);
-  },
-);
+test.each([
+  [0, 1],
+  [1, 1],
+  [2, 2],
+  [3, 3],
+  [4, 4],
+  [5, 9],
+  [9, 9],
+  [10, 16],
+  [16, 16],
+])("%i photos use the %i-cell layout", (photoCount, expectedSize) => {
+  expect(getLayoutSize(photoCount)).toBe(expectedSize);
+});
 
-test.each([[0, 2], [1, 1], [2, 0], [5, 4], [9, 0], [10, 6]])("%i photos need %i more to fill the grid", (photoCount, expectedCount) => {
+test.each([
+  [0, 2],
+  [1, 1],
+  [2, 0],
+  [5, 4],
+  [9, 0],
+  [10, 6],
+])("%i photos need %i more to fill the grid", (photoCount, expectedCount) => {
   expect(getMissingPhotoCount(photoCount)).toBe(expectedCount);
 });
 

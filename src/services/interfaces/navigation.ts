@@ -10,9 +10,8 @@ export interface TabDefinition {
 }
 
 export interface Navigation {
+  /** Inside a tab, the bottom safe-area inset includes whatever the tab bar covers. */
   Tabs: ComponentType<{ tabs: readonly TabDefinition[] }>;
-  /** Height above the bottom safe-area inset that the tab bar covers. Zero where the bar has its own row. */
-  tabBarOverlap: number;
   sheetOptions: NativeStackNavigationOptions;
   SheetFrame: ComponentType<PropsWithChildren>;
 }

@@ -21,6 +21,8 @@ export interface Services {
   openDatabase(name: string): Promise<SqlDatabase>;
   /** Reads a bundled asset, such as a font, by the value that importing it gives. */
   readAsset(assetModule: number): Promise<Uint8Array>;
+  /** Font files for the scripts and emoji that Skia cannot find among the system fonts. A phone needs none. */
+  readFallbackFonts(): Promise<Uint8Array[]>;
   secureStore: SecureStore;
   files: FileStore;
   network: Network;

@@ -1,0 +1,84 @@
+import { Children, Fragment, type PropsWithChildren, type ReactNode } from "react";
+import { View } from "react-native";
+
+import { mergeClassNames } from "@/utils/class-names";
+import type { ColorToken } from "@/utils/colors";
+import type { IconName } from "@/utils/icons";
+
+import { AppText } from "./app-text";
+import { Card } from "./card";
+import { Icon, TintedIcon } from "./icon";
+import { PressableScale } from "./pressable-scale";
+
+/** Rows on one card. Inside a sheet, which has the card colour itself, pass `isRaised`. */
+export function ListGroup({ title, isRaised, children }: PropsWithChildren<{ title?: string; isRaised?: boolean }>) {
+  return (
+    <View className="gap-2">
+      {title && (
+        <AppText variant="overline" role="heading" className="px-1">
+          {title}
+        </AppText>
+      )}
+      <Card className={mergeClassNames(isRaised && "bg-raised")}>
+        {Children.toArray(children).map((child, index) => (
+          <Fragment key={index}>
+            {index > 0 && <View className="h-px bg-border" />}
+            {child}
+          </Fragment>
+        ))}
+      </Card>
+    </View>
+  );
+}
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  iconColor?: ColorToken;
+  /** Shown in place of `icon`. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  hasChevron?: boolean;
+  isDestructive?: boolean;
+  disabled?: boolean;
+  onPress?: () => void;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  iconColor,
+  leading,
+  trailing,
+  hasChevron,
+  isDestructive,
+  disabled,
+  onPress,
+}: ListRowProps) {
+  const content = (
+    <View className="min-h-14 flex-row items-center gap-3 px-3.5 py-2">
+      {leading ?? (icon && <TintedIcon name={icon} color={isDestructive ? "destructive" : iconColor} />)}
+      <View className="flex-1 gap-0.5">
+        <AppText numberOfLines={2} className={mergeClassNames(isDestructive && "text-destructive")}>
+          {title}
+        </AppText>
+        {subtitle && (
+          <AppText variant="caption" className="text-muted">
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {trailing}
+      {hasChevron && <Icon name="chevronRight" size={18} color="muted" />}
+    </View>
+  );
+  return onPress ? (
+    <PressableScale disabled={disabled} onPress={onPress} className={mergeClassNames(disabled && "opacity-50")}>
+      {content}
+    </PressableScale>
+  ) : (
+    content
+  );
+}
