@@ -9,6 +9,8 @@ from sqlalchemy import text
 from dev.database import DEFAULT_DATABASE_URL, create_database_if_missing, drop_database, replace_database_name
 from dev.disk_storage import DiskStorage
 from dev.google import CLIENT_ID, FakeGoogle
+from dev.purchases import FakePurchaseVerifier
+from dev.senders import RecordingMailSender, RecordingPushSender
 from gridoodle.backends import Backends
 from gridoodle.database import create_engine
 from gridoodle.main import create_app
@@ -17,6 +19,7 @@ from gridoodle.settings import Settings
 from tests.support.clock import FrozenClock
 from tests.support.factory import Factory
 from tests.support.live_server import serve_app
+from tests.vision.fake_detector import FakeDetector
 
 PUBLIC_URL = "https://gridoodle.test"
 
@@ -76,6 +79,10 @@ def backends(clock, storage, google):
         clock=clock,
         storage=storage,
         google=google.create_client(),
+        detector=FakeDetector(),
+        push_sender=RecordingPushSender(),
+        mail_sender=RecordingMailSender(),
+        purchase_verifier=FakePurchaseVerifier(clock),
     )
 
 

@@ -8,6 +8,9 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from gridoodle.database import Base
 
+# Literal SQL, because the planner cannot match a partial index against bound parameters.
+IS_UNFINISHED_SQL = "state IN ('queued', 'running')"
+
 
 class AiJobState(StrEnum):
     QUEUED = "queued"
@@ -20,7 +23,7 @@ class AiJob(Base):
     __tablename__ = "ai_jobs"
     __table_args__ = (
         Index(None, "user_id", "created_at"),
-        Index(None, "created_at", postgresql_where=text("state IN ('queued', 'running')")),
+        Index(None, "created_at", postgresql_where=text(IS_UNFINISHED_SQL)),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
@@ -30,7 +33,6 @@ class AiJob(Base):
     trace_points: Mapped[str]
     state: Mapped[AiJobState] = mapped_column(default=AiJobState.QUEUED)
     variants: Mapped[list[dict[str, Any]]] = mapped_column(JSON, default=list)
-    attempt_count: Mapped[int] = mapped_column(default=0)
     # Another worker may claim a running job after this instant.
     lease_expires_at: Mapped[datetime | None]
     created_at: Mapped[datetime]
