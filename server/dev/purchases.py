@@ -10,7 +10,7 @@ REMAINING_TIME_BY_OUTCOME = {"premium": timedelta(days=30), "expired": timedelta
 
 
 class FakePurchaseVerifier:
-    """Accepts the receipts of the app's fake billing: `dev:premium:<transaction ID>`, `dev:expired:<transaction ID>`."""
+    """Accepts the receipts of the app's fake billing: `dev:premium:<ID>` and `dev:expired:<ID>`."""
 
     def __init__(self, clock: Clock) -> None:
         self._clock = clock

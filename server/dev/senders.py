@@ -5,7 +5,7 @@ from uuid import uuid4
 
 import structlog
 
-from gridoodle.notifications.senders import DeliveryStatus, MailMessage, PushMessage, PushTicket
+from gridoodle.notifications.senders import DeliveryStatus, DeliveryTicket, MailMessage, PushMessage
 
 logger = structlog.get_logger()
 
@@ -14,11 +14,11 @@ class RecordingPushSender:
     def __init__(self) -> None:
         self.messages: list[PushMessage] = []
 
-    async def send_messages(self, messages: Sequence[PushMessage]) -> list[PushTicket]:
+    async def send_messages(self, messages: Sequence[PushMessage]) -> list[DeliveryTicket]:
         for message in messages:
             logger.info("push_recorded", title=message.title, body=message.body, url=message.url)
         self.messages.extend(messages)
-        return [PushTicket(DeliveryStatus.ACCEPTED, receipt_id=str(uuid4())) for _ in messages]
+        return [DeliveryTicket(DeliveryStatus.ACCEPTED, receipt_id=str(uuid4())) for _ in messages]
 
     async def get_receipts(self, receipt_ids: Sequence[str]) -> dict[str, DeliveryStatus]:
         return dict.fromkeys(receipt_ids, DeliveryStatus.ACCEPTED)

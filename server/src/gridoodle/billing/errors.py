@@ -14,3 +14,8 @@ class PurchaseRefusedError(ApiError):
 class ReceiptAlreadyUsedError(ApiError):
     status_code = 409
     code = "receipt_already_used"
+
+
+class PremiumRequiredError(ApiError):
+    status_code = 403
+    code = "premium_required"

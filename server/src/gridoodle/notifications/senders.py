@@ -27,7 +27,7 @@ class PushMessage:
 
 
 @dataclass(frozen=True)
-class PushTicket:
+class DeliveryTicket:
     status: DeliveryStatus
     # Set when `status` is ACCEPTED.
     receipt_id: str | None = None
@@ -41,7 +41,7 @@ class MailMessage:
 
 
 class PushSender(Protocol):
-    async def send_messages(self, messages: Sequence[PushMessage]) -> list[PushTicket]:
+    async def send_messages(self, messages: Sequence[PushMessage]) -> list[DeliveryTicket]:
         """Return one ticket for each of at most MAX_PUSH_BATCH_SIZE messages, in the same order."""
 
     async def get_receipts(self, receipt_ids: Sequence[str]) -> dict[str, DeliveryStatus]:

@@ -1,0 +1,26 @@
+from datetime import timedelta
+
+from sqlalchemy import delete
+
+from gridoodle.ai.models import AiJob
+from gridoodle.albums.expiry import WARNING_PERIOD
+from gridoodle.albums.models import FailedInviteAttempt
+from gridoodle.auth.models import RefreshToken
+from gridoodle.context import AppContext
+from gridoodle.notifications.models import Notification
+
+INVITE_ATTEMPT_RETENTION = timedelta(days=1)
+# Longer than any billing period, because the AI quota counts these rows.
+AI_JOB_RETENTION = timedelta(days=60)
+
+
+async def delete_stale_rows(context: AppContext) -> None:
+    now = context.clock.now()
+    for statement in (
+        delete(RefreshToken).where(RefreshToken.expires_at <= now),
+        delete(FailedInviteAttempt).where(FailedInviteAttempt.attempted_at <= now - INVITE_ATTEMPT_RETENTION),
+        delete(Notification).where(Notification.sent_at <= now - WARNING_PERIOD),
+        delete(AiJob).where(AiJob.created_at <= now - AI_JOB_RETENTION),
+    ):
+        async with context.session_factory.begin() as session:
+            await session.execute(statement, execution_options={"synchronize_session": False})

@@ -1,0 +1,29 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import delete, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from gridoodle.notifications.models import PushToken
+
+MAX_TOKENS_PER_USER = 20
+
+
+async def save_push_token(session: AsyncSession, user_id: UUID, token: str, now: datetime) -> None:
+    """Assign `token` to `user_id`, taking it from any other account, and keep the user's most recent tokens."""
+    values = {"user_id": user_id, "registered_at": now}
+    statement = insert(PushToken).values(token=token, **values)
+    await session.execute(statement.on_conflict_do_update(index_elements=[PushToken.token], set_=values))
+    excess_tokens = (
+        select(PushToken.token)
+        .where(PushToken.user_id == user_id, PushToken.token != token)
+        .order_by(PushToken.registered_at.desc())
+        .offset(MAX_TOKENS_PER_USER - 1)
+    )
+    await session.execute(delete(PushToken).where(PushToken.token.in_(excess_tokens)))
+
+
+async def delete_push_token(session: AsyncSession, user_id: UUID, token: str) -> None:
+    """Delete `token` and its unsent messages, unless it has moved to another account."""
+    await session.execute(delete(PushToken).where(PushToken.token == token, PushToken.user_id == user_id))

@@ -1,0 +1,119 @@
+"""The job that creates and revises posters, from the `poster_photos` rows that are due."""
+
+from collections.abc import Collection, Sequence
+from datetime import date, datetime, timedelta
+from uuid import UUID, uuid4
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import defer
+
+from gridoodle.albums.models import Album
+from gridoodle.batches import equals_any, stream_id_batches
+from gridoodle.context import AppContext
+from gridoodle.notifications.queue import NotificationDraft, queue_pushes
+from gridoodle.photos.models import Photo
+from gridoodle.posters.models import Poster, PosterPhoto
+from gridoodle.posters.revisions import revise_posters
+from gridoodle.posters.weeks import LocalDay, get_local_day
+from gridoodle.users.models import User
+
+# After downtime or a late sync, only the latest week is announced.
+MAX_ANNOUNCEMENT_DELAY = timedelta(days=7)
+
+
+async def generate_posters(context: AppContext) -> None:
+    due_user_ids = select(PosterPhoto.user_id).where(PosterPhoto.due_at <= context.clock.now()).distinct()
+    async for user_ids in stream_id_batches(context.session_factory, due_user_ids):
+        async with context.session_factory.begin() as session:
+            await update_posters(session, user_ids, context.clock.now())
+
+
+async def update_posters(session: AsyncSession, user_ids: Sequence[UUID], now: datetime) -> None:
+    """A user whom another transaction has locked stays due for the next run."""
+    locked_users = await session.execute(
+        select(User.id, User.timezone)
+        .where(equals_any(User.id, user_ids))
+        .with_for_update(key_share=True, skip_locked=True)
+    )
+    timezone_by_user_id = dict(locked_users.all())
+    changed_poster_ids: set[UUID] = set()
+    new_photos: list[tuple[PosterPhoto, LocalDay]] = []
+    for photo, is_removed, is_album_deleted in await lock_due_photos(session, timezone_by_user_id, now):
+        photo.due_at = None
+        if photo.poster_id is not None:
+            if photo.is_removed != is_removed:
+                photo.is_removed = is_removed
+                changed_poster_ids.add(photo.poster_id)
+        elif not is_removed and not is_album_deleted:
+            day = get_local_day(photo.added_at, timezone_by_user_id[photo.user_id])
+            if day.poster_due_at <= now:
+                new_photos.append((photo, day))
+            else:
+                photo.due_at = day.poster_due_at
+    if new_photos:
+        changed_poster_ids |= await assign_photos(session, new_photos, now)
+    if changed_poster_ids:
+        await revise_posters(session, changed_poster_ids)
+
+
+async def lock_due_photos(
+    session: AsyncSession, user_ids: Collection[UUID], now: datetime
+) -> list[tuple[PosterPhoto, bool, bool]]:
+    """Return each due row, whether its photo is removed, and whether its album is deleted."""
+    photos = await session.scalars(
+        select(PosterPhoto)
+        .options(defer(PosterPhoto.cutout))
+        .where(equals_any(PosterPhoto.user_id, user_ids), PosterPhoto.due_at <= now)
+        .with_for_update()
+    )
+    photo_by_id = {photo.id: photo for photo in photos}
+    # A second statement sees the removal that the first one may have waited for.
+    sources = await session.execute(
+        select(Photo.id, Photo.removed_at.is_not(None), Album.deleted_at.is_not(None))
+        .join(Album, Album.id == Photo.album_id)
+        .where(equals_any(Photo.id, photo_by_id))
+    )
+    state_by_id = {photo_id: (is_removed, is_deleted) for photo_id, is_removed, is_deleted in sources}
+    return [(photo, *state_by_id.get(photo.id, (photo.is_removed, True))) for photo in photo_by_id.values()]
+
+
+async def assign_photos(
+    session: AsyncSession, photos: Sequence[tuple[PosterPhoto, LocalDay]], now: datetime
+) -> set[UUID]:
+    """Put each photo on its week's poster, which is created and announced if missing. Return the posters' IDs."""
+    day_by_week = {(photo.user_id, day.week_start): day for photo, day in photos}
+    poster_id_by_week = await find_poster_ids(session, day_by_week)
+    announcements = []
+    for (user_id, week_start), day in day_by_week.items():
+        if (user_id, week_start) not in poster_id_by_week:
+            poster = Poster(id=uuid4(), user_id=user_id, week_start=week_start, revision=0, created_at=now)
+            session.add(poster)
+            poster_id_by_week[user_id, week_start] = poster.id
+            if now - day.poster_due_at < MAX_ANNOUNCEMENT_DELAY:
+                announcements.append(create_announcement(poster))
+    await session.flush()
+    await queue_pushes(session, announcements, now)
+    for photo, day in photos:
+        photo.poster_id = poster_id_by_week[photo.user_id, day.week_start]
+        photo.day_index = day.day_index
+    return {poster_id_by_week[week] for week in day_by_week}
+
+
+async def find_poster_ids(session: AsyncSession, weeks: Collection[tuple[UUID, date]]) -> dict[tuple[UUID, date], UUID]:
+    rows = await session.execute(
+        select(Poster.user_id, Poster.week_start, Poster.id).where(
+            equals_any(Poster.user_id, {user_id for user_id, _ in weeks}),
+            equals_any(Poster.week_start, {week_start for _, week_start in weeks}),
+        )
+    )
+    return {(user_id, week_start): poster_id for user_id, week_start, poster_id in rows}
+
+
+def create_announcement(poster: Poster) -> NotificationDraft:
+    return NotificationDraft(
+        user_id=poster.user_id,
+        title="Your week in photos is ready",
+        body="Tap to see your poster and share it as a story.",
+        url=f"/week?posterId={poster.id}",
+    )
