@@ -2,10 +2,12 @@ from collections.abc import AsyncIterator
 from contextlib import AsyncExitStack, asynccontextmanager
 
 from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
 
 from gridoodle.backends import Backends
 from gridoodle.context import AppContext, create_context
 from gridoodle.error_handlers import add_error_handlers
+from gridoodle.realtime.service import run_realtime
 from gridoodle.request_limits import RequestLimitMiddleware
 from gridoodle.routes import create_api_router
 from gridoodle.settings import Settings
@@ -16,6 +18,7 @@ async def run_background_tasks(app: FastAPI) -> AsyncIterator[None]:
     context: AppContext = app.state.context
     async with AsyncExitStack() as stack:
         stack.push_async_callback(context.engine.dispose)
+        app.state.realtime = await stack.enter_async_context(run_realtime(context))
         yield
 
 
@@ -24,6 +27,7 @@ def create_app(settings: Settings, backends: Backends) -> FastAPI:
     app = FastAPI(title="Gridoodle", lifespan=run_background_tasks, openapi_url=None)
     app.state.context = context
     app.include_router(create_api_router())
+    app.add_middleware(GZipMiddleware, compresslevel=5)
     app.add_middleware(RequestLimitMiddleware, context=context)
     add_error_handlers(app)
     return app

@@ -11,6 +11,7 @@ from pydantic import AfterValidator, Field
 
 from gridoodle.doodles.points import GRID_SIZE, MAX_ENCODED_LENGTH, decode_points
 from gridoodle.schemas import ApiModel
+from gridoodle.text import count_graphemes
 
 MAX_TEXT_GRAPHEMES = 200
 # A grapheme can stack any number of combining marks, so code points have a limit of their own.
@@ -18,7 +19,6 @@ MAX_GRAPHEME_LENGTH = 32
 MAX_SHAPE_COUNT = 1000
 MAX_PATH_LENGTH = 65_536
 
-_GRAPHEME = regex.compile(r"\X")
 _EMOJI = regex.compile(r"(?=\p{Extended_Pictographic}|\p{Regional_Indicator}{2}|[#*0-9]\uFE0F?\u20E3)\X")
 _PAIR = r"(?:[ ,]*+-?[0-9]{1,5}+(?:\.[0-9]++)?+(?![0-9])){2}"
 _PATH = regex.compile(rf"(?=[Mm])(?:(?:[MmLl](?:{_PAIR})++|[Qq](?:{_PAIR * 2})++|[Cc](?:{_PAIR * 3})++|[Zz]) *+)++")
@@ -32,7 +32,7 @@ def validate_points(points: str) -> str:
 def _validate_text(text: str) -> str:
     if not text.strip() or "\x00" in text:
         raise ValueError("text must not be blank or contain NUL")
-    grapheme_count = len(_GRAPHEME.findall(text))
+    grapheme_count = count_graphemes(text)
     if grapheme_count > MAX_TEXT_GRAPHEMES:
         raise ValueError(f"text must have at most {MAX_TEXT_GRAPHEMES} graphemes, got {grapheme_count}")
     return text

@@ -9,18 +9,20 @@ LIMIT_CHARACTERS = 1024 * 1024
 class SendQueue:
     """What one connection has yet to be sent. Changes leave in sequence order, each exactly once.
 
-    A change that cannot be sent as an event sets `needs_catch_up`, and nothing of the album leaves until
-    `finish_catch_up`. A removed member therefore receives nothing that was committed after the removal.
+    A change that cannot be sent as an event sets `needs_catch_up`, and nothing of the album leaves before
+    that catch-up. A removed member therefore receives nothing that was committed after the removal.
     """
 
     def __init__(self, *, cursor: int, guest_photo_id: str | None) -> None:
         # The client has been sent every change up to this sequence number that it may see.
         self.cursor = cursor
-        self.needs_catch_up = True
         # The people whose name and avatar the client has been sent.
         self.known_user_ids: set[str] = set()
         self._guest_photo_id = guest_photo_id
-        self._notifications: list[Notification] = []
+        self._is_catch_up_requested = True
+        # The latest change that was announced without an event.
+        self._required_sequence = 0
+        self._notifications: deque[Notification] = deque()
         self._acks: deque[tuple[int, str]] = deque()
         self._replies: list[str] = []
         self._character_count = 0
@@ -29,11 +31,30 @@ class SendQueue:
     def is_overflowing(self) -> bool:
         return self._character_count > LIMIT_CHARACTERS
 
+    @property
+    def needs_catch_up(self) -> bool:
+        return self._is_catch_up_requested or self._required_sequence > self.cursor
+
+    def request_catch_up(self) -> None:
+        self._is_catch_up_requested = True
+
+    def begin_catch_up(self) -> None:
+        """Call before reading the snapshot, so that a change that arrives during the read is not forgotten."""
+        self._is_catch_up_requested = False
+        self._required_sequence = 0
+
+    def finish_catch_up(self, *, sequence: int, known_user_ids: set[str]) -> None:
+        self.cursor = sequence
+        self.known_user_ids = known_user_ids
+
     def add_notification(self, notification: Notification) -> None:
+        if not notification.text:
+            self._required_sequence = max(self._required_sequence, notification.sequence)
+            return
         if notification.kind == NotificationKind.LIVE and self._character_count > LIVE_LIMIT_CHARACTERS:
             return
         self._notifications.append(notification)
-        self._character_count += _measure_notification(notification)
+        self._character_count += len(notification.text)
 
     def add_ack(self, sequence: int, text: str) -> None:
         """Hold `text` until the client has been sent the changes up to `sequence`."""
@@ -44,10 +65,6 @@ class SendQueue:
         self._replies.append(text)
         self._character_count += len(text)
 
-    def finish_catch_up(self, *, sequence: int, known_user_ids: set[str]) -> None:
-        self.cursor = sequence
-        self.known_user_ids = known_user_ids
-
     def take_replies(self) -> list[str]:
         replies, self._replies = self._replies, []
         self._character_count -= sum(map(len, replies))
@@ -55,7 +72,7 @@ class SendQueue:
 
     def take_events(self) -> list[str]:
         """Remove and return the events that can be sent now."""
-        events = self._take_notifications()
+        events = [] if self.needs_catch_up else self._take_notifications()
         while self._acks and self._acks[0][0] <= self.cursor:
             _, text = self._acks.popleft()
             self._character_count -= len(text)
@@ -64,27 +81,17 @@ class SendQueue:
 
     def _take_notifications(self) -> list[str]:
         events = []
-        taken_count = 0
-        for notification in self._notifications:
-            if self.needs_catch_up:
-                break
-            taken_count += 1
-            self._character_count -= _measure_notification(notification)
-            is_visible = self._guest_photo_id in (None, notification.photo_id)
-            if notification.kind == NotificationKind.CHANGE:
-                if notification.sequence <= self.cursor:
+        while self._notifications:
+            kind, _, sequence, photo_id, user_id, _, text = self._notifications.popleft()
+            self._character_count -= len(text)
+            is_visible = self._guest_photo_id in (None, photo_id)
+            if kind == NotificationKind.CHANGE:
+                if sequence <= self.cursor:
                     continue
-                is_author_unknown = is_visible and notification.user_id not in self.known_user_ids
-                if not notification.text or notification.sequence != self.cursor + 1 or is_author_unknown:
-                    self.needs_catch_up = True
-                    continue
-                self.cursor = notification.sequence
+                if sequence > self.cursor + 1 or (is_visible and user_id not in self.known_user_ids):
+                    self.request_catch_up()
+                    break
+                self.cursor = sequence
             if is_visible:
-                events.append(notification.text)
-        del self._notifications[:taken_count]
+                events.append(text)
         return events
-
-
-def _measure_notification(notification: Notification) -> int:
-    # The constant stands for the other fields, so that notifications without text are bounded too.
-    return len(notification.text) + 128

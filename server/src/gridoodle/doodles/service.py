@@ -1,0 +1,92 @@
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, ScalarSelect, Select, Text, cast, func, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from gridoodle.albums.changes import record_album_change
+from gridoodle.albums.models import Album
+from gridoodle.doodles.models import DoodleItem
+from gridoodle.doodles.schemas import DoodleItemResponse
+from gridoodle.photos.models import Photo
+
+
+def _select_items(album_id: UUID, photo_id: UUID | None) -> Select[UUID, UUID, UUID, int, object]:
+    """Select the wire fields of the items on the album's current photos, or only on `photo_id`."""
+    statement = (
+        select(
+            DoodleItem.id,
+            DoodleItem.photo_id.label("photoId"),
+            DoodleItem.author_id.label("authorId"),
+            DoodleItem.z,
+            DoodleItem.data,
+        )
+        .join(Photo)
+        .where(DoodleItem.album_id == album_id, Photo.album_id == album_id, Photo.removed_at.is_(None))
+    )
+    return statement.where(DoodleItem.photo_id == photo_id) if photo_id else statement
+
+
+async def load_doodles_json(session: AsyncSession, *, album_id: UUID, photo_id: UUID | None = None) -> str:
+    """Return a DoodlesResponse as JSON. One statement reads one snapshot, so `sequence` matches `items`.
+
+    PostgreSQL builds the text, because validating every stored item again would block the event loop.
+    """
+    items = _select_items(album_id, photo_id).where(DoodleItem.data.is_not(None)).order_by(DoodleItem.z).subquery()
+    item_array = func.array(select(items.table_valued()).scalar_subquery())
+    response = select(Album.sequence, item_array.label("items")).where(Album.id == album_id).subquery()
+    return (await session.execute(select(cast(func.row_to_json(response.table_valued()), Text)))).scalar_one()
+
+
+async def list_changed_items(
+    session: AsyncSession, *, album_id: UUID, photo_id: UUID | None, after_sequence: int, limit: int
+) -> list[DoodleItemResponse] | None:
+    """Return the items and tombstones that changed after `after_sequence`, or None if they exceed `limit`."""
+    statement = _select_items(album_id, photo_id).where(DoodleItem.sequence > after_sequence)
+    rows = (await session.execute(statement.order_by(DoodleItem.sequence).limit(limit + 1))).mappings().all()
+    return None if len(rows) > limit else [DoodleItemResponse.model_validate(dict(row)) for row in rows]
+
+
+def select_photo_authors(photo_ids: Select[UUID]) -> Select[UUID, UUID]:
+    """Select each (photo_id, author_id) that has an item, with one index probe for each pair instead of each item."""
+
+    def select_first_author(*conditions: ColumnElement[bool]) -> ScalarSelect[UUID]:
+        statement = select(DoodleItem.author_id).where(DoodleItem.data.is_not(None), *conditions)
+        return statement.order_by(DoodleItem.author_id).limit(1).scalar_subquery()
+
+    photo_id = photo_ids.subquery().c[0]
+    first_author = select_first_author(DoodleItem.photo_id == photo_id)
+    pairs = select(photo_id.label("photo_id"), first_author.label("author_id")).cte(recursive=True)
+    next_author = select_first_author(DoodleItem.photo_id == pairs.c.photo_id, DoodleItem.author_id > pairs.c.author_id)
+    pairs = pairs.union_all(select(pairs.c.photo_id, next_author).where(pairs.c.author_id.is_not(None)))
+    return select(pairs.c.photo_id, pairs.c.author_id).where(pairs.c.author_id.is_not(None))
+
+
+def select_author_album_ids(author_id: UUID) -> Select[UUID]:
+    return select(DoodleItem.album_id).where(DoodleItem.author_id == author_id, DoodleItem.data.is_not(None)).distinct()
+
+
+async def delete_author_items(session: AsyncSession, *, author_id: UUID) -> None:
+    """Turn every item of `author_id` into a tombstone. Locks the affected albums in ID order."""
+    albums = await session.scalars(
+        select(Album)
+        .where(Album.id.in_(select_author_album_ids(author_id)))
+        .order_by(Album.id)
+        .with_for_update(key_share=True)
+        .execution_options(populate_existing=True)
+    )
+    for album in albums.all():
+        await record_album_change(session, album)
+        deleted = (
+            update(DoodleItem)
+            .where(DoodleItem.album_id == album.id, DoodleItem.author_id == author_id, DoodleItem.data.is_not(None))
+            .values(data=None, updated_by=author_id, sequence=album.sequence)
+            .returning(DoodleItem.photo_id)
+            .cte()
+        )
+        counts = select(deleted.c.photo_id, func.count().label("item_count")).group_by(deleted.c.photo_id).subquery()
+        await session.execute(
+            update(Photo)
+            .where(Photo.id == counts.c.photo_id)
+            .values(doodle_count=Photo.doodle_count - counts.c.item_count)
+            .execution_options(synchronize_session=False)
+        )

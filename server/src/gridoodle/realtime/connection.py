@@ -1,0 +1,156 @@
+import asyncio
+from uuid import UUID, uuid4
+
+from aiolimiter import AsyncLimiter
+from fastapi import WebSocket
+
+from gridoodle.doodles.errors import WriteUnavailableError
+from gridoodle.doodles.rules import Actor
+from gridoodle.doodles.schemas import BaseOperation
+from gridoodle.doodles.writer import Outcome
+from gridoodle.errors import ApiError
+from gridoodle.realtime.channel import Notification, NotificationKind
+from gridoodle.realtime.messages import (
+    AckEvent,
+    CancelStrokeEvent,
+    CancelStrokeMessage,
+    CloseCode,
+    ErrorEvent,
+    LiveStrokeEvent,
+    LiveStrokeMessage,
+    PingMessage,
+    PongEvent,
+    PresenceMessage,
+)
+from gridoodle.realtime.parser import InvalidMessageError, parse_client_message
+from gridoodle.realtime.sender import Sender
+from gridoodle.realtime.service import Realtime
+from gridoodle.realtime.sockets import close_socket, get_close_code, receive_frame
+
+# A message costs one unit, and one more for each KB. Past either limit the server stops reading, and refuses nothing.
+RATE_LIMIT_UNITS = 2500
+RATE_LIMIT_SECONDS = 5
+MAX_UNCOMMITTED_OPERATIONS = 64
+
+
+class Connection:
+    """One authenticated socket: a subscriber of the hub, and a client of the writer."""
+
+    def __init__(self, realtime: Realtime, websocket: WebSocket, actor: Actor, last_sequence: int) -> None:
+        self.id = uuid4().hex
+        self.actor = actor
+        self.album_id = str(actor.album_id)
+        self.presence: Notification | None = None
+        self._realtime = realtime
+        self._websocket = websocket
+        self._sender = Sender(realtime, websocket, actor, last_sequence)
+        self._rate_limiter = AsyncLimiter(RATE_LIMIT_UNITS, RATE_LIMIT_SECONDS)
+        self._operation_semaphore = asyncio.Semaphore(MAX_UNCOMMITTED_OPERATIONS)
+        self._close_code: asyncio.Future[CloseCode] = asyncio.get_running_loop().create_future()
+
+    @property
+    def is_closed(self) -> bool:
+        return self._close_code.done()
+
+    async def serve(self, *, token_lifetime_seconds: float) -> None:
+        """Exchange messages until either side ends the connection."""
+        expiry = asyncio.get_running_loop().call_later(token_lifetime_seconds, self._close, CloseCode.UNAUTHENTICATED)
+        # Subscribing precedes the first snapshot, so no change can fall between the two.
+        room = self._realtime.hub.subscribe(self)
+        tasks = [asyncio.create_task(self._sender.run(room)), asyncio.create_task(self._receive_messages())]
+        for task in tasks:
+            task.add_done_callback(self._close_after_task)
+        try:
+            code = await self._close_code
+        finally:
+            expiry.cancel()
+            self._realtime.hub.unsubscribe(self)
+            for task in tasks:
+                task.cancel()
+        await asyncio.wait(tasks)
+        await close_socket(self._websocket, code, self._sender.queue.take_replies())
+
+    def deliver(self, notification: Notification) -> None:
+        self._sender.queue.add_notification(notification)
+        self._wake_sender()
+
+    def invalidate_presence(self) -> None:
+        self._sender.invalidate_presence()
+
+    def request_catch_up(self) -> None:
+        self._sender.queue.request_catch_up()
+        self._sender.wake()
+
+    def report_outcome(self, operation_id: int, outcome: Outcome) -> None:
+        self._operation_semaphore.release()
+        if isinstance(outcome, ApiError):
+            self._send_error(outcome, operation_id)
+        else:
+            self._sender.queue.add_ack(outcome, AckEvent(operation_id=operation_id).model_dump_json())
+            self._wake_sender()
+
+    async def _receive_messages(self) -> CloseCode:
+        while True:
+            frame = await receive_frame(self._websocket)
+            await self._rate_limiter.acquire(1 + len(frame) // 1024)
+            await self._sender.access_verified.wait()
+            try:
+                await self._handle_frame(frame)
+            except InvalidMessageError as error:
+                self._send_error(error, error.operation_id)
+
+    async def _handle_frame(self, frame: str | bytes) -> None:
+        user_id = self.actor.user_id
+        match message := parse_client_message(frame).root:
+            case LiveStrokeMessage():
+                event = LiveStrokeEvent(author_id=user_id, **vars(message))
+                self._publish(NotificationKind.LIVE, message.photo_id, event.model_dump_json())
+            case BaseOperation():
+                await self._operation_semaphore.acquire()
+                self._realtime.writer.submit(self, message)
+            case CancelStrokeMessage():
+                text = CancelStrokeEvent(author_id=user_id, **vars(message)).model_dump_json()
+                self._publish(NotificationKind.LIVE, message.photo_id, text)
+            case PresenceMessage():
+                self.presence = self._publish(NotificationKind.PRESENCE, message.photo_id or self.actor.guest_photo_id)
+            case PingMessage():
+                self._sender.queue.add_reply(PongEvent().model_dump_json())
+                self._wake_sender()
+            case _:
+                raise InvalidMessageError(f"type={message.type!r} is only valid as the first message")
+
+    def _publish(self, kind: NotificationKind, photo_id: UUID | None, text: str = "") -> Notification:
+        if self.actor.guest_photo_id not in (None, photo_id):
+            raise InvalidMessageError(f"photoId must be {self.actor.guest_photo_id} on this connection")
+        notification = Notification(
+            kind,
+            album_id=self.album_id,
+            photo_id=str(photo_id or ""),
+            user_id=str(self.actor.user_id),
+            connection_id=self.id,
+            text=text,
+        )
+        self._realtime.relay.publish(notification)
+        return notification
+
+    def _send_error(self, error: ApiError, operation_id: int | None) -> None:
+        is_retryable = isinstance(error, WriteUnavailableError)
+        event = ErrorEvent(operation_id=operation_id, code=error.code, message=str(error), is_retryable=is_retryable)
+        self._sender.queue.add_reply(event.model_dump_json())
+        self._wake_sender()
+        if is_retryable:
+            self._close(CloseCode.TRY_AGAIN_LATER)
+
+    def _wake_sender(self) -> None:
+        self._sender.wake()
+        if self._sender.queue.is_overflowing:
+            self._close(CloseCode.SLOW_CONSUMER)
+
+    def _close_after_task(self, task: asyncio.Task[CloseCode]) -> None:
+        if not task.cancelled():
+            error = task.exception()
+            self._close(get_close_code(error) if error else task.result())
+
+    def _close(self, code: CloseCode) -> None:
+        if not self.is_closed:
+            self._close_code.set_result(code)

@@ -1,0 +1,91 @@
+import asyncio
+from uuid import UUID
+
+from fastapi import WebSocket
+
+from gridoodle.doodles.rules import Actor
+from gridoodle.realtime.hub import Room
+from gridoodle.realtime.messages import CloseCode, PresenceEvent, Viewer
+from gridoodle.realtime.send_queue import SendQueue
+from gridoodle.realtime.service import Realtime
+from gridoodle.realtime.snapshot import describe_shared_photo, get_known_user_ids, load_sync_event
+from gridoodle.realtime.sockets import send_events
+
+CATCH_UP_TIMEOUT_SECONDS = 30
+
+
+class Sender:
+    """Writes one connection's queue to its socket. Only this task waits for a slow client."""
+
+    def __init__(self, realtime: Realtime, websocket: WebSocket, actor: Actor, last_sequence: int) -> None:
+        self._guest_photo_id = str(actor.guest_photo_id) if actor.guest_photo_id else None
+        self.queue = SendQueue(cursor=last_sequence, guest_photo_id=self._guest_photo_id)
+        # Set while no album change since the latest snapshot can have revoked the user's access.
+        self.access_verified = asyncio.Event()
+        self._realtime = realtime
+        self._websocket = websocket
+        self._actor = actor
+        self._has_work = asyncio.Event()
+        self._is_presence_stale = False
+        self._viewers: list[Viewer] = []
+        self._shared_photo_description: str | None = None
+
+    def wake(self) -> None:
+        self._has_work.set()
+        if self.queue.needs_catch_up:
+            self.access_verified.clear()
+
+    def invalidate_presence(self) -> None:
+        self._is_presence_stale = True
+        self.wake()
+
+    async def run(self, room: Room) -> CloseCode:
+        while True:
+            self._has_work.clear()
+            if self.queue.needs_catch_up:
+                if not await self._catch_up():
+                    return CloseCode.RESET
+                if not self.queue.needs_catch_up:
+                    self.access_verified.set()
+            events = self.queue.take_events()
+            if self.queue.needs_catch_up:
+                self.wake()
+            elif self._is_presence_stale:
+                events += self._take_presence_events(room)
+            if events:
+                await send_events(self._websocket, events)
+            await self._has_work.wait()
+
+    async def _catch_up(self) -> bool:
+        """Send a `sync` event. Return False if the client must reload over HTTP."""
+        async with asyncio.timeout(CATCH_UP_TIMEOUT_SECONDS):
+            await self._realtime.listener.subscribed.wait()
+            async with self._realtime.catch_up_semaphore:
+                self.queue.begin_catch_up()
+                event = await load_sync_event(self._realtime.context, self._actor, self.queue.cursor)
+        self.queue.finish_catch_up(sequence=event.sequence, known_user_ids=get_known_user_ids(event))
+        self._is_presence_stale = True
+
+        description = describe_shared_photo(event)
+        # A guest is not told about a change elsewhere in the album, not even that there was one.
+        if event.album or event.items or event.is_reset or description != self._shared_photo_description:
+            self._shared_photo_description = description
+            await send_events(self._websocket, [event.model_dump_json()])
+        return not event.is_reset
+
+    def _take_presence_events(self, room: Room) -> list[str]:
+        self._is_presence_stale = False
+        visible_user_ids = self.queue.known_user_ids - {str(self._actor.user_id)}
+        pairs = {
+            (user_id, photo_id)
+            for user_id, photo_id, _ in room.presences.values()
+            if user_id in visible_user_ids and self._guest_photo_id in (None, photo_id)
+        }
+        viewers = [
+            Viewer(user_id=UUID(user_id), photo_id=UUID(photo_id) if photo_id else None)
+            for user_id, photo_id in sorted(pairs)
+        ]
+        if viewers == self._viewers:
+            return []
+        self._viewers = viewers
+        return [PresenceEvent(viewers=viewers).model_dump_json()]

@@ -1,0 +1,42 @@
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from dataclasses import dataclass
+
+from gridoodle.context import AppContext
+from gridoodle.doodles.writer import DoodleWriter
+from gridoodle.realtime.hub import Hub
+from gridoodle.realtime.listener import Listener
+from gridoodle.realtime.relay import Relay
+
+# Leaves pooled connections for the writer and for requests when every socket catches up at once.
+MAX_CONCURRENT_CATCH_UPS = 4
+
+
+@dataclass(frozen=True)
+class Realtime:
+    """The objects that all sockets of a process share."""
+
+    context: AppContext
+    hub: Hub
+    listener: Listener
+    relay: Relay
+    writer: DoodleWriter
+    catch_up_semaphore: asyncio.Semaphore
+
+
+@asynccontextmanager
+async def run_realtime(context: AppContext) -> AsyncIterator[Realtime]:
+    relay = Relay(context.engine)
+    hub = Hub(relay)
+    listener = Listener(context.settings.database_url, on_notification=hub.dispatch, on_subscribe=hub.resynchronize)
+    writer = DoodleWriter(context)
+    tasks = [asyncio.create_task(run()) for run in (listener.run, relay.run, writer.run, hub.run_presence_refresh)]
+    try:
+        yield Realtime(context, hub, listener, relay, writer, asyncio.Semaphore(MAX_CONCURRENT_CATCH_UPS))
+    finally:
+        # uvicorn has closed every socket by now, and their clients resend what was not acknowledged.
+        for task in tasks:
+            task.cancel()
+        await asyncio.wait(tasks)
+        await relay.flush()

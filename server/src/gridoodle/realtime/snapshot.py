@@ -1,0 +1,65 @@
+"""The reads behind a `sync` event."""
+
+from uuid import UUID
+
+from gridoodle.albums.access import get_member_album
+from gridoodle.albums.responses import build_album_response
+from gridoodle.context import AppContext
+from gridoodle.doodles.rules import Actor
+from gridoodle.doodles.service import list_changed_items
+from gridoodle.links.responses import find_shared_photo
+from gridoodle.photos.access import get_accessible_photo
+from gridoodle.photos.errors import PhotoNotFoundError
+from gridoodle.realtime.messages import SyncEvent
+from gridoodle.users.models import User
+
+# Beyond this, the compressed HTTP response is the cheaper way to catch up.
+MAX_CATCH_UP_ITEM_COUNT = 500
+
+
+async def get_guest_actor(context: AppContext, *, user_id: UUID, photo_id: UUID) -> Actor:
+    async with context.session_factory() as session:
+        photo = await get_accessible_photo(session, photo_id, user_id)
+    return Actor(user_id, photo.album_id, photo_id)
+
+
+async def load_sync_event(context: AppContext, actor: Actor, cursor: int) -> SyncEvent:
+    """Read what `actor` may see from one snapshot, or raise AlbumNotFoundError or PhotoNotFoundError."""
+    album = shared_photo = None
+    async with context.session_factory() as session:
+        await session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+        if actor.guest_photo_id is None:
+            album_row = await get_member_album(session, actor.album_id, actor.user_id)
+            album = await build_album_response(session, context, album_row)
+            sequence = album.sequence
+        else:
+            user = await session.get(User, actor.user_id)
+            shared_photo = await find_shared_photo(session, context, actor.guest_photo_id, user) if user else None
+            if shared_photo is None:
+                raise PhotoNotFoundError(actor.guest_photo_id)
+            sequence = shared_photo.sequence
+        items = await list_changed_items(
+            session,
+            album_id=actor.album_id,
+            photo_id=actor.guest_photo_id,
+            after_sequence=cursor,
+            limit=MAX_CATCH_UP_ITEM_COUNT,
+        )
+    is_reset = items is None or cursor > sequence
+    return SyncEvent(sequence=sequence, is_reset=is_reset, album=album, shared_photo=shared_photo, items=items or [])
+
+
+def get_known_user_ids(event: SyncEvent) -> set[str]:
+    people = [*event.album.members, *event.album.other_authors] if event.album else []
+    if event.shared_photo:
+        people = [event.shared_photo.shared_by, *event.shared_photo.authors]
+    return {str(person.id) for person in people}
+
+
+def describe_shared_photo(event: SyncEvent) -> str | None:
+    """Return a value that differs between two events only if the guest's photo changed in more than its items."""
+    if event.shared_photo is None:
+        return None
+    return event.shared_photo.model_dump_json(
+        exclude={"sequence": True, "photo": {"thumbnail_url", "preview_url", "doodle_count"}}
+    )

@@ -1,0 +1,46 @@
+import pytest
+
+from tests.support.sockets import SocketFactory
+
+
+@pytest.fixture
+async def sockets(live_server):
+    async with SocketFactory(live_server.websocket_url) as sockets:
+        yield sockets
+
+
+@pytest.fixture
+async def mia(factory):
+    return await factory.create_user("Mia")
+
+
+@pytest.fixture
+async def jun(factory):
+    return await factory.create_user("Jun")
+
+
+@pytest.fixture
+async def album(factory, mia, jun):
+    return await factory.create_album(mia, members=[jun])
+
+
+@pytest.fixture
+async def photo(factory, album, mia):
+    return await factory.create_photo(album, mia)
+
+
+@pytest.fixture
+async def guest(factory, photo, mia):
+    guest = await factory.create_user("Sam")
+    await factory.create_link(photo, mia, guests=[guest])
+    return guest
+
+
+@pytest.fixture
+async def mia_socket(sockets, mia, album, photo):
+    return await sockets.connect(mia, album)
+
+
+@pytest.fixture
+async def jun_socket(sockets, jun, album, photo):
+    return await sockets.connect(jun, album)
