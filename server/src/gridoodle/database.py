@@ -1,7 +1,7 @@
 from datetime import datetime
 from enum import StrEnum
 
-from sqlalchemy import DateTime, Enum, MetaData, Text, make_url
+from sqlalchemy import DateTime, Enum, MetaData, Text, func, make_url, select
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker, create_async_engine
 from sqlalchemy.orm import DeclarativeBase
 
@@ -27,8 +27,15 @@ class Base(DeclarativeBase):
 
 def create_engine(database_url: str) -> AsyncEngine:
     """Create an asyncpg engine for a standard `postgresql://` URL."""
-    return create_async_engine(make_url(database_url).set(drivername="postgresql+asyncpg"))
+    url = make_url(database_url).set(drivername="postgresql+asyncpg")
+    # Parameters include tokens and users' text, which must stay out of logged exceptions.
+    return create_async_engine(url, pool_size=10, max_overflow=5, hide_parameters=True)
 
 
 def create_session_factory(engine: AsyncEngine) -> SessionFactory:
     return async_sessionmaker(engine, expire_on_commit=False)
+
+
+async def acquire_transaction_lock(session: AsyncSession, name: str) -> None:
+    """Wait for the advisory lock `name`, which all processes share and the end of the transaction releases."""
+    await session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(name, 0))))

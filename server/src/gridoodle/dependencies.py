@@ -1,8 +1,9 @@
 from collections.abc import AsyncIterator
 from datetime import datetime
 from typing import Annotated
+from uuid import UUID
 
-from fastapi import Depends
+from fastapi import Depends, Path
 from sqlalchemy.ext.asyncio import AsyncSession
 from starlette.requests import HTTPConnection
 
@@ -35,3 +36,7 @@ async def get_storage(context: Context) -> ObjectStorage:
 Session = Annotated[AsyncSession, Depends(begin_transaction, scope="function")]
 Now = Annotated[datetime, Depends(get_current_time)]
 Storage = Annotated[ObjectStorage, Depends(get_storage)]
+
+AlbumId = Annotated[UUID, Path(alias="albumId")]
+PhotoId = Annotated[UUID, Path(alias="photoId")]
+UserId = Annotated[UUID, Path(alias="userId")]

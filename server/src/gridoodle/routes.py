@@ -3,14 +3,22 @@ from fastapi.routing import APIRoute
 from pydantic.alias_generators import to_camel
 
 from gridoodle.ai.router import router as ai_router
+from gridoodle.albums.router import router as albums_router
+from gridoodle.auth.router import router as auth_router
 from gridoodle.billing.router import router as billing_router
 from gridoodle.doodles.router import router as doodles_router
 from gridoodle.errors import ErrorResponse
 from gridoodle.exports.router import router as exports_router
 from gridoodle.health import router as health_router
+from gridoodle.links.router import router as links_router
+from gridoodle.moderation.router import router as moderation_router
 from gridoodle.notifications.router import router as notifications_router
+from gridoodle.pages.router import router as pages_router
+from gridoodle.photos.router import router as photos_router
 from gridoodle.posters.router import router as posters_router
 from gridoodle.realtime.router import router as realtime_router
+from gridoodle.storage.router import router as storage_router
+from gridoodle.users.router import router as users_router
 
 
 def get_operation_id(route: APIRoute) -> str:
@@ -24,6 +32,14 @@ def create_api_router() -> APIRouter:
     )
     for router in (
         health_router,
+        auth_router,
+        users_router,
+        albums_router,
+        photos_router,
+        links_router,
+        moderation_router,
+        storage_router,
+        pages_router,
         doodles_router,
         realtime_router,
         exports_router,

@@ -30,7 +30,7 @@ def parse_invite_codes(text: str) -> list[str]:
     if link_match := LINK_PATTERN.search(uppercase_text):
         return ["".join(link_match.groups())]
     codes = ["".join(halves) for halves in SENTENCE_PATTERN.findall(uppercase_text)]
-    return sorted(reversed(codes), key=str.isalpha)[:MAX_CANDIDATE_COUNT]
+    return sorted(codes[::-1], key=str.isalpha)[:MAX_CANDIDATE_COUNT]
 
 
 def create_invite_url(public_url: str, invite_code: str) -> str:

@@ -14,6 +14,7 @@ from google.oauth2.id_token import verify_oauth2_token
 from gridoodle.auth.errors import GoogleUnavailableError, SignInFailedError
 
 TOKEN_ENDPOINT = "https://oauth2.googleapis.com/token"
+CALLBACK_PATH = "/auth/google/callback"
 CLOCK_SKEW_SECONDS = 30
 
 

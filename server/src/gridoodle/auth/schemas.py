@@ -1,0 +1,37 @@
+from typing import Annotated
+
+from pydantic import AfterValidator
+
+from gridoodle.schemas import ApiModel
+from gridoodle.text import OpaqueString
+from gridoodle.users.schemas import UserResponse, discard_unknown_timezone
+
+
+class CodeExchangeRequest(ApiModel):
+    code: OpaqueString
+    code_verifier: OpaqueString
+
+
+class IdTokenResponse(ApiModel):
+    id_token: str
+
+
+class SignInRequest(ApiModel):
+    id_token: OpaqueString
+    nonce: OpaqueString | None = None
+    # A phone can know a newer timezone than the server does, which must not block its sign-in.
+    timezone: Annotated[str | None, AfterValidator(discard_unknown_timezone)] = None
+
+
+class RefreshRequest(ApiModel):
+    refresh_token: OpaqueString
+
+
+class LogoutRequest(RefreshRequest):
+    push_token: OpaqueString | None = None
+
+
+class SessionResponse(ApiModel):
+    access_token: str
+    refresh_token: str
+    user: UserResponse

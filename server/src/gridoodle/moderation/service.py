@@ -1,0 +1,55 @@
+from collections.abc import Sequence
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import delete, literal, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from gridoodle.albums.access import get_member_album
+from gridoodle.errors import InvalidRequestError
+from gridoodle.moderation.models import Block, Report
+from gridoodle.moderation.schemas import ReportRequest
+from gridoodle.photos.access import get_accessible_photo
+from gridoodle.users.models import User
+
+
+async def create_report(session: AsyncSession, user: User, request: ReportRequest, now: datetime) -> None:
+    if request.photo_id is not None:
+        album_id = (await get_accessible_photo(session, request.photo_id, user.id)).album_id
+    elif request.album_id is not None:
+        album_id = (await get_member_album(session, request.album_id, user.id)).id
+    else:
+        raise InvalidRequestError("A report needs albumId or photoId")
+    session.add(
+        Report(
+            reporter_id=user.id,
+            album_id=album_id,
+            photo_id=request.photo_id,
+            reported_user_id=request.reported_user_id,
+            reason=request.reason,
+            created_at=now,
+        )
+    )
+
+
+async def list_latest_reports(session: AsyncSession, limit: int) -> Sequence[Report]:
+    return (await session.scalars(select(Report).order_by(Report.created_at.desc()).limit(limit))).all()
+
+
+async def list_blocked_users(session: AsyncSession, user: User) -> Sequence[User]:
+    statement = select(User).join(Block, Block.blocked_id == User.id).where(Block.blocker_id == user.id)
+    return (await session.scalars(statement.order_by(User.display_name, User.id))).all()
+
+
+async def block_user(session: AsyncSession, user: User, blocked_id: UUID, now: datetime) -> None:
+    """Idempotent. Does nothing for an account that does not exist, such as one that was just deleted."""
+    if blocked_id == user.id:
+        raise InvalidRequestError("userId must differ from the caller's ID")
+    row = select(literal(user.id), User.id, literal(now)).where(User.id == blocked_id)
+    statement = insert(Block).from_select([Block.blocker_id, Block.blocked_id, Block.created_at], row)
+    await session.execute(statement.on_conflict_do_nothing())
+
+
+async def unblock_user(session: AsyncSession, user: User, blocked_id: UUID) -> None:
+    await session.execute(delete(Block).where(Block.blocker_id == user.id, Block.blocked_id == blocked_id))

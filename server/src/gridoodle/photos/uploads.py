@@ -1,0 +1,143 @@
+"""Adding photos and originals.
+
+An upload is checked twice: before decoding, to refuse it cheaply, and again under the album's lock, where the answer
+is final. No database connection is held in between, while images are processed and stored.
+"""
+
+import secrets
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from gridoodle.albums.access import ensure_album_editable, lock_member_album
+from gridoodle.albums.changes import record_album_change, record_album_edit
+from gridoodle.albums.models import Album
+from gridoodle.context import AppContext
+from gridoodle.database import acquire_transaction_lock
+from gridoodle.errors import ApiError, IdConflictError
+from gridoodle.photos.access import lock_member_photo
+from gridoodle.photos.cells import choose_free_cell, list_grid_photos
+from gridoodle.photos.errors import ForeignPhotoError, OriginalsPurgedError
+from gridoodle.photos.images import EncodedImage, normalize_original, normalize_preview, process_image
+from gridoodle.photos.models import Photo
+from gridoodle.photos.schemas import AddPhotoForm, OriginalForm
+from gridoodle.storage.base import ObjectStorage
+from gridoodle.users.service import get_signed_in_user
+
+# An earlier `addedAt` comes from a wrong clock and not from a phone that was offline.
+MAX_OFFLINE_DURATION = timedelta(days=365)
+
+
+@dataclass(frozen=True)
+class FreeCell:
+    album: Album
+    index: int
+
+
+async def add_photo(context: AppContext, user_id: UUID, form: AddPhotoForm) -> Photo:
+    """Idempotent for the member who added the photo with `form.id`."""
+    now = context.clock.now()
+    is_plausible_time = form.added_at is not None and now - MAX_OFFLINE_DURATION < form.added_at < now
+    added_at = form.added_at if form.added_at is not None and is_plausible_time else now
+    async with context.session_factory.begin() as session:
+        outcome = await find_duplicate_or_free_cell(session, user_id, form, added_at=added_at, now=now)
+    if isinstance(outcome, Photo):
+        return outcome
+
+    previews = await process_image(normalize_preview, form.preview.file)
+    images = {"thumbnail": previews.thumbnail, "preview": previews.preview}
+    if form.original is not None:
+        images["original"] = await process_image(normalize_original, form.original.file)
+    keys = {name: await store_image(context.storage, form.id, name, image) for name, image in images.items()}
+
+    try:
+        async with context.session_factory.begin() as session:
+            outcome = await find_duplicate_or_free_cell(session, user_id, form, added_at=added_at, now=now)
+            if isinstance(outcome, Photo):
+                photo = outcome
+            else:
+                photo = Photo(
+                    id=form.id,
+                    album_id=form.album_id,
+                    added_by=user_id,
+                    cell_index=outcome.index,
+                    source=form.source,
+                    thumbnail_key=keys["thumbnail"],
+                    preview_key=keys["preview"],
+                    original_key=keys.get("original") if outcome.album.originals_purged_at is None else None,
+                    width=previews.preview.width,
+                    height=previews.preview.height,
+                    added_at=added_at,
+                )
+                session.add(photo)
+                await record_album_edit(session, outcome.album, now)
+    except ApiError:
+        # After any other error the commit may have succeeded, so the objects are left to the daily sweep.
+        await context.storage.delete_objects(list(keys.values()))
+        raise
+    await delete_unused_objects(context.storage, list(keys.values()), photo)
+    return photo
+
+
+async def find_duplicate_or_free_cell(
+    session: AsyncSession, user_id: UUID, form: AddPhotoForm, *, added_at: datetime, now: datetime
+) -> Photo | FreeCell:
+    user = await get_signed_in_user(session, user_id)
+    album = await lock_member_album(session, form.album_id, user_id)
+    # The album's lock does not cover the same photo ID sent to another album.
+    await acquire_transaction_lock(session, f"photo:{form.id}")
+    if duplicate := await session.get(Photo, form.id):
+        if (duplicate.added_by, duplicate.album_id) != (user_id, album.id):
+            raise IdConflictError(f"id={form.id} is already in use")
+        return duplicate
+    ensure_album_editable(album, is_premium=user.is_premium(now), edited_at=added_at)
+    return FreeCell(album, choose_free_cell(await list_grid_photos(session, album.id), form.cell_index))
+
+
+async def add_original(context: AppContext, user_id: UUID, photo_id: UUID, form: OriginalForm) -> Photo:
+    """Store the first original that arrives. A later one changes nothing."""
+    async with context.session_factory.begin() as session:
+        _, photo = await lock_photo_for_original(session, user_id, photo_id)
+    if photo.original_key is not None:
+        return photo
+
+    original = await process_image(normalize_original, form.original.file)
+    key = await store_image(context.storage, photo_id, "original", original)
+
+    try:
+        async with context.session_factory.begin() as session:
+            album, photo = await lock_photo_for_original(session, user_id, photo_id)
+            if photo.original_key is None:
+                photo.original_key = key
+                await record_album_change(session, album)
+    except ApiError:
+        await context.storage.delete_objects([key])
+        raise
+    await delete_unused_objects(context.storage, [key], photo)
+    return photo
+
+
+async def lock_photo_for_original(session: AsyncSession, user_id: UUID, photo_id: UUID) -> tuple[Album, Photo]:
+    await get_signed_in_user(session, user_id)
+    # A removed photo can be restored, and should then have its original.
+    album, photo = await lock_member_photo(session, photo_id, user_id, include_removed=True)
+    if photo.added_by != user_id:
+        raise ForeignPhotoError(f"Only the member who added photo id={photo_id} may upload its original")
+    if album.originals_purged_at is not None:
+        raise OriginalsPurgedError("The album's originals were removed, so it accepts no more")
+    return album, photo
+
+
+async def store_image(storage: ObjectStorage, photo_id: UUID, name: str, image: EncodedImage) -> str:
+    # The random suffix keeps a second upload with the same photo ID from overwriting a stored object.
+    key = f"photos/{photo_id}/{name}-{secrets.token_hex(8)}.jpg"
+    await storage.put_object(key, image.content, "image/jpeg")
+    return key
+
+
+async def delete_unused_objects(storage: ObjectStorage, keys: Sequence[str], photo: Photo) -> None:
+    used_keys = {photo.thumbnail_key, photo.preview_key, photo.original_key}
+    await storage.delete_objects([key for key in keys if key not in used_keys])
