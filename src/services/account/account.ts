@@ -1,0 +1,116 @@
+import { type QueryClient, replaceEqualDeep } from "@tanstack/react-query";
+
+import { type AuthenticatedApi, createAuthenticatedApi } from "@/services/api/client";
+import { getErrorCode } from "@/services/api/errors";
+import { getMe, updateMe, type UpdateUserRequest } from "@/services/api/generated";
+import type { User } from "@/services/api/types";
+import type { Session } from "@/services/auth/session";
+import { runInBackground } from "@/services/background-task";
+import { Database } from "@/services/database/database";
+import { type KeyValues, openKeyValues } from "@/services/database/key-values";
+import { IMAGE_CACHE_MIGRATIONS, ImageCache } from "@/services/images/image-cache";
+import { PendingFiles } from "@/services/images/pending-files";
+import type { FilePath } from "@/services/interfaces/files";
+import type { Services } from "@/services/interfaces/services";
+import { Connectivity } from "@/services/sync/connectivity";
+import { openLocalStore } from "@/services/sync/local-store";
+import { startSyncClient, type SyncClient } from "@/services/sync/sync-client";
+import { createViews } from "@/services/sync/views";
+
+import { openQueryClient } from "./query-client";
+
+/** Everything that belongs to one signed-in user. Each account has its own database, directories and query cache. */
+export interface Account extends AuthenticatedApi {
+  userId: string;
+  sync: SyncClient;
+  images: ImageCache;
+  database: Database;
+  keyValues: KeyValues;
+  queryClient: QueryClient;
+  fileDirectory: FilePath;
+  cacheDirectory: FilePath;
+  /** Sends the phone's timezone and stores the current user, including the tier. */
+  refreshUser(): Promise<void>;
+  updateUser(fields: UpdateUserRequest): Promise<void>;
+  close(): void;
+  eraseData(): Promise<void>;
+}
+
+export async function openAccount(services: Services, session: Session): Promise<Account> {
+  const userId = session.getUser().id;
+  const fileDirectory: FilePath = `documents/accounts/${userId}`;
+  const cacheDirectory: FilePath = `cache/accounts/${userId}`;
+  const database = new Database(await services.openDatabase(`account-${userId}.db`));
+  await database.migrate("images", IMAGE_CACHE_MIGRATIONS);
+  const keyValues = await openKeyValues(database);
+  const queryClient = await openQueryClient(database);
+  const store = await openLocalStore(database, session.getUser());
+
+  const connectivity = new Connectivity(services, store);
+  const { api, uploadFile } = createAuthenticatedApi(services, session, () => connectivity.reportFailure());
+  const images = new ImageCache({ services, api, database, directory: `${cacheDirectory}/images` });
+  const sync = await startSyncClient({
+    services,
+    api,
+    uploadFile,
+    tokens: session,
+    store,
+    views: createViews(store, () => services.getCurrentTime()),
+    connectivity,
+    images,
+    pendingFiles: new PendingFiles(services, `${fileDirectory}/pending`),
+    onExportUploaded: () => runInBackground(queryClient.invalidateQueries()),
+  });
+
+  async function saveUser({ data }: { data: User }): Promise<void> {
+    store.setState(({ user }) => ({ user: replaceEqualDeep(user, data) }));
+    await session.saveUser(data);
+  }
+
+  const updateUser: Account["updateUser"] = (body) => updateMe({ client: api, body }).then(saveUser);
+
+  async function refreshUser(): Promise<void> {
+    try {
+      await updateUser({ timezone: services.getTimezone() });
+    } catch (error) {
+      // A phone can know a newer timezone than the server does.
+      if (getErrorCode(error) !== "invalid_request") {
+        throw error;
+      }
+      await saveUser(await getMe({ client: api }));
+    }
+  }
+
+  function refreshAccount(): void {
+    runInBackground(refreshUser());
+    runInBackground(sync.refreshBlockedPeople());
+    runInBackground(queryClient.refetchQueries({ type: "active", stale: true }, { cancelRefetch: false }));
+  }
+
+  connectivity.addResumeListener(refreshAccount);
+  connectivity.resumeWork();
+
+  return {
+    userId,
+    api,
+    uploadFile,
+    sync,
+    images,
+    database,
+    keyValues,
+    queryClient,
+    fileDirectory,
+    cacheDirectory,
+    refreshUser,
+    updateUser,
+    close() {
+      sync.close();
+      queryClient.clear();
+    },
+    async eraseData() {
+      await database.eraseTables();
+      await services.files.deletePath(fileDirectory);
+      await services.files.deletePath(cacheDirectory);
+    },
+  };
+}

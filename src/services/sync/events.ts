@@ -1,0 +1,97 @@
+import type { AddOperation, DeleteOperation, SyncEvent, UpdateOperation } from "@/services/api/generated";
+import type { Album, DoodleItem, ServerEvent } from "@/services/api/types";
+
+import {
+  editOutbox,
+  keepDoodlesOfPhotos,
+  putAlbums,
+  putCurrentAlbums,
+  putDoodles,
+  putSharedPhoto,
+  refuseEntries,
+  setCursor,
+} from "./changes";
+import type { Change } from "./local-store";
+import type { DoodleKind, OutboxEntry } from "./operations";
+import type { Scope } from "./scope";
+import { groupBy, type SyncState } from "./state";
+
+export function toDoodleMessage(entry: OutboxEntry<DoodleKind>): AddOperation | UpdateOperation | DeleteOperation {
+  const fields = { operationId: entry.id, id: entry.itemId, createdAt: Math.round(entry.createdAt) };
+  switch (entry.kind) {
+    case "addDoodle":
+      return { type: "doodle.add", ...fields, photoId: entry.photoId, data: entry.data };
+    case "updateDoodle":
+      return { type: "doodle.update", ...fields, data: entry.data };
+    case "deleteDoodle":
+      return { type: "doodle.delete", ...fields };
+  }
+}
+
+/**
+ * Turns events into the changes of one transaction, so that items, cursor and outbox never disagree.
+ * `albumAtConnect` is the stored album from before the socket opened.
+ */
+export function getEventChanges(
+  state: SyncState,
+  scope: Scope,
+  events: readonly ServerEvent[],
+  albumAtConnect: Album | undefined,
+): Change[] {
+  const changes: Change[] = [];
+  const acknowledgedIds: number[] = [];
+  const refusals: { operationId: number; code: string }[] = [];
+  let items: DoodleItem[] = [];
+  let cursor: number | null | undefined;
+
+  function flushItems(): void {
+    if (items.length > 0) {
+      changes.push(putDoodles(scope, items));
+      items = [];
+    }
+  }
+
+  for (const event of events) {
+    if (event.type === "sync") {
+      items.push(...event.items);
+      flushItems();
+      changes.push(...getSnapshotChanges(state, scope, event, albumAtConnect));
+      cursor = event.isReset ? null : event.sequence;
+    } else if ("item" in event) {
+      items.push(event.item);
+      cursor = event.sequence;
+    } else if (event.type === "ack") {
+      acknowledgedIds.push(event.operationId);
+    } else if (event.type === "error" && event.operationId !== null && !event.isRetryable) {
+      refusals.push({ operationId: event.operationId, code: event.code });
+    }
+  }
+
+  flushItems();
+  if (cursor !== undefined) {
+    changes.push(setCursor(scope, cursor));
+  }
+  if (acknowledgedIds.length > 0) {
+    changes.push(editOutbox(acknowledgedIds));
+  }
+  for (const [code, group] of groupBy(refusals, (refusal) => refusal.code)) {
+    const entryIds = group.map(({ operationId }) => operationId);
+    changes.push(refuseEntries(entryIds, code));
+  }
+  return changes;
+}
+
+function getSnapshotChanges(
+  state: SyncState,
+  scope: Scope,
+  { album, sharedPhoto }: SyncEvent,
+  albumAtConnect: Album | undefined,
+): Change[] {
+  if (album) {
+    // A snapshot is newer than `albumAtConnect` even with a lower sequence number, as after the server was restored.
+    const isNewer = state.albums.get(album.id) === albumAtConnect;
+    const photoIds = album.photos.map(({ id }) => id);
+    return [isNewer ? putAlbums([album]) : putCurrentAlbums(state, [album]), keepDoodlesOfPhotos(scope, photoIds)];
+  }
+  return sharedPhoto ? [putSharedPhoto(sharedPhoto)] : [];
+}

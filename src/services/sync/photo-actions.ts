@@ -1,0 +1,127 @@
+import { AppError } from "@/services/api/errors";
+import type { PhotoSource } from "@/services/api/types";
+import { MAX_PHOTO_COUNT } from "@/utils/grid-layout";
+
+import type { SyncContext } from "./context";
+import { isDoodleEntry, isHeldPhoto, type Operation } from "./operations";
+import { discardEntries, enqueueOperations, getPhotoEntries } from "./outbox";
+import type { PhotoContext, PhotoView } from "./types";
+
+interface PhotoImport {
+  sourceUri: string;
+  source: PhotoSource;
+  /** A preference: if the cell is occupied, the photo takes the next free one. */
+  cellIndex?: number;
+}
+
+export interface PhotoActions {
+  /** Resolves with the photo's ID. */
+  addPhoto(photo: PhotoImport & { albumId: string }): Promise<string>;
+  /** The photo and its doodles cause no request until `moveToAlbum`. Resolves with the photo's ID. */
+  createDraftPhoto(photo: PhotoImport): Promise<string>;
+  /** Queues a draft or a refused photo, with its doodles. Does nothing for a photo that is already in an album. */
+  moveToAlbum(photoId: string, albumId: string): Promise<void>;
+  /** Does nothing for a photo that is already in an album. */
+  discardDraft(photoId: string): Promise<void>;
+  setCropOffset(photoId: string, cropOffset: number): Promise<void>;
+  swapPhotos(albumId: string, photoId: string, otherPhotoId: string): Promise<void>;
+  removePhoto(photoId: string): Promise<void>;
+  restorePhoto(albumId: string, photo: PhotoView): Promise<void>;
+}
+
+export function requirePhoto({ views }: SyncContext, photoId: string): PhotoContext {
+  const photoContext = views.findPhoto(photoId);
+  if (!photoContext) {
+    throw new AppError("photo_not_found", `No local photo has id=${photoId}`);
+  }
+  return photoContext;
+}
+
+export function createPhotoActions(context: SyncContext): PhotoActions {
+  const { services, views, pendingFiles } = context;
+
+  function ensureAlbumAcceptsPhoto(albumId: string): void {
+    const album = views.getAlbum(albumId);
+    if (!album) {
+      throw new AppError("album_not_found", `No local album has id=${albumId}`);
+    }
+    if (album.isReadOnly) {
+      throw new AppError("album_read_only", `Album id=${albumId} is read-only`);
+    }
+    if (album.photoCount >= MAX_PHOTO_COUNT) {
+      throw new AppError("album_full", `Album id=${albumId} has photoCount=${album.photoCount}`);
+    }
+  }
+
+  async function importPhoto(albumId: string | null, { sourceUri, source, cellIndex }: PhotoImport): Promise<string> {
+    const photoId = services.createUuid();
+    const { original, ...files } = await pendingFiles.importPhoto(photoId, sourceUri);
+    await enqueueOperations(context, [
+      { kind: "addPhoto", albumId, photoId, source, cellIndex, ...files },
+      { kind: "uploadOriginal", albumId, photoId, original },
+    ]);
+    return photoId;
+  }
+
+  async function discardDraft(photoId: string): Promise<void> {
+    const entries = getPhotoEntries(context, photoId);
+    if (entries.some(isHeldPhoto)) {
+      await discardEntries(context, entries);
+    }
+  }
+
+  return {
+    discardDraft,
+    async addPhoto({ albumId, ...photo }) {
+      // If the album fills during the conversion, the server refuses the photo and the outbox keeps it.
+      ensureAlbumAcceptsPhoto(albumId);
+      return importPhoto(albumId, photo);
+    },
+    createDraftPhoto: (photo) => importPhoto(null, photo),
+    async moveToAlbum(currentPhotoId, albumId) {
+      const entries = getPhotoEntries(context, currentPhotoId);
+      const heldPhoto = entries.find(isHeldPhoto);
+      if (!heldPhoto) {
+        requirePhoto(context, currentPhotoId);
+        return;
+      }
+      ensureAlbumAcceptsPhoto(albumId);
+      // After a lost response the ID can already be in use in an album that the user has since lost.
+      const photoId = heldPhoto.refusalCode === "id_conflict" ? services.createUuid() : currentPhotoId;
+      const operations = entries.flatMap((entry): Operation[] => {
+        if (entry.kind === "addPhoto") {
+          return [{ ...entry, albumId, photoId, cellIndex: undefined }];
+        }
+        const isPhotoContent =
+          entry.kind === "uploadOriginal" || entry.kind === "setCropOffset" || isDoodleEntry(entry);
+        return isPhotoContent ? [{ ...entry, albumId, photoId }] : [];
+      });
+      // Appending puts the photo after the creation of its new album.
+      await enqueueOperations(context, operations, entries);
+    },
+    async setCropOffset(photoId, cropOffset) {
+      const { album, kind } = requirePhoto(context, photoId);
+      if (kind === "shared" || !(cropOffset >= 0 && cropOffset <= 1)) {
+        throw new AppError("invalid_request", `Cannot set cropOffset=${cropOffset} on a photo of kind=${kind}`);
+      }
+      await enqueueOperations(context, [{ kind: "setCropOffset", albumId: album?.id ?? null, photoId, cropOffset }]);
+    },
+    async swapPhotos(albumId, photoId, otherPhotoId) {
+      const cellIndex = requirePhoto(context, otherPhotoId).photo.cellIndex;
+      const otherCellIndex = requirePhoto(context, photoId).photo.cellIndex;
+      await enqueueOperations(context, [
+        { kind: "swapPhotos", albumId, photoId, cellIndex, otherPhotoId, otherCellIndex },
+      ]);
+    },
+    async removePhoto(photoId) {
+      const { album } = requirePhoto(context, photoId);
+      await (album
+        ? enqueueOperations(context, [{ kind: "removePhoto", albumId: album.id, photoId }])
+        : discardDraft(photoId));
+    },
+    async restorePhoto(albumId, photo) {
+      ensureAlbumAcceptsPhoto(albumId);
+      await enqueueOperations(context, [{ kind: "restorePhoto", albumId, photoId: photo.id, photo }]);
+    },
+  };
+}

@@ -1,0 +1,158 @@
+import { AppError, isAccessLost } from "@/services/api/errors";
+import {
+  createAlbum,
+  deleteAlbum,
+  type ExportResponse,
+  getAlbum,
+  joinAlbum,
+  removeMember,
+  removePhoto,
+  renameAlbum,
+  restorePhoto,
+  swapPhotos,
+  updatePhoto,
+} from "@/services/api/generated";
+import type { Album, Photo } from "@/services/api/types";
+
+import { toPhotoView } from "./album-view";
+import { dropScope, putCurrentAlbums } from "./changes";
+import type { SyncContext } from "./context";
+import type { Change } from "./local-store";
+import { getPendingImages, type OutboxEntry, type RequestKind } from "./operations";
+import { refreshAlbum } from "./refresh";
+import { getAlbumScope } from "./scope";
+import type { SyncState } from "./state";
+
+type GetChanges = (state: SyncState) => Change[];
+type OnProgress = (fraction: number) => void;
+
+/** Sends one operation, which is safe to repeat. Resolves with the changes that replace it in the view. */
+export async function sendRequest(
+  context: SyncContext,
+  entry: OutboxEntry<RequestKind>,
+  onProgress: OnProgress,
+): Promise<GetChanges> {
+  const client = context.api;
+  for (const { path } of getPendingImages(entry)) {
+    if (!(await context.services.files.hasFile(path))) {
+      throw new AppError("missing_file", `No file exists at path=${path}`);
+    }
+  }
+
+  switch (entry.kind) {
+    case "createAlbum":
+      return storeAlbum(createAlbum({ client, body: { id: entry.albumId, title: entry.title } }));
+    case "joinAlbum":
+      return storeAlbum(joinAlbum({ client, body: { inviteCode: entry.inviteCode } }));
+    case "renameAlbum":
+      return storeAlbum(renameAlbum({ client, path: { albumId: entry.albumId }, body: { title: entry.title } }));
+    case "deleteAlbum":
+      return dropAlbum(entry.albumId, deleteAlbum({ client, path: { albumId: entry.albumId } }));
+    case "leaveAlbum": {
+      const path = { albumId: entry.albumId, userId: context.store.getState().user.id };
+      return dropAlbum(entry.albumId, removeMember({ client, path }));
+    }
+    case "setCropOffset":
+      await updatePhoto({ client, path: { photoId: entry.photoId }, body: { cropOffset: entry.cropOffset } });
+      return storeAlbum(getAlbum({ client, path: { albumId: requireAlbumId(entry) } }));
+    case "swapPhotos": {
+      const { albumId, photoId, cellIndex, otherPhotoId, otherCellIndex } = entry;
+      const body = { photoId, cellIndex, otherPhotoId, otherCellIndex };
+      return storeAlbum(swapPhotos({ client, path: { albumId }, body }));
+    }
+    case "removePhoto":
+      return storeAlbum(removePhoto({ client, path: { photoId: entry.photoId } }));
+    case "restorePhoto":
+      return storeAlbum(restorePhoto({ client, path: { photoId: entry.photoId } }));
+    case "addPhoto":
+      await uploadPreview(context, entry, onProgress);
+      return storeAlbum(getAlbum({ client, path: { albumId: requireAlbumId(entry) } }));
+    case "uploadOriginal":
+      await uploadOriginal(context, entry);
+      return storeAlbum(getAlbum({ client, path: { albumId: requireAlbumId(entry) } }));
+    case "uploadExport":
+      await uploadExport(context, entry, onProgress);
+      return () => [];
+  }
+}
+
+function requireAlbumId({ id, albumId }: OutboxEntry): string {
+  if (albumId === null) {
+    throw new Error(`Outbox entry id=${id} belongs to a draft and must not be sent`);
+  }
+  return albumId;
+}
+
+async function storeAlbum(request: Promise<{ data: Album }>): Promise<GetChanges> {
+  const { data } = await request;
+  return (state) => [putCurrentAlbums(state, [data])];
+}
+
+async function dropAlbum(albumId: string, request: Promise<unknown>): Promise<GetChanges> {
+  await request.catch((error: unknown) => {
+    // A repeated request finds the album already gone.
+    if (!isAccessLost(error)) {
+      throw error;
+    }
+  });
+  return () => dropScope(getAlbumScope(albumId));
+}
+
+async function uploadPreview(
+  { uploadFile, images }: SyncContext,
+  entry: OutboxEntry<"addPhoto">,
+  onProgress: OnProgress,
+): Promise<void> {
+  onProgress(0);
+  const photo = await uploadFile<Photo>({
+    method: "POST",
+    url: "/photos",
+    fields: {
+      id: entry.photoId,
+      albumId: requireAlbumId(entry),
+      source: entry.source,
+      addedAt: new Date(entry.createdAt).toISOString(),
+      ...(entry.cellIndex !== undefined && { cellIndex: String(entry.cellIndex) }),
+    },
+    fileFieldName: "preview",
+    path: entry.preview.path,
+    onProgress,
+  });
+  await images.adoptImage(entry.preview, { key: photo.previewKey, url: photo.previewUrl });
+  await images.adoptImage(entry.thumbnail, { key: photo.thumbnailKey, url: photo.thumbnailUrl });
+}
+
+async function uploadOriginal(context: SyncContext, entry: OutboxEntry<"uploadOriginal">): Promise<void> {
+  const url = `/photos/${entry.photoId}/original`;
+  try {
+    const upload = { method: "PUT", url, fields: {}, fileFieldName: "original", path: entry.original.path } as const;
+    const { original } = toPhotoView(await context.uploadFile<Photo>(upload));
+    if (original && "url" in original) {
+      await context.images.adoptImage(entry.original, original);
+    }
+  } catch (error) {
+    if (!isAccessLost(error)) {
+      throw error;
+    }
+    // Once the stored album lacks the photo, the outbox holds this entry in case the removal is undone.
+    await refreshAlbum(context, requireAlbumId(entry));
+    throw new AppError("network", `Photo id=${entry.photoId} was removed during its upload`, { cause: error });
+  }
+}
+
+async function uploadExport(
+  { uploadFile, images }: SyncContext,
+  { exportId, albumId, format, resolution, image }: OutboxEntry<"uploadExport">,
+  onProgress: OnProgress,
+): Promise<void> {
+  onProgress(0);
+  const { imageKey, imageUrl } = await uploadFile<ExportResponse>({
+    method: "POST",
+    url: "/exports",
+    fields: { id: exportId, albumId, format, resolution },
+    fileFieldName: "image",
+    path: image.path,
+    onProgress,
+  });
+  await images.adoptImage(image, { key: imageKey, url: imageUrl });
+}
