@@ -2,6 +2,7 @@ from fastapi import APIRouter
 from fastapi.routing import APIRoute
 from pydantic.alias_generators import to_camel
 
+from gridoodle.accounts.router import router as accounts_router
 from gridoodle.ai.router import router as ai_router
 from gridoodle.albums.router import router as albums_router
 from gridoodle.auth.router import router as auth_router
@@ -34,6 +35,7 @@ def create_api_router() -> APIRouter:
         health_router,
         auth_router,
         users_router,
+        accounts_router,
         albums_router,
         photos_router,
         links_router,

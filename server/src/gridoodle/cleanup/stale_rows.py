@@ -11,7 +11,7 @@ from gridoodle.notifications.models import Notification
 
 INVITE_ATTEMPT_RETENTION = timedelta(days=1)
 # Longer than any billing period, because the AI quota counts these rows.
-AI_JOB_RETENTION = timedelta(days=60)
+AI_JOB_RETENTION = timedelta(days=62)
 
 
 async def delete_stale_rows(context: AppContext) -> None:

@@ -29,7 +29,7 @@ class SmtpMailSender:
 
 def create_message_schema(message: MailMessage) -> MessageSchema:
     # fastapi-mail passes an ASCII subject through, so a line break or an RFC 2047 word in it would be interpreted.
-    subject = Header(" ".join(message.subject.split()), "utf-8").encode()
+    subject = Header(" ".join(message.subject.split()), "utf-8", header_name="Subject").encode()
     return MessageSchema.model_validate(
         {"recipients": [message.recipient], "subject": subject, "body": message.body, "subtype": MessageType.plain}
     )

@@ -1,0 +1,202 @@
+import asyncio
+from datetime import timedelta
+from unittest.mock import AsyncMock
+from uuid import uuid4
+
+import pytest
+from sqlalchemy import text
+
+from gridoodle.ai.models import AiJob, AiJobState
+from gridoodle.albums.changes import lock_album
+from gridoodle.albums.models import Album
+from gridoodle.cleanup.objects import sweep_objects
+from gridoodle.database import Base
+from gridoodle.photos.models import Photo
+from gridoodle.posters.generation import generate_posters
+from gridoodle.storage.base import StorageUnavailableError
+from tests.support.jobs import (
+    add_push_token,
+    add_stroke,
+    count_rows,
+    list_keys,
+    list_posters,
+    upload_export,
+    upload_poster_image,
+    wait_for_blocked_query,
+)
+from tests.support.sockets import SocketFactory
+
+
+@pytest.fixture
+async def mia(factory):
+    return await factory.create_user("Mia", google_subject="mia")
+
+
+@pytest.fixture
+async def jun(factory):
+    return await factory.create_user("Jun")
+
+
+@pytest.fixture
+async def album(factory, mia, jun):
+    return await factory.create_album(mia, members=[jun])
+
+
+@pytest.fixture
+async def sockets(live_server):
+    async with SocketFactory(live_server.websocket_url) as sockets:
+        yield sockets
+
+
+async def delete_account(client, user):
+    (await client.delete("/me", headers=user.headers)).raise_for_status()
+
+
+async def find_tables_that_mention(context, value):
+    async with context.session_factory() as session:
+        return [
+            name
+            for name in Base.metadata.tables
+            if await session.scalar(text(f"SELECT true FROM {name} r WHERE r::text ~ :value"), {"value": str(value)})
+        ]
+
+
+async def test_earliest_remaining_member_becomes_the_owner_on_every_client(client, factory, sockets, mia, jun):
+    sam = await factory.create_user("Sam")
+    album = await factory.create_album(mia, members=[jun, sam])
+    connections = [await sockets.connect(user, album) for user in (jun, sam)]
+
+    await delete_account(client, mia)
+
+    albums = [(await connection.receive("sync"))["album"] for connection in connections]
+    assert [(body["ownerId"], len(body["members"])) for body in albums] == [(str(jun.id), 2)] * 2
+
+
+async def test_only_tombstones_remain_of_the_account(client, context, clock, factory, mia, jun, album):
+    own_photo, other_photo = [await factory.create_photo(album, user) for user in (mia, jun)]
+    private_album = await factory.create_album(mia)
+    await factory.create_photo(private_album, mia)
+    await factory.create_photo(await factory.create_album(mia, deleted_at=clock.now()), mia, removed_at=clock.now())
+    await factory.create_link(other_photo, mia, guests=[await factory.create_user("Sam")])
+    await add_stroke(factory, own_photo, jun)
+    await add_stroke(factory, other_photo, mia)
+    await add_push_token(factory, mia)
+    await factory.add_rows(
+        AiJob(id=uuid4(), user_id=mia.id, trace_points="", state=AiJobState.DONE, created_at=clock.now())
+    )
+    await client.post("/billing/purchases", json={"receipt": "dev:premium:1"}, headers=mia.headers)
+    await upload_export(client, mia, album)
+    clock.advance(timedelta(days=7))
+    await generate_posters(context)
+    for user in (mia, jun):
+        await upload_poster_image(client, user, (await list_posters(client, user))[0])
+
+    await delete_account(client, mia)
+
+    assert await find_tables_that_mention(context, mia.id) == ["doodle_items"]
+    assert await count_rows(context, Album) == 1
+    assert await list_keys(context.storage) == {
+        other_photo.thumbnail_key,
+        other_photo.preview_key,
+        other_photo.original_key,
+    }
+
+
+async def test_doodles_leave_other_peoples_photos(client, factory, mia, jun, album):
+    photo = await factory.create_photo(album, jun)
+    strokes = [await add_stroke(factory, photo, user) for user in (mia, jun)]
+
+    await delete_account(client, mia)
+
+    assert [(await factory.reload(stroke)).data is None for stroke in strokes] == [True, False]
+    assert (await factory.reload(photo)).doodle_count == 1
+
+
+async def test_doodles_leave_other_peoples_posters(client, context, clock, factory, mia, jun, album):
+    photo = await factory.create_photo(album, jun)
+    for user in (mia, jun):
+        await add_stroke(factory, photo, user)
+    clock.advance(timedelta(days=7))
+    await generate_posters(context)
+
+    await delete_account(client, mia)
+
+    [poster] = await list_posters(client, jun)
+    assert (poster["revision"], [doodle["authorId"] for doodle in poster["heroDoodles"]]) == (2, [str(jun.id)])
+
+
+async def test_remaining_photos_are_compacted(client, factory, mia, jun, album):
+    for user in (mia, jun, mia, mia, jun):
+        await factory.create_photo(album, user)
+
+    await delete_account(client, mia)
+
+    body = (await client.get(f"/albums/{album.id}", headers=jun.headers)).json()
+    assert (body["layout"], [photo["cellIndex"] for photo in body["photos"]]) == (2, [0, 1])
+
+
+async def test_photos_leave_an_album_that_the_user_has_left(client, context, factory, mia, jun):
+    await factory.create_photo(await factory.create_album(jun), mia)
+
+    await delete_account(client, mia)
+
+    assert (await count_rows(context, Photo), await list_keys(context.storage)) == (0, set())
+
+
+async def test_member_and_guest_sockets_close(client, factory, sockets, mia, jun, album):
+    shared_photo = await factory.create_photo(await factory.create_album(jun), jun)
+    await factory.create_link(shared_photo, jun, guests=[mia])
+    targets = (album, await factory.create_album(mia), shared_photo)
+    connections = [await sockets.connect(mia, target) for target in targets]
+
+    await delete_account(client, mia)
+
+    assert [await connection.receive_close_code() for connection in connections] == [4404, 4404, 4404]
+
+
+async def test_access_and_refresh_tokens_stop_working(client, google, mia):
+    id_token = google.create_id_token(subject="mia", name="Mia")
+    refresh_token = (await client.post("/auth/google", json={"idToken": id_token})).json()["refreshToken"]
+
+    await delete_account(client, mia)
+
+    assert (await client.get("/me", headers=mia.headers)).status_code == 401
+    assert (await client.post("/auth/refresh", json={"refreshToken": refresh_token})).status_code == 401
+
+
+async def test_repeated_request_succeeds(client, mia, album):
+    responses = await asyncio.gather(*(client.delete("/me", headers=mia.headers) for _ in range(3)))
+
+    assert [response.status_code for response in responses] == [204, 204, 204]
+
+
+async def test_both_members_deleting_at_once_leave_no_album(client, context, factory, mia, jun, album):
+    await factory.create_album(jun, members=[mia])
+
+    await asyncio.gather(delete_account(client, mia), delete_account(client, jun))
+
+    assert await count_rows(context, Album) == 0
+
+
+async def test_photo_added_while_the_deletion_waits_is_deleted_too(client, context, factory, mia, album):
+    async with context.session_factory.begin() as session:
+        await lock_album(session, album.id)
+        deletion = asyncio.create_task(delete_account(client, mia))
+        await wait_for_blocked_query(context)
+        await factory.create_photo(album, mia)
+
+    await deletion
+
+    assert (await count_rows(context, Photo), await list_keys(context.storage)) == (0, set())
+
+
+async def test_storage_outage_leaves_the_objects_to_the_sweep(client, context, clock, factory, mia, album, monkeypatch):
+    await factory.create_photo(album, mia)
+    with monkeypatch.context() as patch:
+        patch.setattr(context.storage, "delete_objects", AsyncMock(side_effect=StorageUnavailableError))
+        await delete_account(client, mia)
+    clock.advance(timedelta(days=2))
+
+    await sweep_objects(context)
+
+    assert await list_keys(context.storage) == set()

@@ -1,0 +1,36 @@
+from datetime import UTC, datetime
+
+import pytest
+
+from gridoodle.notifications.delivery import send_pushes
+from gridoodle.posters.generation import generate_posters
+from tests.support.jobs import add_push_token
+
+
+@pytest.fixture
+async def mia(factory):
+    user = await factory.create_user("Mia")
+    await add_push_token(factory, user)
+    return user
+
+
+@pytest.fixture
+async def album(factory, mia):
+    return await factory.create_album(mia)
+
+
+@pytest.fixture
+def pushes(backends):
+    return backends.push_sender.messages
+
+
+@pytest.fixture
+def run_poster_job(context, clock):
+    """Runs at the given time, by default Sunday 19:00 UTC of the test clock's first week."""
+
+    async def run_at(time="2027-03-07T19:00"):
+        clock.set(datetime.fromisoformat(time).replace(tzinfo=UTC))
+        await generate_posters(context)
+        await send_pushes(context)
+
+    return run_at
