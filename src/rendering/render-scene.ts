@@ -1,0 +1,94 @@
+import { ImageFormat, Skia, type SkCanvas } from "@shopify/react-native-skia";
+
+import type { DoodleData } from "@/services/api/types";
+import type { ImageReference } from "@/services/images/types";
+import { fitSize, type Size } from "@/utils/grid-layout";
+
+import type { RenderResources } from "./resources";
+
+const JPEG_QUALITY = 92;
+
+export interface ScenePhoto extends Size {
+  id: string;
+  cropOffset: number;
+  items: readonly { data: DoodleData | null }[];
+  thumbnail: ImageReference;
+  preview: ImageReference;
+  original: ImageReference | null;
+}
+
+export interface SceneContext {
+  canvas: SkCanvas;
+  resources: RenderResources;
+  /** Resolves with the JPEG file of `photo`, in the resolution that this render uses. */
+  readImage: (photo: ScenePhoto) => Promise<Uint8Array>;
+  /** Lets the app handle input. Rejects when the render has been cancelled. */
+  yieldToEventLoop: () => Promise<void>;
+}
+
+/** A picture in its own units, which `renderScene` scales to any pixel size. */
+export interface Scene {
+  size: Size;
+  /** The number of times that `draw` calls `readImage`. */
+  imageCount: number;
+  draw: (context: SceneContext) => Promise<void>;
+}
+
+export interface RenderControls {
+  signal?: AbortSignal;
+  onProgress?: (fraction: number) => void;
+}
+
+interface RenderOptions extends RenderControls, Pick<SceneContext, "resources" | "readImage"> {
+  longEdge: number;
+}
+
+/**
+ * Returns `scene` as a JPEG file whose long edge is exactly `longEdge` pixels.
+ *
+ * The surface is on the CPU. Each draw then completes at once and its source can be freed, whereas a GPU surface keeps
+ * every source as a texture, has a device-specific size limit and fails while the app is in the background.
+ */
+export async function renderScene(scene: Scene, options: RenderOptions): Promise<Uint8Array> {
+  const { longEdge, resources, signal, onProgress } = options;
+  const size = fitSize(scene.size, { width: longEdge, height: longEdge });
+  const width = Math.max(Math.round(size.width), 1);
+  const height = Math.max(Math.round(size.height), 1);
+  const surface = Skia.Surface.Make(width, height);
+  if (!surface) {
+    throw new Error(`Skia cannot allocate a surface with width=${width} and height=${height}`);
+  }
+
+  // Each image is one step, and the encoding is the last.
+  const stepCount = scene.imageCount + 1;
+  let stepIndex = 0;
+
+  async function yieldToEventLoop(): Promise<void> {
+    await new Promise((resolve) => setTimeout(resolve, 0));
+    signal?.throwIfAborted();
+  }
+
+  async function readImage(photo: ScenePhoto): Promise<Uint8Array> {
+    onProgress?.(stepIndex++ / stepCount);
+    const content = await options.readImage(photo);
+    await yieldToEventLoop();
+    return content;
+  }
+
+  try {
+    const canvas = surface.getCanvas();
+    canvas.clear(Skia.Color("white"));
+    canvas.scale(width / scene.size.width, height / scene.size.height);
+    await scene.draw({ canvas, resources, readImage, yieldToEventLoop });
+    onProgress?.(stepIndex / stepCount);
+    await yieldToEventLoop();
+    const snapshot = surface.makeImageSnapshot();
+    const content = snapshot.encodeToBytes(ImageFormat.JPEG, JPEG_QUALITY);
+    snapshot.dispose();
+    // A cancel that was tapped during the encoding is only handled now.
+    await yieldToEventLoop();
+    return content;
+  } finally {
+    surface.dispose();
+  }
+}
