@@ -19,3 +19,19 @@ export async function keepInReplayAlbum(account: AlbumAccount, photoId: string):
   await account.sync.moveToAlbum(photoId, albumId);
   return albumId;
 }
+
+/** Resolves the album only after the photo has been converted, so that an unreadable photo creates no album. */
+export async function importPhoto(
+  { sync }: AlbumAccount,
+  sourceUri: string,
+  resolveAlbumId: () => Promise<string>,
+): Promise<string> {
+  const photoId = await sync.createDraftPhoto({ sourceUri, source: "replay" });
+  try {
+    await sync.moveToAlbum(photoId, await resolveAlbumId());
+  } catch (error) {
+    await sync.discardDraft(photoId);
+    throw error;
+  }
+  return photoId;
+}

@@ -1,0 +1,71 @@
+import { Button } from "@/components/ui/button";
+import { EmptyState, ErrorState } from "@/components/ui/empty-state";
+import { PermissionDeniedState } from "@/components/ui/permission-denied-state";
+import { useAction } from "@/hooks/use-action";
+import type { Library } from "@/hooks/use-library";
+import { usePermission } from "@/hooks/use-permission";
+import { useServices } from "@/hooks/use-services";
+
+import { ReplayIllustration } from "./replay-illustration";
+
+/** Shown while photo access is undetermined or denied. */
+export function NoAccessState() {
+  const { status, requestAccess } = usePermission("photos");
+  const request = useAction(requestAccess);
+  if (status === "denied") {
+    return (
+      <PermissionDeniedState
+        icon="photosOff"
+        title="Photo access is off"
+        message="Allow it in Settings to look back through your camera roll. Your photos stay on this phone until you import one."
+      />
+    );
+  }
+  return (
+    <EmptyState
+      illustration={<ReplayIllustration />}
+      title="Turn back the months"
+      message="Dial through your camera roll and get a surprise card every day. Nothing leaves this phone until you import it."
+    >
+      <Button label="Continue" isLoading={request.isPending} onPress={() => request.mutate()} />
+    </EmptyState>
+  );
+}
+
+/** Android raises no change event for a new selection, so the library is scanned again once its sheet closes. */
+export function SelectMoreButton({ library, isCompact }: { library: Library; isCompact?: boolean }) {
+  const { photoLibrary } = useServices();
+  const selectMore = useAction(() => photoLibrary.selectMorePhotos().then(library.rescanLibrary));
+  return (
+    <Button
+      label="Select more"
+      variant={isCompact ? "secondary" : "primary"}
+      isCompact={isCompact}
+      onPress={() => selectMore.mutate()}
+    />
+  );
+}
+
+/** Shown for a library whose status is `empty` or `error`. */
+export function NoPhotosState({ library, isAccessLimited }: { library: Library; isAccessLimited: boolean }) {
+  if (library.status === "error") {
+    return (
+      <ErrorState
+        title="Couldn't read your photos"
+        message="Your photo library didn't respond."
+        onRetry={library.rescanLibrary}
+      />
+    );
+  }
+  return isAccessLimited ? (
+    <EmptyState icon="photos" title="No photos selected" message="Choose the photos that Gridoodle can see.">
+      <SelectMoreButton library={library} />
+    </EmptyState>
+  ) : (
+    <EmptyState
+      illustration={<ReplayIllustration />}
+      title="No photos yet"
+      message="Photos you take will show up here, month by month."
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import { router } from "expo-router";
+import { useRef } from "react";
+
+import { importPhoto } from "@/services/replay/replay-album";
+
+import { useAccount } from "./use-account";
+import { type OriginalLoader, useOriginalLoader } from "./use-original-loader";
+
+interface Import {
+  loader: OriginalLoader;
+  /** On success the canvas replaces the current screen. */
+  importAsset: (assetId: string, resolveAlbumId: () => Promise<string>) => void;
+  retryImport: () => void;
+}
+
+export function useImport(): Import {
+  const account = useAccount();
+  const loader = useOriginalLoader();
+  const lastArguments = useRef<Parameters<Import["importAsset"]>>(null);
+
+  const importAsset: Import["importAsset"] = (assetId, resolveAlbumId) => {
+    lastArguments.current = [assetId, resolveAlbumId];
+    void loader.loadOriginals(
+      [assetId],
+      ([sourceUri = ""]) => importPhoto(account, sourceUri, resolveAlbumId),
+      (photoId) => router.replace(`/photos/${photoId}`),
+    );
+  };
+
+  return { loader, importAsset, retryImport: () => lastArguments.current && importAsset(...lastArguments.current) };
+}
