@@ -13,8 +13,9 @@ from gridoodle.vision.saliency import compute_saliency
 from gridoodle.vision.schemas import Cutout, CutoutKind
 from gridoodle.vision.subject import segment_with_model, segment_with_saliency
 
-# A larger subject without a face is a close-up that the frame already truncates.
-MAX_SUBJECT_AREA_WITHOUT_FACE = 0.7
+# Without a face, a smaller subject is a detail of a scene, and a larger one is a close-up that the frame truncates.
+MIN_AREA_WITHOUT_FACE = 0.05
+MAX_AREA_WITHOUT_FACE = 0.7
 GAP_RADII = (4, 10, 20)
 MAX_FALLBACK_ASPECT_RATIO = 1.35
 
@@ -31,7 +32,7 @@ def compute_cutout(detector: Detector, photo_id: UUID, image_content: bytes) -> 
     # GrabCut separates colours, not bodies, so it never runs on a photo with a face.
     if mask is None and not faces:
         mask = segment_with_saliency(image)
-    if mask is not None and (faces or mask.mean() <= MAX_SUBJECT_AREA_WITHOUT_FACE):
+    if mask is not None and (faces or MIN_AREA_WITHOUT_FACE <= mask.mean() <= MAX_AREA_WITHOUT_FACE):
         outline = _trace_single_outline(mask)
         if outline is not None:
             return Cutout(kind=CutoutKind.SUBJECT, outline=convert_to_grid(outline, get_size(image)))

@@ -22,6 +22,10 @@ class Face:
         return (self.left_eye + self.right_eye) / 2
 
     @property
+    def is_frontal(self) -> bool:
+        return bool(np.linalg.norm(self.right_eye - self.left_eye) > 0.32 * self.size)
+
+    @property
     def rotation(self) -> float:
         """Clockwise roll in radians. `left_eye` is the eye on the viewer's left."""
         delta_x, delta_y = self.right_eye - self.left_eye

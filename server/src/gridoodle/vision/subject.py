@@ -30,7 +30,7 @@ def segment_with_model(image: RgbImage, detector: Detector, faces: list[Face]) -
     if certainty < (MIN_CERTAINTY_WITH_FACE if faces else MIN_CERTAINTY_WITHOUT_FACE):
         return None
     # A threshold below 0.5 errs towards keeping hair, ears and hands.
-    mask = _refine_probabilities(image, detector, probabilities) > 0.35
+    mask = _refine_probabilities(image, detector, probabilities) > 0.42
     face_masks = [fill_circle(face.center, face.size * 0.4, image.shape) for face in faces]
     if any(mask[face_mask].sum() < 0.7 * face_mask.sum() for face_mask in face_masks):
         return None

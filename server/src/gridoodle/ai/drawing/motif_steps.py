@@ -1,0 +1,180 @@
+"""Recipe steps that place single motifs. Lengths are in `Target.unit`; `draw` returns False when it does not fit."""
+
+from itertools import cycle, islice, product
+from typing import Literal
+
+import numpy as np
+from pydantic import BaseModel
+
+from gridoodle.ai.drawing.composition import Composition, Placement
+from gridoodle.ai.drawing.curves import create_rotation, measure_length, sample_pixels
+from gridoodle.ai.drawing.paths import measure_bounds
+from gridoodle.ai.drawing.targets import Head
+from gridoodle.vision.arrays import FloatArray, Mask
+from gridoodle.vision.image import blur
+from gridoodle.vision.masks import compute_distance_to
+
+MIN_FIGURE_SIZE = 21
+MAX_FIGURE_SIZE = 42
+MIN_HEADWEAR_WIDTH = 12
+SEARCH_STRIDE = 4
+
+
+class FigureStep(BaseModel, extra="forbid"):
+    """One large motif in the free space nearest to the stroke, sized like the stroke."""
+
+    type: Literal["figure"]
+    motif: str
+
+    def draw(self, composition: Composition) -> bool:
+        target, scene = composition.target, composition.scene
+        extent = 0.7 * target.stroke.size.max() + 0.35 * target.stroke.size.min()
+        full_size = np.clip(extent, MIN_FIGURE_SIZE * target.unit, MAX_FIGURE_SIZE * target.unit)
+        positions = _list_pixels(np.ones_like(scene.subject))
+        distances = np.linalg.norm(positions - target.stroke.center, axis=1) / full_size
+        eye_clearances = sample_pixels(composition.compute_clearance(scene.eyes), positions)
+        obstacles = 6.0 * scene.face_area + (0 if target.is_on_subject else 3.0) * scene.subject
+        candidates = []
+        for scale in (1, 0.8, 0.62, 0.4):
+            size = scale * full_size
+            overlaps = sample_pixels(
+                blur(obstacles[::SEARCH_STRIDE, ::SEARCH_STRIDE], size / 14), positions / SEARCH_STRIDE
+            )
+            costs = distances + overlaps + 1.6 * (1 - scale) + 100 * (eye_clearances < 0.58 * size)
+            candidates.append((costs.min(), size, positions[costs.argmin()]))
+        rotation = composition.random.uniform(-0.16, 0.16)
+        for _, size, position in sorted(candidates, key=lambda candidate: candidate[0]):
+            # Motifs face right, so one in the right half is mirrored to look into the photo.
+            placement = Placement(position, size, rotation, is_mirrored=position[0] > scene.size[0] / 2)
+            layers = composition.move_into_frame(composition.create_sticker(self.motif, placement), size)
+            if composition.add_element(self.motif, layers, min_visible_fraction=0.8, max_face_fraction=1):
+                return True
+        return False
+
+
+class EndStep(BaseModel, extra="forbid"):
+    """A motif at the end of the guide, or at both ends. With `max_pitch` it faces the direction of travel."""
+
+    type: Literal["end"]
+    motif: str
+    size: float
+    is_at_both_ends: bool = False
+    max_pitch: float | None = None
+    # The distance from the end of the guide to the motif's centre, as a multiple of its size.
+    lead: float = 0.35
+
+    def draw(self, composition: Composition) -> bool:
+        [curve] = composition.create_curves()
+        size = float(
+            np.clip(0.34 * measure_length(curve), 0.6 * self.size * composition.unit, self.size * composition.unit)
+        )
+        results = [
+            self._add_at_end(composition, path, size) for path in ([curve[::-1], curve][not self.is_at_both_ends :])
+        ]
+        return all(results)
+
+    def _add_at_end(self, composition: Composition, curve: FloatArray, size: float) -> bool:
+        delta_x, delta_y = curve[-1] - curve[max(0, len(curve) - round(0.4 * size) - 2)]
+        angle = float(np.arctan2(delta_y, delta_x))
+        for scale in (1, 0.75):
+            position = curve[-1] + self.lead * scale * size * np.array([np.cos(angle), np.sin(angle)])
+            placement = Placement(position, scale * size, composition.random.uniform(-0.1, 0.1))
+            if self.max_pitch is not None:
+                placement = Placement.create_heading(position, scale * size, angle, self.max_pitch)
+            layers = composition.move_into_frame(composition.create_sticker(self.motif, placement), size)
+            # The motif ends the drawing, so it comes in front when the subject would hide it.
+            if composition.add_element(self.motif, layers, min_visible_fraction=0.8) or composition.add_element(
+                self.motif, layers, is_behind_subject=False
+            ):
+                return True
+        return False
+
+
+class HeadwearStep(BaseModel, extra="forbid"):
+    """A motif that fits and tilts with each head. Near the top of the frame it sits lower, then shrinks."""
+
+    type: Literal["headwear"]
+    motif: str
+
+    def draw(self, composition: Composition) -> bool:
+        return sum(self._add_to_head(composition, head) for head in composition.target.heads) > 0
+
+    def _add_to_head(self, composition: Composition, head: Head) -> bool:
+        down = np.array([0.0, 1.0]) @ create_rotation(head.rotation)
+        width = max(head.width, min(MIN_HEADWEAR_WIDTH * composition.unit, 1.5 * head.width))
+        for scale, sink in product((1, 0.86, 0.72, 0.58), np.linspace(0, head.max_sink, 3)):
+            layers = composition.create_sticker(
+                self.motif, Placement(head.top + sink * down, scale * width, head.rotation)
+            )
+            if composition.add_element(
+                self.motif, composition.move_into_frame(layers, 0.04 * width), max_face_fraction=1
+            ):
+                return True
+        return False
+
+
+class FacePairStep(BaseModel, extra="forbid"):
+    """A mirrored pair of motifs on each frontal face. `offset` from the nose and `size` are multiples of the face."""
+
+    type: Literal["face_pair"]
+    motif: str
+    offset: tuple[float, float]
+    size: float
+    is_behind_subject: bool = False
+    is_required: bool = False
+
+    def draw(self, composition: Composition) -> bool:
+        added_count = 0
+        for head, side in product(composition.target.heads, (-1, 1)):
+            face = head.face
+            if face is None or not face.is_frontal or (self.is_behind_subject and not composition.scene.subject.any()):
+                continue
+            offset = np.multiply(self.offset, (side, 1)) * face.size @ create_rotation(face.rotation)
+            origin = face.eye_center + (face.mouth - face.eye_center) / 2
+            placement = Placement(origin + offset, self.size * face.size, face.rotation, is_mirrored=side < 0)
+            added_count += composition.add_element(
+                self.motif,
+                composition.create_sticker(self.motif, placement),
+                is_behind_subject=self.is_behind_subject,
+                min_visible_fraction=0.3,
+                max_face_fraction=1,
+            )
+        return added_count > 0 or not self.is_required
+
+
+class ScatterStep(BaseModel, extra="forbid"):
+    """Small motifs spread evenly through the free space around what is already drawn."""
+
+    type: Literal["scatter"]
+    motifs: list[str]
+    count: int = 5
+    size: float = 7.5
+    reach: float = 4
+
+    def draw(self, composition: Composition) -> bool:
+        target, scene, unit = composition.target, composition.scene, composition.unit
+        obstacles = composition.painted_area | scene.face_area
+        if not target.is_on_subject:
+            obstacles |= scene.subject
+        if target.enclosure is not None:
+            obstacles |= target.enclosure.mask
+        low, high = measure_bounds([layer for element in composition.elements for layer in element.layers])
+        max_size = float(np.clip(0.34 * (high - low).max(), 0.7 * self.size * unit, self.size * unit))
+        positions = _list_pixels(compute_distance_to(composition.painted_area) < max_size / 2 + self.reach * unit)
+        clearances = sample_pixels(composition.compute_clearance(obstacles), positions)
+        separations = np.full(len(positions), float(scene.size.max()))
+        sizes = max_size * np.resize([1, 0.7, 0.9, 0.6, 0.8], self.count)
+        for name, size in zip(islice(cycle(self.motifs), self.count), sizes, strict=True):
+            # The position farthest from the earlier ones, with some noise, gives an even but irregular spread.
+            scores = separations * composition.random.uniform(0.8, 1, len(positions))
+            scores[(clearances < 0.55 * size + unit) | (separations < 1.3 * max_size)] = 0
+            if scores.any():
+                position = positions[scores.argmax()]
+                placement = Placement(position, size, composition.random.uniform(-0.3, 0.3))
+                composition.add_element(name, composition.create_sticker(name, placement))
+                separations = np.minimum(separations, np.linalg.norm(positions - position, axis=1))
+        return True
+
+
+def _list_pixels(mask: Mask) -> FloatArray:
+    return np.argwhere(mask[::SEARCH_STRIDE, ::SEARCH_STRIDE])[:, ::-1].astype(np.float64) * SEARCH_STRIDE

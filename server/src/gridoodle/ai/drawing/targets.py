@@ -1,0 +1,165 @@
+"""Relates a stroke to the photo: the heads that it crowns, the object that it encloses, the region that it lies in."""
+
+from dataclasses import dataclass
+from enum import StrEnum
+
+import numpy as np
+
+from gridoodle.ai.drawing.curves import create_rotation, sample_pixels
+from gridoodle.ai.drawing.strokes import Stroke
+from gridoodle.vision.arrays import FloatArray, Mask
+from gridoodle.vision.detector import Face
+from gridoodle.vision.masks import compute_distance_to, dilate, erode, fill_polygon, split_components
+from gridoodle.vision.saliency import measure_edge_support, measure_solidity, run_grabcut
+from gridoodle.vision.scene import Scene
+
+MAX_HEAD_ROTATION = 0.55
+MIN_REGION_FRACTION = 0.35
+
+
+class Setting(StrEnum):
+    HEAD = "head"
+    FACE = "face"
+    OBJECT = "object"
+    LARGE_LOOP = "large_loop"
+    SKY = "sky"
+    NIGHT = "night"
+    WATER = "water"
+    FOLIAGE = "foliage"
+    PLAIN = "plain"
+    ANY = "any"
+
+
+@dataclass(frozen=True)
+class Head:
+    """`face` is None for an animal or object. `max_sink` is how far below `top` headwear may sit."""
+
+    top: FloatArray
+    width: float
+    rotation: float
+    max_sink: float
+    face: Face | None
+
+
+@dataclass(frozen=True)
+class Enclosure:
+    """The object inside a loop. An outline follows `mask`, but only within `zone`."""
+
+    mask: Mask
+    zone: Mask
+
+
+@dataclass(frozen=True)
+class Target:
+    scene: Scene
+    stroke: Stroke
+    # 1% of the photo's typical edge in pixels. Recipes give their lengths in this unit.
+    unit: float
+    heads: list[Head]
+    enclosure: Enclosure | None
+    is_on_subject: bool
+    settings: frozenset[Setting]
+
+
+def find_target(scene: Scene, stroke: Stroke) -> Target:
+    unit = min(float(np.sqrt(scene.size.prod())), 1.3 * scene.short_edge) / 100
+    loop_area = np.zeros_like(scene.subject) if stroke.loop is None else fill_polygon(stroke.loop, scene.subject.shape)
+    is_large_loop = loop_area.sum() > (34 * unit) ** 2
+    heads, head_setting = _find_heads(scene, stroke, loop_area, unit)
+    enclosure = _find_enclosure(scene, loop_area, unit) if loop_area.sum() > (14 * unit) ** 2 else None
+    settings = {Setting.ANY, *_find_region_settings(scene, stroke, unit)}
+    if heads:
+        settings.add(head_setting)
+    if enclosure is not None:
+        settings.add(Setting.OBJECT)
+    if is_large_loop:
+        settings.add(Setting.LARGE_LOOP)
+    is_on_subject = bool(sample_pixels(scene.subject, stroke.points).mean() > 0.7)
+    return Target(scene, stroke, unit, heads, enclosure, is_on_subject, frozenset(settings))
+
+
+def _find_region_settings(scene: Scene, stroke: Stroke, unit: float) -> list[Setting]:
+    nearby = dilate(fill_polygon(stroke.points, scene.subject.shape), 6 * unit) & ~scene.subject
+    settings = [
+        Setting(region)
+        for region, mask in scene.regions.items()
+        if mask[nearby].sum() > MIN_REGION_FRACTION * nearby.sum() or mask.mean() > 0.6
+    ]
+    return settings or [Setting.PLAIN]
+
+
+def _find_heads(scene: Scene, stroke: Stroke, loop_area: Mask, unit: float) -> tuple[list[Head], Setting]:
+    """Return the heads that the stroke is drawn above (HEAD), or else the faces that it is on or around (FACE)."""
+    extent = stroke.size.max()
+    heads = [_estimate_head(face, scene.subject) for face in scene.faces]
+    heads_on_stroke = [
+        head
+        for head, face in zip(heads, scene.faces, strict=True)
+        if np.linalg.norm(stroke.center - face.center) < 0.5 * face.size and extent < 3 * face.size
+    ]
+    if heads_on_stroke:
+        return heads_on_stroke, Setting.FACE
+    if any(sample_pixels(loop_area, face.center[None])[0] for face in scene.faces):
+        return [], Setting.HEAD
+    heads_below = [head for head in heads if _is_above_head(stroke, head, unit)]
+    if not heads_below and not sample_pixels(scene.face_area, stroke.center[None])[0]:
+        head = _estimate_head_from_mask(scene, stroke, unit)
+        heads_below = [head] if head and _is_above_head(stroke, head, unit) else []
+    if not heads_below:
+        return [], Setting.HEAD
+    span = np.ptp([head.top[0] for head in heads_below])
+    max_extent = span + max(2.4 * heads_below[0].width, 30 * unit)
+    return (heads_below if extent < max_extent else []), Setting.HEAD
+
+
+def _is_above_head(stroke: Stroke, head: Head, unit: float) -> bool:
+    across, down = ((stroke.points - head.top) @ create_rotation(-head.rotation)).T
+    reach = max(head.width, 14 * unit)
+    is_near = (np.abs(across) < 0.3 * reach) & (down > -0.8 * reach) & (down < head.max_sink + 0.15 * reach)
+    return bool(is_near.any() and np.median(down) < head.max_sink + 0.3 * reach)
+
+
+def _estimate_head(face: Face, subject: Mask) -> Head:
+    """Follow the face's vertical axis to the edge of the subject mask, which accounts for the hair."""
+    rotation = float(np.clip(face.rotation, -MAX_HEAD_ROTATION, MAX_HEAD_ROTATION))
+    up = np.array([0.0, -1.0]) @ create_rotation(rotation)
+    heights = np.linspace(0.72, 1.0, 15) * face.size
+    is_inside = sample_pixels(subject, face.center + np.outer(heights, up))
+    height = float(heights[-1] if is_inside.all() else heights[is_inside.argmin()]) - 0.06 * face.size
+    return Head(face.center + up * height, 1.15 * face.size, rotation, height - 0.52 * face.size, face)
+
+
+def _estimate_head_from_mask(scene: Scene, stroke: Stroke, unit: float) -> Head | None:
+    """Treat the highest part of the subject below the stroke as a head, which covers pets, toys and food."""
+    half_width = max(stroke.size[0] / 2, 5 * unit)
+    tops = np.where(scene.subject.any(axis=0), scene.subject.argmax(axis=0), np.inf)
+    columns = np.flatnonzero((np.abs(np.arange(len(tops)) - stroke.center[0]) < half_width) & np.isfinite(tops))
+    if len(columns) < 4 * unit:
+        return None
+    cap_columns = columns[tops[columns] < np.quantile(tops[columns], 0.2) + 0.3 * half_width]
+    column = cap_columns[len(cap_columns) // 2]
+    top = np.array([column, tops[column]], np.float64)
+    # The head is the largest circle that fits into the mask and touches the top.
+    radii = np.arange(1.0, 30 * unit)
+    clearances = sample_pixels(compute_distance_to(~scene.subject), top + np.outer(radii, (0, 1)))
+    width = min(2 * radii[clearances > 0.75 * radii].max(initial=0), max(2.6 * half_width, 24 * unit))
+    if width < 4 * unit or top[1] < 2 * unit:
+        return None
+    central_columns = cap_columns[np.abs(cap_columns - column) <= max(0.3 * width, 2)]
+    slope = np.polyfit(central_columns, tops[central_columns], 1)[0] if len(central_columns) > 2 else 0
+    rotation = float(np.clip(np.arctan(slope), -0.3, 0.3))
+    return Head(top + np.array([0, 0.05 * width]), width, rotation, 0.15 * width, None)
+
+
+def _find_enclosure(scene: Scene, loop_area: Mask, unit: float) -> Enclosure | None:
+    everywhere = np.ones_like(loop_area)
+    components = [part for part in split_components(scene.subject, 0.05) if loop_area[part].mean() > 0.6]
+    if components:
+        return Enclosure(np.asarray(np.any(components, axis=0)), everywhere)
+    if any(sample_pixels(loop_area, face.center[None])[0] for face in scene.faces) and scene.subject.any():
+        zone = dilate(loop_area, 8 * unit)
+        return Enclosure(scene.subject, zone) if scene.subject[zone].mean() < 0.75 else None
+    # The loop tells GrabCut where an object is that the analysis of the whole photo did not find.
+    mask = run_grabcut(scene.image, foreground=erode(loop_area, 2 * unit), background=~dilate(loop_area, 3 * unit))
+    is_object = mask.sum() > 0.06 * loop_area.sum() and measure_solidity(mask) > 0.4
+    return Enclosure(mask, everywhere) if is_object and measure_edge_support(scene.image, mask) > 0.78 else None
