@@ -2,6 +2,7 @@
 
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
+from uuid import uuid4
 
 from sqlalchemy import make_url, text
 from sqlalchemy.ext.asyncio import AsyncConnection
@@ -13,6 +14,10 @@ DEFAULT_DATABASE_URL = "postgresql://postgres@127.0.0.1:5432/gridoodle"
 
 def replace_database_name(database_url: str, name: str) -> str:
     return make_url(database_url).set(database=name).render_as_string(hide_password=False)
+
+
+def create_temporary_database_url(database_url: str) -> str:
+    return replace_database_name(database_url, f"gridoodle_test_{uuid4().hex}")
 
 
 @asynccontextmanager

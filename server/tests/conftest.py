@@ -1,12 +1,11 @@
 import asyncio
 import os
-from uuid import uuid4
 
 import httpx
 import pytest
 from sqlalchemy import text
 
-from dev.database import DEFAULT_DATABASE_URL, create_database_if_missing, drop_database, replace_database_name
+from dev.database import DEFAULT_DATABASE_URL, create_database_if_missing, create_temporary_database_url, drop_database
 from dev.disk_storage import DiskStorage
 from dev.google import CLIENT_ID, FakeGoogle
 from dev.purchases import FakePurchaseVerifier
@@ -26,7 +25,7 @@ PUBLIC_URL = "https://gridoodle.test"
 
 @pytest.fixture(scope="session")
 async def migrated_database_url():
-    url = replace_database_name(os.environ.get("DATABASE_URL", DEFAULT_DATABASE_URL), f"gridoodle_test_{uuid4().hex}")
+    url = create_temporary_database_url(os.environ.get("DATABASE_URL", DEFAULT_DATABASE_URL))
     await create_database_if_missing(url)
     try:
         await asyncio.to_thread(migrate_database, url)

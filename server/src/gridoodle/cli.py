@@ -1,16 +1,84 @@
+"""The `gridoodle` command. Settings come from environment variables."""
+
+import asyncio
 import json
+import logging
+import sys
+from collections.abc import Awaitable, Callable, Iterator
+from contextlib import contextmanager
 from pathlib import Path
+from typing import Annotated, TypeVar
 
 import typer
+import uvicorn
+from pydantic import ValidationError
+from sqlalchemy.ext.asyncio import AsyncSession
 
+from gridoodle.database import create_engine, create_session_factory
+from gridoodle.migrate import migrate_database
+from gridoodle.moderation.schemas import ReportRecord
+from gridoodle.moderation.service import list_latest_reports
 from gridoodle.openapi import create_openapi_document
+from gridoodle.production import create_production_app
+from gridoodle.server import create_server_config
+from gridoodle.settings import DatabaseSettings
 
-cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
+Result = TypeVar("Result")
+
+cli = typer.Typer(help="Run and operate the Gridoodle server.", no_args_is_help=True, pretty_exceptions_enable=False)
 
 
-@cli.callback()
-def describe_commands() -> None:
-    """Run and operate the Gridoodle server."""
+@contextmanager
+def exit_on_invalid_settings() -> Iterator[None]:
+    """Name each missing or invalid variable, but never its value, which may be a secret."""
+    try:
+        yield
+    except ValidationError as error:
+        sys.exit("\n".join(f"{str(issue['loc'][0]).upper()}: {issue['msg']}" for issue in error.errors()))
+
+
+def get_database_url() -> str:
+    with exit_on_invalid_settings():
+        return DatabaseSettings().database_url
+
+
+def run_in_transaction(operation: Callable[[AsyncSession], Awaitable[Result]]) -> Result:
+    engine = create_engine(get_database_url())
+
+    async def run_and_dispose() -> Result:
+        try:
+            async with create_session_factory(engine).begin() as session:
+                return await operation(session)
+        finally:
+            await engine.dispose()
+
+    return asyncio.run(run_and_dispose())
+
+
+@cli.command("serve")
+def serve_api(
+    host: Annotated[str, typer.Option(envvar="API_HOST")] = "127.0.0.1",
+    port: Annotated[int, typer.Option(envvar="API_PORT")] = 8000,
+) -> None:
+    """Serve the API and run the scheduled jobs. Behind a proxy, set FORWARDED_ALLOW_IPS to the proxy's address."""
+    logging.basicConfig(format="%(asctime)s %(levelname)s %(name)s: %(message)s")
+    with exit_on_invalid_settings():
+        app = create_production_app()
+    uvicorn.Server(create_server_config(app, host=host, port=port)).run()
+
+
+@cli.command("migrate")
+def apply_migrations() -> None:
+    """Bring the database's schema up to date."""
+    migrate_database(get_database_url())
+
+
+@cli.command()
+def list_reports(limit: Annotated[int, typer.Option(min=1)] = 100) -> None:
+    """Print the latest abuse reports, one JSON object a line."""
+    for report in run_in_transaction(lambda session: list_latest_reports(session, limit)):
+        # json.dumps escapes all control and non-ASCII characters, so a reason cannot control the terminal.
+        typer.echo(json.dumps(ReportRecord.model_validate(report).model_dump(mode="json")))
 
 
 @cli.command()

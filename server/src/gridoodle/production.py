@@ -64,4 +64,4 @@ def create_production_app() -> FastAPI:
         purchase_verifier=RefusingPurchaseVerifier(),
         detector=MediaPipeDetector(settings.segmentation_model_path, settings.face_model_path),
     )
-    return create_app(settings, backends)
+    return create_app(settings, backends, should_schedule_jobs=True)

@@ -1,13 +1,18 @@
-from pathlib import Path
-
 from pydantic import SecretStr
-from pydantic_settings import BaseSettings
+from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
-class Settings(BaseSettings):
-    """Settings that every entry point needs. Each field is read from the environment variable of the same name."""
+class DatabaseSettings(BaseSettings):
+    """Each field is read from the environment variable of the same name."""
+
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
 
     database_url: str
+
+
+class Settings(DatabaseSettings):
+    """The settings that every entry point of the API needs."""
+
     public_url: str
     jwt_secret: SecretStr
     google_client_id: str
@@ -18,5 +23,3 @@ class Settings(BaseSettings):
     app_store_url: str | None = None
     play_store_url: str | None = None
     support_email: str | None = None
-    segmentation_model_path: Path | None = None
-    face_model_path: Path | None = None

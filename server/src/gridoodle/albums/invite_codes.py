@@ -29,8 +29,9 @@ def parse_invite_codes(text: str) -> list[str]:
         return [compact_text]
     if link_match := LINK_PATTERN.search(uppercase_text):
         return ["".join(link_match.groups())]
-    codes = ["".join(halves) for halves in SENTENCE_PATTERN.findall(uppercase_text)]
-    return sorted(codes[::-1], key=str.isalpha)[:MAX_CANDIDATE_COUNT]
+    # A code usually ends its sentence, and usually contains a digit.
+    codes = ["".join(halves) for halves in reversed(SENTENCE_PATTERN.findall(uppercase_text))]
+    return sorted(codes, key=str.isalpha)[:MAX_CANDIDATE_COUNT]
 
 
 def create_invite_url(public_url: str, invite_code: str) -> str:

@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from gridoodle.albums.expiry import get_expiry_time
+from gridoodle.albums.expiry import WARNING_AGE, get_expiry_time
 from gridoodle.albums.invite_codes import create_invite_url
 from gridoodle.albums.models import Album, Membership
 from gridoodle.albums.schemas import AlbumResponse, AlbumState, Member, Role
@@ -80,6 +80,7 @@ def describe_album(context: AppContext, album: Album, contents: AlbumContents) -
     now = context.clock.now()
     has_premium_member = any(user.is_premium(now) for _, user in contents.members)
     photo_count = len(contents.photos)
+    is_exempt = has_premium_member or album.originals_purged_at is not None or photo_count == 0
     return AlbumResponse(
         id=album.id,
         title=album.title,
@@ -92,6 +93,7 @@ def describe_album(context: AppContext, album: Album, contents: AlbumContents) -
         sequence=album.sequence,
         last_edit_at=album.last_edit_at,
         created_at=album.created_at,
+        warning_due_at=None if is_exempt else album.last_edit_at + WARNING_AGE,
         expires_at=None if has_premium_member else get_expiry_time(album),
         members=[describe_member(album, membership, user) for membership, user in contents.members],
         other_authors=[Person.from_user(user) for user in contents.other_authors.values()],

@@ -38,6 +38,7 @@ class AlbumResponse(ApiModel):
     sequence: int
     last_edit_at: datetime
     created_at: datetime
+    warning_due_at: datetime | None = Field(description="When members are warned. Null if cleanup does not apply.")
     expires_at: datetime | None = Field(description="When the originals are removed. Set once members are warned.")
     members: list[Member] = Field(description="In order of joining.")
     other_authors: list[Person] = Field(description="Link guests and former members with photos or doodles.")

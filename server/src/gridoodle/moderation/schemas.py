@@ -1,3 +1,4 @@
+from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
@@ -14,3 +15,9 @@ class ReportRequest(ApiModel):
     reason: Annotated[
         str, StringConstraints(strip_whitespace=True, min_length=1, max_length=1000, pattern=NO_NUL_PATTERN)
     ]
+
+
+class ReportRecord(ReportRequest):
+    id: UUID
+    reporter_id: UUID | None
+    created_at: datetime
