@@ -1,8 +1,16 @@
-import { FilterMode, MipmapMode, Skia, type SkColorFilter, type SkPaint, TileMode } from "@shopify/react-native-skia";
+import {
+  FilterMode,
+  MipmapMode,
+  Skia,
+  type SkColorFilter,
+  type SkImage,
+  type SkPaint,
+  TileMode,
+} from "@shopify/react-native-skia";
 
 import { AppError } from "@/services/api/errors";
 import { separateColorProfile } from "@/utils/color-profile";
-import type { Rect } from "@/utils/grid-layout";
+import type { Rect, Size } from "@/utils/grid-layout";
 
 import { drawWithPaint } from "./paint";
 
@@ -12,12 +20,7 @@ import { drawWithPaint } from "./paint";
  */
 export function drawWithImagePaint(content: Uint8Array, bounds: Rect, draw: (paint: SkPaint) => void): void {
   const { content: untaggedContent, gamutMatrix } = separateColorProfile(content);
-  const data = Skia.Data.fromBytes(untaggedContent);
-  const image = Skia.Image.MakeImageFromEncoded(data);
-  data.dispose();
-  if (!image) {
-    throw new AppError("unreadable_image", `Skia cannot decode an image with byteCount=${content.length}`);
-  }
+  const image = openImage(untaggedContent);
   const matrix = Skia.Matrix()
     .translate(bounds.x, bounds.y)
     .scale(bounds.width / image.width(), bounds.height / image.height());
@@ -50,4 +53,23 @@ function createGamutFilter(gamutMatrix: number[][]): SkColorFilter {
     part.dispose();
   }
   return filter;
+}
+
+/** Reads only the header of `content`. */
+export function readImageSize(content: Uint8Array): Size {
+  const image = openImage(content);
+  const size = { width: image.width(), height: image.height() };
+  image.dispose();
+  return size;
+}
+
+/** The pixels are decoded when the image is first drawn. */
+function openImage(content: Uint8Array): SkImage {
+  const data = Skia.Data.fromBytes(content);
+  const image = Skia.Image.MakeImageFromEncoded(data);
+  data.dispose();
+  if (!image) {
+    throw new AppError("unreadable_image", `Skia cannot decode an image with byteCount=${content.length}`);
+  }
+  return image;
 }

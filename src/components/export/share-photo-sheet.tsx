@@ -1,0 +1,139 @@
+import { router } from "expo-router";
+import { ActivityIndicator, useWindowDimensions, View } from "react-native";
+
+import { Badge } from "@/components/ui/badge";
+import { Button } from "@/components/ui/button";
+import { ListGroup, ListRow } from "@/components/ui/list-group";
+import { Sheet } from "@/components/ui/sheet";
+import { Skeleton } from "@/components/ui/skeleton";
+import { useAccount, useCurrentUser } from "@/hooks/use-account";
+import { useRevokeDoodleLink, useShareDoodleLink } from "@/hooks/use-doodle-link";
+import { type ImageOutput, type OutputTarget, useImageOutput } from "@/hooks/use-image-output";
+import { type PhotoState, usePhoto } from "@/hooks/use-photo";
+import { useServices } from "@/hooks/use-services";
+import type { ScenePhoto } from "@/rendering/render-scene";
+import { createExportFile, createFullResolutionFile } from "@/services/exports/export-files";
+import { createPhotoKeepsake } from "@/services/exports/keepsake";
+import { keepInReplayAlbum } from "@/services/replay/replay-album";
+import { colors } from "@/utils/colors";
+
+import { KeepsakePreview } from "./keepsake-preview";
+import { OutputButtons } from "./output-buttons";
+
+const PREVIEW_SCREEN_FRACTION = 0.24;
+
+export function SharePhotoSheet({ photoId }: { photoId: string }) {
+  const { photo, items, areItemsLoaded, kind, album } = usePhoto(photoId);
+  if (!photo) {
+    return (
+      <Sheet
+        title="This photo isn't available"
+        footer={<Button label="Go to Albums" onPress={() => router.dismissTo("/")} />}
+      />
+    );
+  }
+  if (!areItemsLoaded) {
+    return (
+      <Sheet title="Share photo">
+        <Skeleton className="h-64 bg-raised" />
+      </Sheet>
+    );
+  }
+  return <SharePhotoOptions photo={{ ...photo, items }} kind={kind} ownerId={album?.ownerId} />;
+}
+
+function SharePhotoOptions({
+  photo,
+  kind,
+  ownerId,
+}: {
+  photo: ScenePhoto;
+  kind: PhotoState["kind"];
+  ownerId?: string;
+}) {
+  const services = useServices();
+  const account = useAccount();
+  const output = useImageOutput();
+  const shareLink = useShareDoodleLink(photo.id);
+  const revokeLink = useRevokeDoodleLink(photo.id, ownerId === account.userId);
+  const previewHeight = useWindowDimensions().height * PREVIEW_SCREEN_FRACTION;
+  const keepsake = createPhotoKeepsake(photo);
+
+  function startOutput(target: OutputTarget): void {
+    output.outputImage(target, async (controls) => {
+      const file = await createExportFile(
+        { services, account },
+        { keepsake, resolution: "standard", albumId: null },
+        controls,
+      );
+      // Saving to the photo library sends nothing, so only sharing turns a draft into an upload.
+      if (kind === "draft" && target === "share") {
+        await keepInReplayAlbum(account, photo.id);
+      }
+      return file;
+    });
+  }
+
+  return (
+    <Sheet
+      title="Share photo"
+      subtitle={kind === "draft" ? "Sharing also keeps it in your Replay album." : undefined}
+      footer={<OutputButtons output={output} onPress={startOutput} />}
+    >
+      <View style={{ height: previewHeight }}>
+        <KeepsakePreview keepsake={keepsake} />
+      </View>
+      {kind !== "shared" && (
+        <ListGroup isRaised>
+          <ListRow
+            icon="link"
+            title="Send a doodle link"
+            subtitle="Friends can draw on this photo, and see nothing else."
+            trailing={shareLink.isPending && <ActivityIndicator aria-label="Making the link" color={colors.muted} />}
+            disabled={shareLink.isPending}
+            onPress={() => shareLink.mutate()}
+          />
+          <FullResolutionRow photo={photo} output={output} />
+          {kind === "album" && (
+            <ListRow
+              icon="linkOff"
+              title="Turn off the doodle link"
+              isDestructive
+              disabled={revokeLink.isPending}
+              onPress={() => revokeLink.mutate()}
+            />
+          )}
+        </ListGroup>
+      )}
+    </Sheet>
+  );
+}
+
+function FullResolutionRow({ photo, output }: { photo: ScenePhoto; output: ImageOutput }) {
+  const services = useServices();
+  const account = useAccount();
+  const { isPremium } = useCurrentUser();
+  const { original } = photo;
+
+  function saveFullResolution(): void {
+    if (!isPremium) {
+      router.replace("/premium?feature=export");
+    } else if (original) {
+      output.outputImage("save", (controls) =>
+        createFullResolutionFile({ services, account }, photo, original, controls),
+      );
+    }
+  }
+
+  return (
+    <ListRow
+      icon="save"
+      iconColor="premium"
+      title="Save in full resolution"
+      subtitle={original ? undefined : "This photo's original isn't available."}
+      trailing={!isPremium && <Badge label="Premium" color="premium" icon="lock" />}
+      disabled={!original || output.progress !== null}
+      onPress={saveFullResolution}
+    />
+  );
+}

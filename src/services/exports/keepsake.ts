@@ -1,0 +1,83 @@
+import { createCollageScene } from "@/rendering/collage";
+import type { PaperThemeName } from "@/rendering/paper";
+import { createPhotoScene } from "@/rendering/photo";
+import type { Scene, ScenePhoto } from "@/rendering/render-scene";
+import { createScrapbookScene } from "@/rendering/scrapbook";
+import type { ExportFormat } from "@/services/api/types";
+import { createFingerprint, createPhotoFingerprint } from "@/services/rendered-images/fingerprint";
+import type { ItemsByPhotoId } from "@/services/sync/state";
+import type { AlbumView } from "@/services/sync/types";
+import { formatDateRange } from "@/utils/date-range";
+import { formatNames } from "@/utils/text";
+
+export const FORMAT_LABELS: Record<ExportFormat, string> = {
+  photo: "Photo",
+  collage: "Collage",
+  scrapbook: "Scrapbook",
+};
+
+/** One exportable picture. Two keepsakes with the same `fingerprint` have the same pixels. */
+export interface Keepsake {
+  format: ExportFormat;
+  scene: Scene;
+  fingerprint: string;
+}
+
+export interface KeepsakeOptions {
+  format: ExportFormat;
+  /** Applies to the photo format. */
+  photoId: string;
+  /** Applies to the scrapbook format. */
+  themeName: PaperThemeName;
+}
+
+export function createPhotoKeepsake(photo: ScenePhoto): Keepsake {
+  return {
+    format: "photo",
+    scene: createPhotoScene(photo, { isCropped: false }),
+    fingerprint: createPhotoFingerprint(photo),
+  };
+}
+
+export function createAlbumKeepsake(
+  album: AlbumView,
+  itemsByPhotoId: ItemsByPhotoId,
+  { format, photoId, themeName }: KeepsakeOptions,
+): Keepsake {
+  const photos = album.photos.map((photo) => ({ ...photo, items: itemsByPhotoId.get(photo.id) ?? [] }));
+  if (format === "photo") {
+    const photo = photos.find(({ id }) => id === photoId);
+    if (!photo) {
+      throw new Error(`albumId=${album.id} has no photo with photoId=${photoId}`);
+    }
+    return createPhotoKeepsake(photo);
+  }
+  const photoFingerprints = photos.map(createPhotoFingerprint);
+  if (format === "collage") {
+    return { format, scene: createCollageScene(photos), fingerprint: createFingerprint(photoFingerprints) };
+  }
+
+  const names = new Map(
+    [...album.members, ...album.otherAuthors].map(({ id, displayName }) => [id, getFirstName(displayName)]),
+  );
+  const contributorIds = new Set(
+    photos.flatMap(({ addedBy, items }) => [addedBy, ...items.map((item) => item.authorId)]),
+  );
+  const addedTimes = photos.map(({ addedAt }) => Date.parse(addedAt));
+  const prints = photos.map((photo) => ({ photo, caption: names.get(photo.addedBy) ?? "" }));
+  const page = {
+    title: album.title,
+    contributors: `by ${formatNames([...contributorIds].flatMap((id) => names.get(id) ?? []))}`,
+    dates: formatDateRange(Math.min(...addedTimes), Math.max(...addedTimes)),
+    themeName,
+  };
+  return {
+    format,
+    scene: createScrapbookScene({ ...page, prints }),
+    fingerprint: createFingerprint([photoFingerprints, page, prints.map(({ caption }) => caption)]),
+  };
+}
+
+function getFirstName(displayName: string): string {
+  return displayName.trim().split(/\s+/)[0] ?? "";
+}
