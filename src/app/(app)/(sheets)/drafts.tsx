@@ -1,0 +1,1 @@
+export { DraftsSheet as default } from "@/components/replay/drafts-sheet";
