@@ -40,6 +40,8 @@ interface ListRowProps {
   leading?: ReactNode;
   trailing?: ReactNode;
   hasChevron?: boolean;
+  /** Makes the row a radio button. */
+  isChecked?: boolean;
   isDestructive?: boolean;
   disabled?: boolean;
   onPress?: () => void;
@@ -53,6 +55,7 @@ export function ListRow({
   leading,
   trailing,
   hasChevron,
+  isChecked,
   isDestructive,
   disabled,
   onPress,
@@ -71,11 +74,18 @@ export function ListRow({
         )}
       </View>
       {trailing}
+      {isChecked && <Icon name="check" color="primary" />}
       {hasChevron && <Icon name="chevronRight" size={18} color="muted" />}
     </View>
   );
   return onPress ? (
-    <PressableScale disabled={disabled} onPress={onPress} className={mergeClassNames(disabled && "opacity-50")}>
+    <PressableScale
+      role={isChecked === undefined ? "button" : "radio"}
+      aria-checked={isChecked}
+      disabled={disabled}
+      onPress={onPress}
+      className={mergeClassNames(disabled && "opacity-50")}
+    >
       {content}
     </PressableScale>
   ) : (

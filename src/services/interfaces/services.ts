@@ -1,3 +1,6 @@
+import type { Client } from "@/services/api/generated/client";
+
+import type { Billing } from "./billing";
 import type { Camera, PhotoPicker } from "./camera";
 import type { Feedback } from "./feedback";
 import type { FileStore } from "./files";
@@ -5,6 +8,7 @@ import type { IdentityProvider } from "./identity";
 import type { ImageConverter } from "./image-converter";
 import type { Navigation } from "./navigation";
 import type { AppLifecycle, Network } from "./network";
+import type { Notifications } from "./notifications";
 import type { Permissions } from "./permissions";
 import type { PhotoLibrary } from "./photo-library";
 import type { Sharing } from "./sharing";
@@ -18,6 +22,8 @@ export interface Services {
   /** The phone's IANA timezone. */
   getTimezone(): string;
   createUuid(): string;
+  /** `api` is the signed-in account's client. */
+  createBilling(api: Client): Billing;
   openDatabase(name: string): Promise<SqlDatabase>;
   /** Reads a bundled asset, such as a font, by the value that importing it gives. */
   readAsset(assetModule: number): Promise<Uint8Array>;
@@ -35,5 +41,6 @@ export interface Services {
   imageConverter: ImageConverter;
   sharing: Sharing;
   feedback: Feedback;
+  notifications: Notifications;
   navigation: Navigation;
 }

@@ -1,0 +1,4 @@
+declare module "*.png" {
+  const assetModule: number;
+  export default assetModule;
+}
