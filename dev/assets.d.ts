@@ -1,0 +1,9 @@
+declare module "*.wasm" {
+  const url: string;
+  export default url;
+}
+
+declare module "*.woff2" {
+  const url: string;
+  export default url;
+}
