@@ -44,6 +44,8 @@ const MESSAGES: Record<string, string> = {
   missing_file: "This image's file is no longer on your phone.",
   image_unavailable: IMAGE_GONE,
   object_not_found: IMAGE_GONE,
+  asset_missing: "That photo is no longer in your library.",
+  cloud_download_failed: "Couldn't download this photo from iCloud. Check your connection.",
 
   foreign_doodle: "You can only change your own doodles.",
   doodle_not_found: "This doodle no longer exists.",
@@ -60,6 +62,8 @@ const MESSAGES: Record<string, string> = {
   premium_required: "This needs Premium.",
   ai_limit_reached: "Monthly AI limit reached.",
   ai_job_not_found: "The AI doodle didn't finish. Try again.",
+  ai_job_failed: "That doodle didn't work out. It wasn't counted.",
+  ai_job_pending: "This doodle is taking longer than usual.",
   purchases_unavailable: "Premium can't be bought yet. You haven't been charged.",
   purchase_refused: "The purchase didn't go through. You're still on the free plan.",
   receipt_already_used: "This purchase belongs to another account.",
