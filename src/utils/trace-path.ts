@@ -50,6 +50,11 @@ export function extendCoverage(
   });
 }
 
+export function countCoveredTenths(coverage: readonly boolean[]): number {
+  "worklet";
+  return Math.floor((10 * coverage.filter(Boolean).length) / POINT_COUNT);
+}
+
 export function isTraceComplete(coverage: readonly boolean[]): boolean {
   "worklet";
   return coverage.filter(Boolean).length / POINT_COUNT >= REQUIRED_COVERAGE;

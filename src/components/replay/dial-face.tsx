@@ -13,7 +13,7 @@ const SIDE_MONTH_COUNT = 6;
 const TICKS_PER_MONTH = 4;
 const RIM_INSET = 12;
 const LABEL_INSET = 35;
-const LABEL_WIDTH = 52;
+const LABEL_WIDTH = 60;
 
 interface DialFaceProps {
   geometry: DialGeometry;
@@ -59,7 +59,16 @@ export function DialFace({ geometry: { centerX, radius }, months, position, cent
       {months.slice(firstIndex, centerIndex + SIDE_MONTH_COUNT + 1).map(({ month }, offset) => {
         const index = firstIndex + offset;
         const isFirstOfYear = months[index + 1]?.month.slice(0, 4) !== month.slice(0, 4);
-        return <MonthLabel key={month} {...{ month, isFirstOfYear, index, position, radius }} />;
+        return (
+          <MonthLabel
+            key={month}
+            month={month}
+            isFirstOfYear={isFirstOfYear}
+            index={index}
+            position={position}
+            radius={radius}
+          />
+        );
       })}
       <View className="mt-2.5 h-6 w-1 rounded-full bg-primary" />
     </View>
@@ -88,8 +97,11 @@ function MonthLabel({ index, position, radius, month, isFirstOfYear }: MonthLabe
       className="absolute top-0 items-center"
       style={[{ width: LABEL_WIDTH, height: 2 * radius, paddingTop: LABEL_INSET }, style]}
     >
-      <AppText variant="caption" maxFontSizeMultiplier={1} className={isFirstOfYear ? "font-semibold" : "text-muted"}>
-        {formatMonth(month, isFirstOfYear ? "YYYY" : "MMM")}
+      <AppText
+        maxFontSizeMultiplier={1}
+        className={isFirstOfYear ? "text-[12px] font-semibold" : "text-[13px] text-muted"}
+      >
+        {formatMonth(month, isFirstOfYear ? "MMM ’YY" : "MMM")}
       </AppText>
     </Animated.View>
   );

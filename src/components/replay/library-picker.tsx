@@ -80,7 +80,7 @@ function GrantedPhotos({ albumId, cellIndex, isAccessLimited }: LibraryPickerPro
       {isAccessLimited && (
         <View className="flex-row items-center gap-3">
           <AppText variant="detail" className="flex-1 text-secondary" maxFontSizeMultiplier={1.3}>
-            Gridoodle sees only the photos you selected.
+            Only the photos you selected
           </AppText>
           <SelectMoreButton library={library} isCompact />
         </View>

@@ -112,11 +112,14 @@ export function MonthDial({ months, selectedIndex, isComplete, isCompact, onSele
         style={{ height: (isCompact ? 104 : 122) + bottomPadding }}
       >
         <DialFace geometry={geometry} months={months} position={position} centerIndex={centerIndex} />
-        <View className="pointer-events-none items-center" style={{ marginTop: isCompact ? 60 : 64 }}>
-          <AppText variant={isCompact ? "label" : "heading"} role="none" maxFontSizeMultiplier={1.1}>
+        <View className="pointer-events-none items-center" style={{ marginTop: isCompact ? 60 : 66 }}>
+          <AppText
+            className={isCompact ? "text-[17px] font-bold" : "text-heading font-bold tracking-tight"}
+            maxFontSizeMultiplier={1.1}
+          >
             {formatMonth(month)}
           </AppText>
-          <AppText variant="caption" className="text-muted" maxFontSizeMultiplier={1.1}>
+          <AppText className="text-[13px] text-muted" maxFontSizeMultiplier={1.1}>
             {countText}
           </AppText>
         </View>

@@ -60,13 +60,15 @@ export function OpenedCard({ card, title, height, isCompact, isBusy, onPress, on
           </View>
         </View>
         <View className="flex-1 gap-0.5">
-          <AppText variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.1} className="text-paper-ink/70">
+          <AppText numberOfLines={1} maxFontSizeMultiplier={1.1} className="text-[13px] text-paper-ink/70">
             {title}
           </AppText>
           <AppText
             numberOfLines={1}
             maxFontSizeMultiplier={1.1}
-            className={isCompact ? "font-display text-paper-ink" : "font-display text-heading text-paper-ink"}
+            className={
+              isCompact ? "font-display text-[19px] text-paper-ink" : "font-display text-heading text-paper-ink"
+            }
           >
             {date}
           </AppText>
@@ -79,10 +81,9 @@ export function OpenedCard({ card, title, height, isCompact, isBusy, onPress, on
           >
             {!isCompact && <Icon name={context?.album ? "check" : "pen"} size={16} color="onPrimary" />}
             <AppText
-              variant="detail"
               numberOfLines={1}
               maxFontSizeMultiplier={1.1}
-              className="shrink font-semibold text-on-primary"
+              className="shrink text-[15px] font-semibold text-on-primary"
             >
               {getActionText()}
             </AppText>

@@ -63,7 +63,7 @@ function SelectionMark({ selectionIndex }: { selectionIndex: number }) {
         )}
       >
         {isSelected && (
-          <AppText variant="caption" maxFontSizeMultiplier={1} className="font-bold text-on-primary">
+          <AppText maxFontSizeMultiplier={1} className="text-[13px] font-bold text-on-primary">
             {selectionIndex + 1}
           </AppText>
         )}

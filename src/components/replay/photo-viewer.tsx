@@ -52,13 +52,15 @@ export function PhotoViewer({ month, initialIndex }: { month: Month; initialInde
       <View className="flex-1" onLayout={onLayout}>
         {photo && size ? (
           <FlashList
+            // A new width, as when a phone unfolds, would leave the scroll offset between two photos.
+            key={size.width}
             horizontal
             pagingEnabled
             scrollEnabled={!loader.isBusy}
             showsHorizontalScrollIndicator={false}
             maintainVisibleContentPosition={{ disabled: true }}
             data={photos}
-            initialScrollIndex={Math.min(initialIndex, photos.length - 1)}
+            initialScrollIndex={index}
             keyExtractor={({ id }) => id}
             onScroll={({ nativeEvent }) => setScrolledIndex(Math.round(nativeEvent.contentOffset.x / size.width))}
             onScrollBeginDrag={loader.cancelLoad}
@@ -79,7 +81,7 @@ export function PhotoViewer({ month, initialIndex }: { month: Month; initialInde
       <View className="gap-3 px-4 pt-3">
         <SyncBanner />
         <AppText variant="caption" className="text-center text-muted" maxFontSizeMultiplier={1.4}>
-          {isInCloud ? "Stored in iCloud. Import downloads it first." : "Import adds it to your private Replay album."}
+          {isInCloud ? "Import downloads it from iCloud first." : "Imports go to your private Replay album."}
         </AppText>
         <View className="flex-row gap-3">
           <Button

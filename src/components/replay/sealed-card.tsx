@@ -18,6 +18,7 @@ import type { Size } from "@/utils/grid-layout";
 import type { Day } from "@/utils/local-dates";
 import type { Point } from "@/utils/point-codec";
 import {
+  countCoveredTenths,
   createTracePath,
   extendCoverage,
   getCoveredPathData,
@@ -33,7 +34,6 @@ const AnimatedPath = Animated.createAnimatedComponent(Path);
 const TEAR_MILLISECONDS = 750;
 const KNOB_SIZE = 22;
 const POINTS_PER_DOT = 3;
-const POINTS_PER_HAPTIC = 10;
 
 interface SealedCardProps {
   day: Day;
@@ -77,11 +77,10 @@ export function SealedCard({ day, title, size, isCompact, onOpen }: SealedCardPr
     },
     onUpdate({ x, y }) {
       "worklet";
-      const countSteps = (points: boolean[]) => Math.floor(points.filter(Boolean).length / POINTS_PER_HAPTIC);
       const newCoverage = extendCoverage(path, coverage.get(), lastTouch.get(), { x, y });
       if (isTraceComplete(newCoverage)) {
         tearCard();
-      } else if (countSteps(newCoverage) > countSteps(coverage.get())) {
+      } else if (countCoveredTenths(newCoverage) > countCoveredTenths(coverage.get())) {
         scheduleOnRN(playHaptic, "tick");
       }
       coverage.set(newCoverage);
@@ -121,7 +120,10 @@ export function SealedCard({ day, title, size, isCompact, onOpen }: SealedCardPr
                 Today’s card
               </AppText>
             )}
-            <AppText maxFontSizeMultiplier={1} className={isCompact ? "font-display" : "font-display text-heading"}>
+            <AppText
+              maxFontSizeMultiplier={1}
+              className={isCompact ? "font-display text-[17px]" : "font-display text-heading"}
+            >
               {title}
             </AppText>
           </View>
@@ -157,7 +159,7 @@ export function SealedCard({ day, title, size, isCompact, onOpen }: SealedCardPr
 
 function TraceHint({ label = "Trace the line to open", className }: { label?: string; className: string }) {
   return (
-    <AppText variant="caption" maxFontSizeMultiplier={1} className={`absolute font-medium ${className}`}>
+    <AppText maxFontSizeMultiplier={1} className={`absolute text-[13px] font-medium ${className}`}>
       {label}
     </AppText>
   );

@@ -1,0 +1,52 @@
+import type { Page } from "@playwright/test";
+
+import { expect } from "./fixtures";
+
+export const REPLAY_OPTIONS = { path: "/replay", permissions: { photos: "granted" } } as const;
+
+async function dragPointer(page: Page, points: { x: number; y: number }[]): Promise<void> {
+  await page.mouse.move(points[0]!.x, points[0]!.y);
+  await page.mouse.down();
+  for (const { x, y } of points.slice(1)) {
+    await page.mouse.move(x, y);
+  }
+  // A pause before lifting leaves the gesture without velocity.
+  await page.waitForTimeout(350);
+  await page.mouse.move(points.at(-1)!.x + 1, points.at(-1)!.y);
+  await page.mouse.up();
+}
+
+/** Turns the dial clockwise, towards older months. */
+export async function turnDial(page: Page, monthCount: number): Promise<void> {
+  const box = (await page.getByRole("slider", { name: "Month" }).boundingBox())!;
+  const points = Array.from({ length: 11 }, (_, index) => {
+    const angle = ((index / 10 - 0.5) * monthCount * 12 * Math.PI) / 180;
+    return { x: box.x + box.width / 2 + 250 * Math.sin(angle), y: box.y + box.width * 0.74 - 250 * Math.cos(angle) };
+  });
+  await dragPointer(page, points);
+}
+
+/** Follows the card's dots between two fractions of the line. */
+export async function traceCard(page: Page, start = 0, end = 1): Promise<void> {
+  const card = page.getByRole("button", { name: /^Today's card: [^,]*$/ });
+  await expect(card).toBeVisible();
+  const box = (await card.boundingBox())!;
+  const pathData = (await page.getByTestId("trace-dots").getAttribute("d"))!;
+  const dots = Array.from(pathData.matchAll(/M(\S+) ([^h]+)/g), ([, x, y]) => ({
+    x: box.x + Number(x),
+    y: box.y + Number(y),
+  }));
+  await dragPointer(page, dots.slice(Math.floor(start * dots.length), Math.ceil(end * dots.length)));
+}
+
+/** Draws one stroke in the middle of the canvas. */
+export async function drawStroke(page: Page): Promise<void> {
+  await expect(page.getByRole("button", { name: "Keep", exact: true })).toBeVisible();
+  await expect(async () => {
+    await dragPointer(
+      page,
+      Array.from({ length: 16 }, (_, index) => ({ x: 100 + index * 12, y: 400 + 30 * Math.sin(index / 2) })),
+    );
+    await expect(page.getByRole("button", { name: "Undo", exact: true })).toBeEnabled({ timeout: 3000 });
+  }).toPass();
+}
