@@ -10,6 +10,13 @@ export type MovableData = Exclude<DoodleData, { type: "stroke" }>;
 
 export type DoodleTransform = MovableData["transform"];
 
+/** A decoded stroke. `points` are on the grid. */
+export interface Stroke {
+  color: string;
+  width: number;
+  points: readonly Point[];
+}
+
 /** The photo's size in length units, which are 1/4096 of its short edge. All doodles are drawn in this space. */
 export function getSpaceSize(photoSize: Size): Size {
   const scale = GRID_SIZE / Math.min(photoSize.width, photoSize.height);

@@ -73,6 +73,7 @@ export function drawArtwork(
 }
 
 export function disposeArtwork({ shapes, paragraph, subjectPath }: Artwork): void {
+  "worklet";
   for (const shape of shapes) {
     shape.path.dispose();
   }

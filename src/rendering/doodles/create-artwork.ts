@@ -3,6 +3,7 @@ import { Skia, type SkPath } from "@shopify/react-native-skia";
 import type { FontName } from "@/rendering/fonts";
 import type { RenderResources } from "@/rendering/resources";
 import { createParagraph, getParagraphSize } from "@/rendering/text";
+import { NOMINAL_VIEW_SCALE } from "@/utils/canvas/view";
 import {
   type DoodleDataOf,
   expandRect,
@@ -24,8 +25,8 @@ export const TEXT_FONT_SIZES: Record<FontName, number> = { handwriting: 44, mark
 export const TEXT_LINE_HEIGHT = 42;
 
 // Text is laid out at a usual font size and then scaled, because Skia caches no glyph above 256 pixels.
-const TEXT_UNIT_SIZE = GRID_SIZE / 360;
-const TEXT_WRAP_WIDTH = 310;
+const TEXT_UNIT_SIZE = 1 / NOMINAL_VIEW_SCALE;
+export const TEXT_WRAP_WIDTH = 310;
 const TEXT_PADDING = { x: 14, y: 4 };
 const TEXT_CORNER_RADIUS = 14;
 const EMOJI_FONT_SIZE = 72;

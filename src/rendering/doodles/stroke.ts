@@ -1,18 +1,10 @@
 import { type SkCanvas, Skia } from "@shopify/react-native-skia";
 
-import { convertGridToSpace } from "@/utils/doodle-geometry";
+import { convertGridToSpace, type Stroke } from "@/utils/doodle-geometry";
 import type { Size } from "@/utils/grid-layout";
 import { getInkOutline } from "@/utils/ink";
-import type { Point } from "@/utils/point-codec";
 
 import { paintPath } from "./shapes";
-
-/** A decoded stroke. `points` are on the grid. */
-export interface Stroke {
-  color: string;
-  width: number;
-  points: readonly Point[];
-}
 
 /** Draws finished and in-progress strokes alike, on either thread, so that ink does not shift on release. */
 export function drawStroke(canvas: SkCanvas, { color, width, points }: Stroke, space: Size): void {

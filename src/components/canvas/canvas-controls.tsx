@@ -1,0 +1,87 @@
+import { Banner } from "@/components/ui/banner";
+import { openPremium } from "@/hooks/canvas/open-premium";
+import type { CanvasEditor, CanvasTool, OpenPhoto } from "@/hooks/canvas/use-canvas-editor";
+
+import { AiControls } from "./ai-controls";
+import type { Overlay } from "./canvas-overlay";
+import { PenOptions } from "./pen-options";
+import { PhotoRow } from "./photo-row";
+import { SelectionControls } from "./selection-controls";
+import { ControlRow, RowText, Stepper } from "./stepper";
+import { Toolbar, type ToolbarAction } from "./toolbar";
+
+interface CanvasControlsProps {
+  openPhoto: OpenPhoto;
+  editor: CanvasEditor;
+  tool: CanvasTool;
+  canCrop: boolean;
+  onToolChange: (tool: CanvasTool) => void;
+  onOpenOverlay: (overlay: Overlay) => void;
+  onStepPhoto: (step: 1 | -1) => void;
+}
+
+function ToolRows({ openPhoto, editor, tool, canCrop, onToolChange, onOpenOverlay, onStepPhoto }: CanvasControlsProps) {
+  const { items, areItemsLoaded, photo } = openPhoto;
+  if (tool === "ai") {
+    return <AiControls photoId={photo.id} editor={editor} onClose={() => onToolChange("pen")} />;
+  }
+  if (editor.selection) {
+    return (
+      <SelectionControls
+        editor={editor}
+        selection={editor.selection}
+        onEditText={(itemId, data) => onOpenOverlay({ type: "editText", itemId, data })}
+      />
+    );
+  }
+  const emptyHint = areItemsLoaded ? "No doodles here yet" : "Loading doodles…";
+  return (
+    <>
+      <PhotoRow openPhoto={openPhoto} playback={editor.playback} canCrop={canCrop} onStepPhoto={onStepPhoto} />
+      {tool === "pen" ? (
+        <ControlRow className="px-0">
+          <PenOptions {...editor.pen} onOpenPalette={() => onOpenOverlay({ type: "palette" })} />
+        </ControlRow>
+      ) : (
+        <ControlRow>
+          <Stepper noun="doodle" isDisabled={items.length === 0} onStep={editor.stepSelection}>
+            <RowText className="flex-1">{items.length === 0 ? emptyHint : "Tap a doodle to select it"}</RowText>
+          </Stepper>
+        </ControlRow>
+      )}
+    </>
+  );
+}
+
+/** Everything under the photo. */
+export function CanvasControls(props: CanvasControlsProps) {
+  const { openPhoto, editor, tool, onToolChange, onOpenOverlay } = props;
+
+  function handleAction(action: ToolbarAction): void {
+    editor.selectItem(null);
+    editor.playback.stopPlayback();
+    if (action === "pen" || action === "select" || action === "ai") {
+      onToolChange(action);
+    } else {
+      onToolChange(tool === "ai" ? "pen" : tool);
+      onOpenOverlay({ type: action });
+    }
+  }
+
+  return (
+    <>
+      <ToolRows {...props} />
+      {openPhoto.isReadOnly ? (
+        <Banner
+          icon="lock"
+          color="premium"
+          className="mx-4"
+          message={openPhoto.kind === "shared" ? "This photo is archived." : "This album is archived."}
+          action={{ label: "Edit with Premium", onPress: () => openPremium("editing") }}
+        />
+      ) : (
+        <Toolbar tool={tool} hasAiResult={editor.ai.state.status === "ready"} onAction={handleAction} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,98 @@
+import { Canvas, createPicture, Picture, type SkPicture } from "@shopify/react-native-skia";
+import { StyleSheet, View } from "react-native";
+import { useSharedValue } from "react-native-reanimated";
+
+import { AppText } from "@/components/ui/app-text";
+import { Button } from "@/components/ui/button";
+import { ErrorState } from "@/components/ui/empty-state";
+import { NavigationBar } from "@/components/ui/navigation-bar";
+import { Screen } from "@/components/ui/screen";
+import { Skeleton } from "@/components/ui/skeleton";
+import type { OpenPhoto } from "@/hooks/canvas/use-canvas-editor";
+import { usePhotoPicture } from "@/hooks/canvas/use-photo-picture";
+import { navigateBack } from "@/hooks/navigate-back";
+import { useAccount } from "@/hooks/use-account";
+import { useAction } from "@/hooks/use-action";
+import { useElementSize } from "@/hooks/use-element-size";
+import { drawDoodles } from "@/rendering/doodles/draw-doodles";
+import type { RenderResources } from "@/rendering/resources";
+import { getErrorMessage } from "@/services/api/error-messages";
+import type { DoodleView } from "@/services/sync/types";
+import { clampValue, getSpaceSize } from "@/utils/doodle-geometry";
+import { fitSize, type Size } from "@/utils/grid-layout";
+
+import { CropFrame } from "./crop-frame";
+import { PhotoGate } from "./photo-gate";
+
+const OFFSET_STEP = 0.25;
+
+interface DoodledPhotoProps {
+  photoPicture: SkPicture;
+  items: readonly DoodleView[];
+  size: Size;
+  resources: RenderResources;
+}
+
+function DoodledPhoto({ photoPicture, items, size, resources }: DoodledPhotoProps) {
+  const picture = createPicture((canvas) => {
+    const space = getSpaceSize(size);
+    canvas.scale(size.width / space.width, size.height / space.height);
+    canvas.drawPicture(photoPicture);
+    drawDoodles(canvas, items, space, resources);
+  });
+  return (
+    <Canvas style={StyleSheet.absoluteFill}>
+      <Picture picture={picture} />
+    </Canvas>
+  );
+}
+
+function CropEditor({ openPhoto: { photo, items }, resources }: { openPhoto: OpenPhoto; resources: RenderResources }) {
+  const { sync } = useAccount();
+  const { size: availableSize, onLayout } = useElementSize();
+  const { picture, error, retry } = usePhotoPicture(photo, getSpaceSize(photo));
+  const offset = useSharedValue(photo.cropOffset);
+  const size = availableSize && fitSize(photo, availableSize);
+  const [backwardLabel, forwardLabel] = photo.width > photo.height ? ["Left", "Right"] : ["Up", "Down"];
+  const stepOffset = (step: 1 | -1) => offset.set(clampValue(offset.get() + step * OFFSET_STEP, 0, 1));
+  const saveCrop = useAction(async () => {
+    if (offset.get() !== photo.cropOffset) {
+      await sync.setCropOffset(photo.id, offset.get());
+    }
+    navigateBack();
+  });
+
+  return (
+    <Screen>
+      <NavigationBar title="Move the crop" dismissIcon="close" />
+      <View className="mx-4 flex-1 items-center justify-center" onLayout={onLayout}>
+        {error && <ErrorState title="Couldn't load this photo" message={getErrorMessage(error)} onRetry={retry} />}
+        {size && !picture && !error && <Skeleton style={size} />}
+        {size && picture && (
+          <View className="overflow-hidden" style={size}>
+            <DoodledPhoto photoPicture={picture} items={items} size={size} resources={resources} />
+            <CropFrame size={size} offset={offset} onStep={stepOffset} />
+          </View>
+        )}
+      </View>
+      <View className="gap-3 px-4 pt-4">
+        <AppText variant="detail" className="text-center text-secondary">
+          Drag the square to choose what the grid shows.
+        </AppText>
+        <View className="flex-row gap-2">
+          <Button label={backwardLabel} variant="secondary" className="flex-1" onPress={() => stepOffset(-1)} />
+          <Button label={forwardLabel} variant="secondary" className="flex-1" onPress={() => stepOffset(1)} />
+          <Button label="Save" className="flex-1" isLoading={saveCrop.isPending} onPress={() => saveCrop.mutate()} />
+        </View>
+      </View>
+    </Screen>
+  );
+}
+
+export function CropScreen({ photoId }: { photoId: string }) {
+  return (
+    <PhotoGate photoId={photoId}>
+      {(openPhoto, resources) => <CropEditor openPhoto={openPhoto} resources={resources} />}
+    </PhotoGate>
+  );
+}

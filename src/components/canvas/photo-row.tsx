@@ -1,0 +1,66 @@
+import { router } from "expo-router";
+import { View } from "react-native";
+
+import { Button } from "@/components/ui/button";
+import { IconButton } from "@/components/ui/icon-button";
+import type { OpenPhoto } from "@/hooks/canvas/use-canvas-editor";
+import type { Playback } from "@/hooks/canvas/use-playback";
+
+import { ControlRow, RowText, Stepper } from "./stepper";
+
+interface PhotoRowProps {
+  openPhoto: OpenPhoto;
+  playback: Playback;
+  canCrop: boolean;
+  onStepPhoto: (step: 1 | -1) => void;
+}
+
+export function PhotoRow({
+  openPhoto: { photo, album, kind, items, people },
+  playback,
+  canCrop,
+  onStepPhoto,
+}: PhotoRowProps) {
+  const params = { photoId: photo.id };
+  const photoCount = album?.photos.length ?? 0;
+  return (
+    <ControlRow>
+      <View className="w-11">
+        {canCrop && (
+          <IconButton
+            icon="crop"
+            label="Move the crop"
+            onPress={() => router.push({ pathname: "/crop/[photoId]", params })}
+          />
+        )}
+      </View>
+      <View className="flex-1 flex-row justify-center">
+        {kind === "draft" && (
+          <Button
+            label="Keep"
+            icon="heart"
+            isCompact
+            className="px-6"
+            onPress={() => router.push({ pathname: "/keep/[photoId]", params })}
+          />
+        )}
+        {kind === "shared" && <RowText>{people[0] ? `Shared by ${people[0].displayName}` : "Shared with you"}</RowText>}
+        {kind === "album" && album && photoCount > 1 && (
+          <Stepper noun="photo" onStep={onStepPhoto}>
+            <RowText className="min-w-14 font-semibold">{`${album.photos.findIndex(({ id }) => id === photo.id) + 1} of ${photoCount}`}</RowText>
+          </Stepper>
+        )}
+      </View>
+      {playback.content ? (
+        <IconButton icon="stop" label="Stop" variant="primary" onPress={playback.stopPlayback} />
+      ) : (
+        <IconButton
+          icon="play"
+          label="Play the doodles"
+          disabled={items.length === 0}
+          onPress={playback.startPlayback}
+        />
+      )}
+    </ControlRow>
+  );
+}

@@ -1,0 +1,34 @@
+import { usePreventRemove } from "expo-router";
+import type { PropsWithChildren } from "react";
+import { Pressable, View } from "react-native";
+import Animated, { FadeIn, FadeInDown } from "react-native-reanimated";
+
+import { AppText } from "@/components/ui/app-text";
+import { IconButton } from "@/components/ui/icon-button";
+import { useBottomPadding } from "@/components/ui/screen";
+
+/** A panel over the lower part of the canvas. It is not a route, because its choice goes to the canvas's own state. */
+export function PickerPanel({ title, onClose, children }: PropsWithChildren<{ title: string; onClose: () => void }>) {
+  const paddingBottom = useBottomPadding();
+  usePreventRemove(true, onClose);
+  return (
+    <Animated.View entering={FadeIn.duration(150)} className="absolute inset-0 justify-end bg-black/40">
+      <Pressable aria-hidden accessible={false} focusable={false} className="absolute inset-0" onPress={onClose} />
+      <Animated.View
+        entering={FadeInDown.duration(200)}
+        role="dialog"
+        aria-label={title}
+        aria-modal
+        onAccessibilityEscape={onClose}
+        className="max-h-[75%] gap-2 rounded-t-[28px] bg-card"
+        style={{ paddingBottom }}
+      >
+        <View className="flex-row items-center justify-between pt-3 pr-3 pl-5">
+          <AppText variant="heading">{title}</AppText>
+          <IconButton icon="close" label="Close" variant="raised" onPress={onClose} />
+        </View>
+        {children}
+      </Animated.View>
+    </Animated.View>
+  );
+}
