@@ -6,6 +6,7 @@ import logging
 import sys
 from collections.abc import Awaitable, Callable, Iterator
 from contextlib import contextmanager
+from datetime import timedelta
 from pathlib import Path
 from typing import Annotated, TypeVar
 
@@ -14,6 +15,8 @@ import uvicorn
 from pydantic import ValidationError
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from gridoodle.billing.service import grant_premium_by_email
+from gridoodle.clock import SystemClock
 from gridoodle.database import create_engine, create_session_factory
 from gridoodle.migrate import migrate_database
 from gridoodle.moderation.schemas import ReportRecord
@@ -71,6 +74,17 @@ def serve_api(
 def apply_migrations() -> None:
     """Bring the database's schema up to date."""
     migrate_database(get_database_url())
+
+
+@cli.command()
+def grant_premium(email: str, days: Annotated[int, typer.Option(min=1, max=3650)] = 30) -> None:
+    """Add Premium days to the account with this email address."""
+    duration, now = timedelta(days=days), SystemClock().now()
+    try:
+        user = run_in_transaction(lambda session: grant_premium_by_email(session, email, duration, now))
+    except LookupError as error:
+        sys.exit(str(error))
+    typer.echo(f"{email} has Premium until {user.premium_until:%Y-%m-%d %H:%M %Z}")
 
 
 @cli.command()

@@ -1,4 +1,3 @@
-from collections.abc import Sequence
 from datetime import datetime, timedelta
 
 from sqlalchemy import func, select
@@ -38,10 +37,14 @@ async def apply_purchase(session: AsyncSession, user: User, purchase: VerifiedPu
         raise ReceiptAlreadyUsedError("The receipt belongs to another account")
 
 
-async def lock_users_by_email(session: AsyncSession, email: str) -> Sequence[User]:
-    """An address can belong to several accounts, because Google identifies an account by its subject."""
-    statement = select(User).where(func.lower(User.email) == email.lower()).with_for_update(key_share=True)
-    return (await session.scalars(statement)).all()
+async def grant_premium_by_email(session: AsyncSession, email: str, duration: timedelta, now: datetime) -> User:
+    """Refuse an address that several accounts share, which is possible because Google identifies them by subject."""
+    statement = select(User).where(func.lower(User.email) == func.lower(email)).with_for_update(key_share=True)
+    users = (await session.scalars(statement)).all()
+    if len(users) != 1:
+        raise LookupError(f"email={email!r} matches {len(users)} accounts, not 1")
+    add_premium_time(users[0], duration, now)
+    return users[0]
 
 
 def add_premium_time(user: User, duration: timedelta, now: datetime) -> None:

@@ -1,12 +1,13 @@
 from collections.abc import Awaitable, Callable, Sequence
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from gridoodle.albums.models import Album
 from gridoodle.batches import equals_any, stream_id_batches
 from gridoodle.cleanup.objects import delete_unreferenced_objects
 from gridoodle.context import AppContext
+from gridoodle.realtime.channel import SEND_PAYLOADS, Notification, NotificationKind, encode_payloads
 
 # Changes locked albums, and returns the object keys whose references it removed.
 AlbumAction = Callable[[AsyncSession, Sequence[Album]], Awaitable[Sequence[str | None]]]
@@ -24,3 +25,16 @@ async def process_albums(context: AppContext, condition: ColumnElement[bool], ac
             albums = (await session.scalars(select(Album).where(is_in_batch, condition))).all()
             released_keys = await action(session, albums)
         await delete_unreferenced_objects(context, released_keys)
+
+
+async def record_album_changes(session: AsyncSession, albums: Sequence[Album], **values: object) -> None:
+    """Set `values` on locked albums and announce the change: `record_album_change` in two statements for a batch."""
+    changes = await session.execute(
+        update(Album)
+        .where(equals_any(Album.id, [album.id for album in albums]))
+        .values(sequence=Album.sequence + 1, **values)
+        .returning(Album.id, Album.sequence),
+        execution_options={"synchronize_session": False},
+    )
+    notifications = [Notification(NotificationKind.CHANGE, str(album_id), sequence) for album_id, sequence in changes]
+    await session.execute(SEND_PAYLOADS, {"payloads": encode_payloads(notifications)})

@@ -9,11 +9,10 @@ from sqlalchemy import ColumnElement, and_, exists, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
-from gridoodle.albums.changes import record_album_change
 from gridoodle.albums.expiry import PURGE_AGE, WARNING_AGE, WARNING_PERIOD
 from gridoodle.albums.models import Album, Membership
 from gridoodle.batches import equals_any
-from gridoodle.cleanup.albums import process_albums
+from gridoodle.cleanup.albums import process_albums, record_album_changes
 from gridoodle.context import AppContext
 from gridoodle.notifications.models import Notification
 from gridoodle.notifications.queue import NotificationDraft, queue_mails, queue_pushes
@@ -57,9 +56,7 @@ def has_warning_unsent_at(instant: datetime) -> ColumnElement[bool]:
 
 
 async def withdraw_warnings(session: AsyncSession, albums: Sequence[Album]) -> list[str]:
-    for album in albums:
-        album.purge_warned_at = None
-    await record_album_changes(session, albums)
+    await record_album_changes(session, albums, purge_warned_at=None)
     return []
 
 
@@ -71,9 +68,7 @@ async def warn_members(session: AsyncSession, albums: Sequence[Album], now: date
     drafts = [create_warning(album_by_id[album_id], user_id) for album_id, user_id in memberships]
     await queue_pushes(session, drafts, now)
     await queue_mails(session, drafts, now)
-    for album in albums:
-        album.purge_warned_at = now
-    await record_album_changes(session, albums)
+    await record_album_changes(session, albums, purge_warned_at=now)
     return []
 
 
@@ -82,17 +77,8 @@ async def purge_originals(session: AsyncSession, albums: Sequence[Album], now: d
     original_keys = (await session.scalars(select(Photo.original_key).where(is_purged_photo))).all()
     statement = update(Photo).where(is_purged_photo).values(original_key=None)
     await session.execute(statement, execution_options={"synchronize_session": False})
-    for album in albums:
-        album.originals_purged_at = now
-    await record_album_changes(session, albums)
+    await record_album_changes(session, albums, originals_purged_at=now)
     return original_keys
-
-
-async def record_album_changes(session: AsyncSession, albums: Sequence[Album]) -> None:
-    # Without autoflush, the commit updates all rows in one statement.
-    with session.no_autoflush:
-        for album in albums:
-            await record_album_change(session, album)
 
 
 def create_warning(album: Album, user_id: UUID) -> NotificationDraft:

@@ -3,14 +3,13 @@
 import asyncio
 from collections.abc import Awaitable, Callable, Sequence
 from datetime import datetime, timedelta
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, case, delete, select, true, update
+from sqlalchemy import ColumnElement, and_, case, delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from gridoodle.albums.models import Album
-from gridoodle.batches import equals_any
+from gridoodle.batches import equals_any, stream_id_batches, update_rows
 from gridoodle.context import AppContext
 from gridoodle.notifications.models import Notification, PushToken
 from gridoodle.notifications.senders import (
@@ -28,6 +27,7 @@ FIRST_RETRY_DELAY = timedelta(minutes=2)
 MAX_RETRY_EXPONENT = 7
 RECEIPT_DELAY = timedelta(minutes=15)
 RECEIPT_LIFETIME = timedelta(hours=24)
+# Each mail of a batch has its own SMTP connection.
 MAIL_BATCH_SIZE = 5
 
 Delivery = tuple[Notification, User]
@@ -56,7 +56,9 @@ async def send_mail_batch(context: AppContext, deliveries: Sequence[Delivery]) -
 
 
 async def send_due(context: AppContext, channel: ColumnElement[bool], batch_size: int, send_batch: SendBatch) -> None:
-    while (deliveries := await claim_deliveries(context, channel, batch_size)) is not None:
+    is_due = and_(channel, Notification.due_at <= context.clock.now(), Notification.sent_at.is_(None))
+    async for ids in stream_id_batches(context.session_factory, select(Notification.id).where(is_due), batch_size):
+        deliveries = await claim_deliveries(context, and_(equals_any(Notification.id, ids), is_due))
         if not deliveries:
             continue
         tickets = await send_batch(context, deliveries)
@@ -67,8 +69,8 @@ async def send_due(context: AppContext, channel: ColumnElement[bool], batch_size
             return
 
 
-async def claim_deliveries(context: AppContext, channel: ColumnElement[bool], batch_size: int) -> list[Delivery] | None:
-    """Claim due rows and discard the obsolete ones among them. Return None when no row is due."""
+async def claim_deliveries(context: AppContext, condition: ColumnElement[bool]) -> list[Delivery]:
+    """Claim the rows that match `condition`, and discard the obsolete ones among them."""
     now = context.clock.now()
     async with context.session_factory.begin() as session:
         result = await session.execute(
@@ -76,21 +78,18 @@ async def claim_deliveries(context: AppContext, channel: ColumnElement[bool], ba
             .join(User, User.id == Notification.user_id)
             .outerjoin(PushToken, PushToken.token == Notification.push_token)
             .outerjoin(Album, Album.id == Notification.warned_album_id)
-            .where(channel, Notification.due_at <= now, Notification.sent_at.is_(None))
-            .order_by(Notification.due_at)
-            .limit(batch_size)
+            .where(condition)
             .with_for_update(of=Notification, skip_locked=True)
         )
-        rows = result.all()
         deliveries = []
-        for row, user, token_user_id, album in rows:
+        for row, user, token_user_id, album in result:
             if is_reachable(row, user, token_user_id) and is_current(row, album, now):
                 row.due_at = now + FIRST_RETRY_DELAY * 2 ** min(row.attempt_count, MAX_RETRY_EXPONENT)
                 row.attempt_count += 1
                 deliveries.append((row, user))
             else:
                 await session.delete(row)
-        return deliveries if rows else None
+        return deliveries
 
 
 def is_reachable(notification: Notification, user: User, token_user_id: UUID | None) -> bool:
@@ -122,38 +121,37 @@ async def record_tickets(
         for row, ticket in outcomes
         if ticket.status is not DeliveryStatus.RETRYABLE
     ]
-    await update_notifications(session, rows)
+    await update_rows(session, Notification, rows)
 
 
 async def check_receipts(context: AppContext) -> None:
-    while notifications := await claim_receipt_checks(context):
+    is_due = and_(Notification.due_at <= context.clock.now(), Notification.sent_at.is_not(None))
+    due_ids = select(Notification.id).where(is_due)
+    async for ids in stream_id_batches(context.session_factory, due_ids, MAX_RECEIPT_BATCH_SIZE):
+        notifications = await claim_receipt_checks(context, and_(equals_any(Notification.id, ids), is_due))
+        if not notifications:
+            continue
         receipts = await context.backends.push_sender.get_receipts([str(row.receipt_id) for row in notifications])
         outcomes = [(row, receipts[row.receipt_id]) for row in notifications if row.receipt_id in receipts]
+        # Clearing `sent_at` turns the next receipt check into another send attempt.
         rows = [
-            {"id": row.id, "sent_at": None, "due_at": row.due_at}
+            {"id": row.id, "sent_at": None, "due_at": context.clock.now() + RECEIPT_DELAY}
             if status is DeliveryStatus.RETRYABLE
             else {"id": row.id, "sent_at": row.sent_at, "due_at": None}
             for row, status in outcomes
         ]
         async with context.session_factory.begin() as session:
             await delete_unregistered_tokens(session, outcomes)
-            await update_notifications(session, rows)
+            await update_rows(session, Notification, rows)
 
 
-async def claim_receipt_checks(context: AppContext) -> Sequence[Notification]:
+async def claim_receipt_checks(context: AppContext, condition: ColumnElement[bool]) -> Sequence[Notification]:
+    """Schedule the next check of each row, unless the push service no longer keeps its receipt."""
     now = context.clock.now()
-    due_ids = (
-        select(Notification.id)
-        .where(Notification.due_at <= now, Notification.sent_at.is_not(None))
-        .order_by(Notification.due_at)
-        .limit(MAX_RECEIPT_BATCH_SIZE)
-        .with_for_update(skip_locked=True)
-    )
     next_check_at = case((Notification.sent_at > now - RECEIPT_LIFETIME, now + RECEIPT_DELAY))
+    statement = update(Notification).where(condition).values(due_at=next_check_at).returning(Notification)
     async with context.session_factory.begin() as session:
-        claimed_ids = await session.scalars(due_ids)
-        statement = update(Notification).where(equals_any(Notification.id, claimed_ids)).values(due_at=next_check_at)
-        return (await session.scalars(statement.returning(Notification))).all()
+        return (await session.scalars(statement)).all()
 
 
 async def delete_unregistered_tokens(
@@ -162,10 +160,3 @@ async def delete_unregistered_tokens(
     tokens = [row.push_token for row, status in outcomes if status is DeliveryStatus.DEVICE_NOT_REGISTERED]
     if tokens:
         await session.execute(delete(PushToken).where(equals_any(PushToken.token, tokens)))
-
-
-async def update_notifications(session: AsyncSession, rows: Sequence[dict[str, Any]]) -> None:
-    """Update by `id`. The WHERE clause lets rows be missing, as they are after a sign-out during the request."""
-    if rows:
-        statement = update(Notification).where(true()).execution_options(synchronize_session=False)
-        await session.execute(statement, rows)

@@ -2,7 +2,7 @@
 
 from collections import defaultdict
 from collections.abc import Sequence
-from dataclasses import asdict, dataclass
+from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
@@ -24,14 +24,14 @@ class NotificationDraft:
 
 async def queue_pushes(session: AsyncSession, drafts: Sequence[NotificationDraft], now: datetime) -> None:
     """Queue each draft once for every device of its user."""
-    push_tokens = await session.scalars(
-        select(PushToken)
+    push_tokens = await session.execute(
+        select(PushToken.user_id, PushToken.token)
         .where(equals_any(PushToken.user_id, {draft.user_id for draft in drafts}))
         .with_for_update(read=True, key_share=True)
     )
     tokens_by_user_id = defaultdict(list)
-    for push_token in push_tokens:
-        tokens_by_user_id[push_token.user_id].append(push_token.token)
+    for user_id, token in push_tokens:
+        tokens_by_user_id[user_id].append(token)
     deliveries = [(draft, token) for draft in drafts for token in tokens_by_user_id[draft.user_id]]
     await insert_notifications(session, deliveries, now)
 
@@ -43,6 +43,6 @@ async def queue_mails(session: AsyncSession, drafts: Sequence[NotificationDraft]
 async def insert_notifications(
     session: AsyncSession, deliveries: Sequence[tuple[NotificationDraft, str | None]], now: datetime
 ) -> None:
-    rows = [asdict(draft) | {"push_token": token, "due_at": now, "created_at": now} for draft, token in deliveries]
+    rows = [vars(draft) | {"push_token": token, "due_at": now, "created_at": now} for draft, token in deliveries]
     if rows:
         await session.execute(insert(Notification), rows)

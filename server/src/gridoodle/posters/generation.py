@@ -1,15 +1,15 @@
 """The job that creates and revises posters, from the `poster_photos` rows that are due."""
 
 from collections.abc import Collection, Sequence
+from dataclasses import dataclass
 from datetime import date, datetime, timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import select
+from sqlalchemy import insert, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import defer
 
 from gridoodle.albums.models import Album
-from gridoodle.batches import equals_any, stream_id_batches
+from gridoodle.batches import equals_any, stream_id_batches, update_rows
 from gridoodle.context import AppContext
 from gridoodle.notifications.queue import NotificationDraft, queue_pushes
 from gridoodle.photos.models import Photo
@@ -20,6 +20,19 @@ from gridoodle.users.models import User
 
 # After downtime or a late sync, only the latest week is announced.
 MAX_ANNOUNCEMENT_DELAY = timedelta(days=7)
+
+
+@dataclass
+class DuePhoto:
+    """The columns of a locked `poster_photos` row that this job reads and writes."""
+
+    id: UUID
+    user_id: UUID
+    added_at: datetime
+    poster_id: UUID | None
+    day_index: int
+    is_removed: bool
+    due_at: datetime | None = None
 
 
 async def generate_posters(context: AppContext) -> None:
@@ -38,9 +51,9 @@ async def update_posters(session: AsyncSession, user_ids: Sequence[UUID], now: d
     )
     timezone_by_user_id = dict(locked_users.all())
     changed_poster_ids: set[UUID] = set()
-    new_photos: list[tuple[PosterPhoto, LocalDay]] = []
-    for photo, is_removed, is_album_deleted in await lock_due_photos(session, timezone_by_user_id, now):
-        photo.due_at = None
+    new_photos: list[tuple[DuePhoto, LocalDay]] = []
+    photos = await lock_due_photos(session, timezone_by_user_id, now)
+    for photo, is_removed, is_album_deleted in photos:
         if photo.poster_id is not None:
             if photo.is_removed != is_removed:
                 photo.is_removed = is_removed
@@ -53,21 +66,22 @@ async def update_posters(session: AsyncSession, user_ids: Sequence[UUID], now: d
                 photo.due_at = day.poster_due_at
     if new_photos:
         changed_poster_ids |= await assign_photos(session, new_photos, now)
+    await update_rows(session, PosterPhoto, [vars(photo) for photo, *_ in photos])
     if changed_poster_ids:
         await revise_posters(session, changed_poster_ids)
 
 
 async def lock_due_photos(
     session: AsyncSession, user_ids: Collection[UUID], now: datetime
-) -> list[tuple[PosterPhoto, bool, bool]]:
+) -> list[tuple[DuePhoto, bool, bool]]:
     """Return each due row, whether its photo is removed, and whether its album is deleted."""
-    photos = await session.scalars(
-        select(PosterPhoto)
-        .options(defer(PosterPhoto.cutout))
+    rows = await session.execute(
+        select(PosterPhoto.id, PosterPhoto.user_id, PosterPhoto.added_at)
+        .add_columns(PosterPhoto.poster_id, PosterPhoto.day_index, PosterPhoto.is_removed)
         .where(equals_any(PosterPhoto.user_id, user_ids), PosterPhoto.due_at <= now)
         .with_for_update()
     )
-    photo_by_id = {photo.id: photo for photo in photos}
+    photo_by_id = {row.id: DuePhoto(*row) for row in rows}
     # A second statement sees the removal that the first one may have waited for.
     sources = await session.execute(
         select(Photo.id, Photo.removed_at.is_not(None), Album.deleted_at.is_not(None))
@@ -78,21 +92,19 @@ async def lock_due_photos(
     return [(photo, *state_by_id.get(photo.id, (photo.is_removed, True))) for photo in photo_by_id.values()]
 
 
-async def assign_photos(
-    session: AsyncSession, photos: Sequence[tuple[PosterPhoto, LocalDay]], now: datetime
-) -> set[UUID]:
+async def assign_photos(session: AsyncSession, photos: Sequence[tuple[DuePhoto, LocalDay]], now: datetime) -> set[UUID]:
     """Put each photo on its week's poster, which is created and announced if missing. Return the posters' IDs."""
     day_by_week = {(photo.user_id, day.week_start): day for photo, day in photos}
     poster_id_by_week = await find_poster_ids(session, day_by_week)
-    announcements = []
+    new_posters, announcements = [], []
     for (user_id, week_start), day in day_by_week.items():
         if (user_id, week_start) not in poster_id_by_week:
-            poster = Poster(id=uuid4(), user_id=user_id, week_start=week_start, revision=0, created_at=now)
-            session.add(poster)
-            poster_id_by_week[user_id, week_start] = poster.id
+            poster_id = poster_id_by_week[user_id, week_start] = uuid4()
+            new_posters.append({"id": poster_id, "user_id": user_id, "week_start": week_start})
             if now - day.poster_due_at < MAX_ANNOUNCEMENT_DELAY:
-                announcements.append(create_announcement(poster))
-    await session.flush()
+                announcements.append(create_announcement(user_id, poster_id))
+    if new_posters:
+        await session.execute(insert(Poster).values(revision=0, created_at=now), new_posters)
     await queue_pushes(session, announcements, now)
     for photo, day in photos:
         photo.poster_id = poster_id_by_week[photo.user_id, day.week_start]
@@ -110,10 +122,10 @@ async def find_poster_ids(session: AsyncSession, weeks: Collection[tuple[UUID, d
     return {(user_id, week_start): poster_id for user_id, week_start, poster_id in rows}
 
 
-def create_announcement(poster: Poster) -> NotificationDraft:
+def create_announcement(user_id: UUID, poster_id: UUID) -> NotificationDraft:
     return NotificationDraft(
-        user_id=poster.user_id,
+        user_id=user_id,
         title="Your week in photos is ready",
         body="Tap to see your poster and share it as a story.",
-        url=f"/week?posterId={poster.id}",
+        url=f"/week?posterId={poster_id}",
     )

@@ -18,7 +18,6 @@ BULK_OPTIONS = {"synchronize_session": False}
 
 async def revise_posters(session: AsyncSession, poster_ids: Collection[UUID]) -> None:
     """Choose each hero again and copy its doodles. Nothing is copied from an album that the poster's user has left."""
-    await session.flush()
     is_revised = equals_any(Poster.id, poster_ids)
     await session.execute(
         update(PosterPhoto)
