@@ -4,7 +4,7 @@ import cv2
 import numpy as np
 from PIL import Image
 
-from gridoodle.doodles.data import GRID_SIZE
+from gridoodle.doodles.points import GRID_SIZE
 from gridoodle.vision.arrays import FloatArray, RgbImage
 
 ANALYSIS_LONG_EDGE = 512

@@ -10,6 +10,11 @@ def compute_distance_to(mask: Mask) -> FloatArray:
     return cv2.distanceTransform((~mask).astype(np.uint8), cv2.DIST_L2, cv2.DIST_MASK_5).astype(np.float64)
 
 
+def compute_clearance(mask: Mask) -> FloatArray:
+    """Return each pixel's distance to `mask` or to the image's border, whichever is nearer."""
+    return compute_distance_to(np.pad(mask, 1, constant_values=True))[1:-1, 1:-1]
+
+
 def dilate(mask: Mask, radius: float) -> Mask:
     return compute_distance_to(mask) <= radius
 

@@ -27,7 +27,7 @@ def find_regions(image: RgbImage, subject: Mask) -> dict[Region, Mask]:
     lightness = convert_to_lab(image)[..., 0]
     is_colored = (saturation > 0.2) & (value > 0.08) & ~subject
     # Dry grass is olive and leaves in shade are teal, so dark pixels have a wider range of green hues.
-    is_green = is_colored & np.where(value < 0.45, (hue > 38) & (hue < 188), (hue > 55) & (hue < 160))
+    is_green = is_colored & np.where(value < 0.52, (hue > 35) & (hue < 188), (hue > 55) & (hue < 160))
     is_blue = is_colored & ~is_green & (hue >= 160) & (hue < 250) & (value > 0.25)
 
     foliage = smooth_mask(is_green, 6)

@@ -11,7 +11,7 @@ from gridoodle.vision.regions import Region, find_regions
 from gridoodle.vision.subject import segment_with_model, segment_with_saliency
 
 EYE_RADIUS_PER_FACE_SIZE = 0.12
-FACE_RADIUS_PER_FACE_SIZE = 0.5
+FACE_RADIUS_PER_FACE_SIZE = 0.62
 MAX_DARK_SPOT_COUNT = 4
 MIN_DARK_SPOT_CONTRAST = 9
 
@@ -27,6 +27,8 @@ class Scene:
     face_area: Mask
     regions: dict[Region, Mask]
     lightness: FloatArray
+    # From 0 on a flat background to 1 on a small object that stands out, such as a distant person.
+    prominence: FloatArray
     hue_histogram: FloatArray
 
     @property
@@ -51,14 +53,17 @@ def analyze_scene(image: RgbImage, detector: Detector) -> Scene:
     subject = segment_with_model(image, detector, faces)
     if subject is not None and not faces:
         eyes = _estimate_animal_eyes(lightness, subject)
-        face_area = dilate(eyes, 0.08 * np.sqrt(subject.sum())) & subject
-    if subject is None and not faces:
+        face_area = dilate(eyes, 0.08 * np.sqrt(subject.sum()))
+    if subject is not None:
+        face_area &= subject
+    elif not faces:
         subject = segment_with_saliency(image)
     if subject is None:
         subject = empty
     regions = find_regions(image, subject)
     hue_histogram = _compute_hue_histogram(image, subject)
-    return Scene(image, faces, subject, eyes, face_area | eyes, regions, lightness, hue_histogram)
+    prominence = np.minimum(blur(np.abs(blur(lightness, 2) - blur(lightness, 14)), 6) / 16, 1)
+    return Scene(image, faces, subject, eyes, face_area | eyes, regions, lightness, prominence, hue_histogram)
 
 
 def _estimate_animal_eyes(lightness: FloatArray, subject: Mask) -> Mask:
@@ -75,7 +80,7 @@ def _estimate_animal_eyes(lightness: FloatArray, subject: Mask) -> Mask:
                 break
             eyes |= fill_circle(np.array(location), 3 * sigma, eyes.shape)
             contrast[eyes] = 0
-    return eyes
+    return eyes & subject
 
 
 def _compute_hue_histogram(image: RgbImage, subject: Mask) -> FloatArray:

@@ -32,17 +32,18 @@ class MotifPart:
 def create_sticker(name: str, matrix: FloatArray, position: FloatArray, accents: list[str], unit: float) -> list[Layer]:
     """Transform the motif, and put a white border behind its dark outline, so that it contrasts with any photo."""
     scale = float(np.sqrt(abs(np.linalg.det(matrix))))
-    border_width = float(np.clip(4 * scale, 0.4 * unit, 0.9 * unit))
+    border_width = float(np.clip(4 * scale, 0.45 * unit, 0.9 * unit))
     layers = []
     silhouettes: dict[float, list[Subpath]] = {}
     for part in load_motif(name):
         subpaths = [subpath @ matrix + position for subpath in part.layer.subpaths]
         stroke_width = part.layer.stroke_width * scale
         if part.layer.stroke == DARK_INK:
-            stroke_width = max(stroke_width, 0.36 * unit)
+            # Outlines vary less than the motif's size, as if one pen had drawn them all.
+            stroke_width = float(np.clip(stroke_width, 0.3 * unit, 0.85 * unit if part.layer.fill else np.inf))
         fill = part.layer.fill if part.accent_index is None else accents[part.accent_index]
         layers.append(replace(part.layer, subpaths=subpaths, fill=fill, stroke_width=stroke_width))
-        if part.is_on_silhouette and part.layer.stroke:
+        if part.is_on_silhouette and part.layer.stroke == DARK_INK:
             silhouettes.setdefault(stroke_width + 2 * border_width, []).extend(subpaths)
     return [Layer(subpaths, None, LIGHT_INK, width) for width, subpaths in silhouettes.items()] + layers
 

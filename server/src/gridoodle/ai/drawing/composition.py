@@ -12,8 +12,8 @@ from gridoodle.ai.drawing.curves import create_rotation, sample_pixels, split_cu
 from gridoodle.ai.drawing.guides import Guide, create_guide_curves
 from gridoodle.ai.drawing.paths import Layer, measure_bounds, rasterize_layers
 from gridoodle.ai.drawing.targets import Target
-from gridoodle.vision.arrays import FloatArray, Mask
-from gridoodle.vision.masks import compute_distance_to, dilate
+from gridoodle.vision.arrays import FloatArray
+from gridoodle.vision.masks import compute_clearance, dilate
 
 # In pixels. It absorbs the rounding of rasterized footprints and of the encoded coordinates.
 SAFETY_MARGIN = 2
@@ -49,12 +49,13 @@ class Composition:
         self.random = random
         self.elements: list[Element] = []
         self.painted_area = np.zeros_like(self.scene.subject)
-        # A stroke that the user drew on the subject stays in front, where it can be seen.
-        self.is_behind_subject = is_behind_subject and not target.is_on_subject
         self._guide = guide
+        self.is_behind_subject = is_behind_subject and not self._is_guide_hidden()
         self._accents = choose_accents(self.scene.hue_histogram)
         self._accent_indexes = count()
+        self._subject_area = dilate(self.scene.subject, SAFETY_MARGIN)
         self._eye_area = dilate(self.scene.eyes, SAFETY_MARGIN)
+        self._eye_area_outside_subject = dilate(self.scene.eyes & ~self.scene.subject, SAFETY_MARGIN)
 
     def create_curves(self, offset: float = 0) -> list[FloatArray]:
         return create_guide_curves(self._guide, self.target, offset * self.unit)
@@ -78,13 +79,14 @@ class Composition:
         visible = footprint & ~self.scene.subject if is_behind else footprint
         footprint_area, visible_area = np.count_nonzero(footprint), np.count_nonzero(visible)
         if (
-            (visible & self._eye_area).any()
+            (footprint & (self._eye_area_outside_subject if is_behind else self._eye_area)).any()
             or visible_area <= min_visible_fraction * footprint_area
             or np.count_nonzero(visible & self.scene.face_area) > max_face_fraction * visible_area
             or np.count_nonzero(visible & self.painted_area) > max_overlap_fraction * visible_area
         ):
             return False
-        self.elements.append(Element(name, layers, is_behind_subject=visible_area < footprint_area))
+        is_occluded = is_behind and bool((footprint & self._subject_area).any())
+        self.elements.append(Element(name, layers, is_behind_subject=is_occluded))
         self.painted_area |= visible
         return True
 
@@ -104,10 +106,13 @@ class Composition:
     def split_around_obstacles(self, curve: FloatArray, width: float) -> list[FloatArray]:
         """Return the parts of `curve` where a line of `width` stays inside the frame and off every visible face."""
         faces = self.scene.face_area & ~self.scene.subject if self.is_behind_subject else self.scene.face_area
-        is_clear = sample_pixels(self.compute_clearance(faces), curve) > width / 2 + 2 * SAFETY_MARGIN
+        is_clear = sample_pixels(compute_clearance(faces), curve) > width / 2 + 2 * SAFETY_MARGIN
         return split_curve(curve, is_clear, round(3 * self.unit) + 3)
 
-    @staticmethod
-    def compute_clearance(obstacles: Mask) -> FloatArray:
-        """Return each pixel's distance to `obstacles` or to the frame, whichever is nearer."""
-        return compute_distance_to(np.pad(obstacles, 1, constant_values=True))[1:-1, 1:-1]
+    def _is_guide_hidden(self) -> bool:
+        """What the user drew on the subject stays in front of it. A frame needs most of its length to be recognized."""
+        if self._guide is Guide.OUTLINE:
+            return False
+        if self._guide is Guide.LOOP:
+            return bool(sample_pixels(self.scene.subject, self.target.stroke.points).mean() > 0.4)
+        return self.target.is_on_subject

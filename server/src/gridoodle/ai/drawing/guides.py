@@ -31,28 +31,33 @@ MAX_CURVE_LENGTH = 420
 class Guide(StrEnum):
     NONE = "none"
     GESTURE = "gesture"  # The stroke in drawing order.
-    STROKE = "stroke"  # The stroke from left to right, or its loop.
+    STROKE = "stroke"  # The stroke from left to right.
+    STRING = "string"  # The same, but only for a horizontal stroke.
     BASELINE = "baseline"  # A horizontal stroke without its oscillation.
     SWAG = "swag"  # The baseline, sagging like a string.
+    LOOP = "loop"  # A closed stroke, smoothed and clockwise.
     ARCH = "arch"  # An elliptical arch over the stroke's bounding box.
     OUTLINE = "outline"  # The contour of the enclosed object.
 
 
 def is_guide_available(guide: Guide, target: Target) -> bool:
     width, height = target.stroke.size / target.unit
+    length = measure_length(target.stroke.points) / target.unit
+    is_traceable = target.stroke.loop is None and length < MAX_CURVE_LENGTH
     match guide:
         case Guide.NONE:
             return True
         case Guide.OUTLINE:
             return target.enclosure is not None
         case Guide.GESTURE | Guide.STROKE:
-            length = measure_length(target.stroke.points) / target.unit
-            return bool(max(width, height) > MIN_CURVE_EXTENT and length < MAX_CURVE_LENGTH)
+            return bool(is_traceable and max(width, height) > MIN_CURVE_EXTENT)
+        case Guide.LOOP:
+            return target.stroke.loop is not None and min(width, height) > MIN_CURVE_EXTENT
         case Guide.ARCH:
             return bool(width > MIN_CURVE_EXTENT and width > 0.7 * height)
-        case Guide.BASELINE | Guide.SWAG:
+        case Guide.STRING | Guide.BASELINE | Guide.SWAG:
             travel = abs(target.stroke.points[-1, 0] - target.stroke.points[0, 0]) / target.unit
-            return bool(travel > max(1.4 * MIN_CURVE_EXTENT, 0.7 * width, 1.4 * height))
+            return bool(is_traceable and travel > max(1.4 * MIN_CURVE_EXTENT, 0.7 * width, 1.4 * height))
 
 
 def create_guide_curves(guide: Guide, target: Target, offset: float) -> list[FloatArray]:
@@ -67,7 +72,11 @@ def create_guide_curves(guide: Guide, target: Target, offset: float) -> list[Flo
 def _create_curve(guide: Guide, target: Target) -> FloatArray:
     stroke = target.stroke
     if guide is Guide.GESTURE:
-        return stroke.points
+        start_radius, end_radius = np.linalg.norm(stroke.points[[0, -1]] - stroke.center, axis=1)
+        # A motif at the inner end of a spiral would cover it.
+        return (
+            stroke.points[::-1] if stroke.shape is StrokeShape.SPIRAL and start_radius > end_radius else stroke.points
+        )
     if guide is Guide.ARCH:
         width, height = stroke.size
         angles = np.linspace(np.pi - 0.2, 0.2, 60)
@@ -79,7 +88,7 @@ def _create_curve(guide: Guide, target: Target) -> FloatArray:
     if stroke.loop is not None:
         return smooth_curve(stroke.loop, 3 * target.unit) if stroke.shape is StrokeShape.CIRCLE else stroke.loop
     points = stroke.points if stroke.points[0, 0] <= stroke.points[-1, 0] else stroke.points[::-1]
-    if guide is Guide.STROKE:
+    if guide in (Guide.STROKE, Guide.STRING):
         return points
     columns = np.linspace(points[:, 0].min(), points[:, 0].max(), 120)
     degree = 1 if stroke.shape in (StrokeShape.WAVE, StrokeShape.ZIGZAG) else 2

@@ -109,6 +109,7 @@ class RepeatStep(BaseModel, extra="forbid"):
     is_alternating: bool = False
     size_variation: float = 0.15
     growth: float = 0
+    min_count: int = 3
     max_count: int = 14
     max_overlap: float = 0.3
 
@@ -130,7 +131,7 @@ class RepeatStep(BaseModel, extra="forbid"):
                 )
                 if is_added or not is_hidden:
                     results.append(is_added)
-        return sum(results) >= max(2, MIN_DRAWN_FRACTION * len(results))
+        return sum(results) >= max(self.min_count, MIN_DRAWN_FRACTION * len(results))
 
     def _add_motif(
         self, composition: Composition, index: int, position: FloatArray, tangent: FloatArray, size: float

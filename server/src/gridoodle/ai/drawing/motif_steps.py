@@ -12,11 +12,12 @@ from gridoodle.ai.drawing.paths import measure_bounds
 from gridoodle.ai.drawing.targets import Head
 from gridoodle.vision.arrays import FloatArray, Mask
 from gridoodle.vision.image import blur
-from gridoodle.vision.masks import compute_distance_to
+from gridoodle.vision.masks import compute_clearance, compute_distance_to
 
 MIN_FIGURE_SIZE = 21
 MAX_FIGURE_SIZE = 42
-MIN_HEADWEAR_WIDTH = 12
+MAX_FIGURE_SIZE_ON_SUBJECT = 27
+MIN_HEADWEAR_WIDTH = 14
 SEARCH_STRIDE = 4
 
 
@@ -27,29 +28,34 @@ class FigureStep(BaseModel, extra="forbid"):
     motif: str
 
     def draw(self, composition: Composition) -> bool:
-        target, scene = composition.target, composition.scene
-        extent = 0.7 * target.stroke.size.max() + 0.35 * target.stroke.size.min()
-        full_size = np.clip(extent, MIN_FIGURE_SIZE * target.unit, MAX_FIGURE_SIZE * target.unit)
-        positions = _list_pixels(np.ones_like(scene.subject))
-        distances = np.linalg.norm(positions - target.stroke.center, axis=1) / full_size
-        eye_clearances = sample_pixels(composition.compute_clearance(scene.eyes), positions)
-        obstacles = 6.0 * scene.face_area + (0 if target.is_on_subject else 3.0) * scene.subject
-        candidates = []
-        for scale in (1, 0.8, 0.62, 0.4):
-            size = scale * full_size
-            overlaps = sample_pixels(
-                blur(obstacles[::SEARCH_STRIDE, ::SEARCH_STRIDE], size / 14), positions / SEARCH_STRIDE
-            )
-            costs = distances + overlaps + 1.6 * (1 - scale) + 100 * (eye_clearances < 0.58 * size)
-            candidates.append((costs.min(), size, positions[costs.argmin()]))
-        rotation = composition.random.uniform(-0.16, 0.16)
-        for _, size, position in sorted(candidates, key=lambda candidate: candidate[0]):
-            # Motifs face right, so one in the right half is mirrored to look into the photo.
-            placement = Placement(position, size, rotation, is_mirrored=position[0] > scene.size[0] / 2)
-            layers = composition.move_into_frame(composition.create_sticker(self.motif, placement), size)
+        for placement in self._rank_placements(composition):
+            layers = composition.move_into_frame(composition.create_sticker(self.motif, placement), placement.size)
             if composition.add_element(self.motif, layers, min_visible_fraction=0.8, max_face_fraction=1):
                 return True
         return False
+
+    def _rank_placements(self, composition: Composition) -> list[Placement]:
+        """Return the cheapest position for each of several sizes, cheapest first."""
+        target, scene = composition.target, composition.scene
+        extent = 0.7 * target.stroke.size.max() + 0.35 * target.stroke.size.min()
+        max_size = MAX_FIGURE_SIZE_ON_SUBJECT if target.is_on_subject else MAX_FIGURE_SIZE
+        full_size = np.clip(extent, MIN_FIGURE_SIZE * target.unit, max_size * target.unit)
+        positions = _list_pixels(np.ones_like(scene.subject))
+        distance_costs = np.linalg.norm(positions - target.stroke.center, axis=1) / full_size
+        eye_clearances = sample_pixels(compute_clearance(scene.eyes), positions)
+        landmark_clearances = sample_pixels(compute_distance_to(scene.prominence > 0.9), positions)
+        pixel_costs = 8.0 * scene.face_area + (0.6 if target.is_on_subject else 3.0) * scene.subject
+        rotation = composition.random.uniform(-0.16, 0.16)
+        candidates = []
+        for scale in (1, 0.8, 0.62, 0.4):
+            size = scale * full_size
+            overlap_costs = blur(pixel_costs[::SEARCH_STRIDE, ::SEARCH_STRIDE], size / (3.5 * SEARCH_STRIDE)).ravel()
+            clearance_costs = 0.6 * (landmark_clearances < 0.5 * size) + 100 * (eye_clearances < 0.58 * size)
+            costs = distance_costs + overlap_costs + clearance_costs + 1.6 * (1 - scale)
+            position = positions[costs.argmin()]
+            # Motifs face right, so one in the right half is mirrored to look into the photo.
+            candidates.append((costs.min(), Placement(position, size, rotation, position[0] > scene.size[0] / 2)))
+        return [placement for _, placement in sorted(candidates, key=lambda candidate: candidate[0])]
 
 
 class EndStep(BaseModel, extra="forbid"):
@@ -65,13 +71,10 @@ class EndStep(BaseModel, extra="forbid"):
 
     def draw(self, composition: Composition) -> bool:
         [curve] = composition.create_curves()
-        size = float(
-            np.clip(0.34 * measure_length(curve), 0.6 * self.size * composition.unit, self.size * composition.unit)
-        )
-        results = [
-            self._add_at_end(composition, path, size) for path in ([curve[::-1], curve][not self.is_at_both_ends :])
-        ]
-        return all(results)
+        max_size = self.size * composition.unit
+        size = float(np.clip(0.34 * measure_length(curve), 0.6 * max_size, max_size))
+        curves = [curve[::-1], curve] if self.is_at_both_ends else [curve]
+        return all(self._add_at_end(composition, directed_curve, size) for directed_curve in curves)
 
     def _add_at_end(self, composition: Composition, curve: FloatArray, size: float) -> bool:
         delta_x, delta_y = curve[-1] - curve[max(0, len(curve) - round(0.4 * size) - 2)]
@@ -95,6 +98,7 @@ class HeadwearStep(BaseModel, extra="forbid"):
 
     type: Literal["headwear"]
     motif: str
+    min_scale: float = 0.72
 
     def draw(self, composition: Composition) -> bool:
         return sum(self._add_to_head(composition, head) for head in composition.target.heads) > 0
@@ -102,7 +106,7 @@ class HeadwearStep(BaseModel, extra="forbid"):
     def _add_to_head(self, composition: Composition, head: Head) -> bool:
         down = np.array([0.0, 1.0]) @ create_rotation(head.rotation)
         width = max(head.width, min(MIN_HEADWEAR_WIDTH * composition.unit, 1.5 * head.width))
-        for scale, sink in product((1, 0.86, 0.72, 0.58), np.linspace(0, head.max_sink, 3)):
+        for scale, sink in product(np.linspace(1, self.min_scale, 4), np.linspace(0, head.max_sink, 3)):
             layers = composition.create_sticker(
                 self.motif, Placement(head.top + sink * down, scale * width, head.rotation)
             )
@@ -148,7 +152,7 @@ class ScatterStep(BaseModel, extra="forbid"):
     type: Literal["scatter"]
     motifs: list[str]
     count: int = 5
-    size: float = 7.5
+    size: float = 8.5
     reach: float = 4
 
     def draw(self, composition: Composition) -> bool:
@@ -161,12 +165,13 @@ class ScatterStep(BaseModel, extra="forbid"):
         low, high = measure_bounds([layer for element in composition.elements for layer in element.layers])
         max_size = float(np.clip(0.34 * (high - low).max(), 0.7 * self.size * unit, self.size * unit))
         positions = _list_pixels(compute_distance_to(composition.painted_area) < max_size / 2 + self.reach * unit)
-        clearances = sample_pixels(composition.compute_clearance(obstacles), positions)
+        clearances = sample_pixels(compute_clearance(obstacles), positions)
+        flatness = 1 - 0.8 * sample_pixels(scene.prominence, positions)
         separations = np.full(len(positions), float(scene.size.max()))
-        sizes = max_size * np.resize([1, 0.7, 0.9, 0.6, 0.8], self.count)
+        sizes = max_size * np.resize([1, 0.75, 0.9, 0.65, 0.8], self.count)
         for name, size in zip(islice(cycle(self.motifs), self.count), sizes, strict=True):
             # The position farthest from the earlier ones, with some noise, gives an even but irregular spread.
-            scores = separations * composition.random.uniform(0.8, 1, len(positions))
+            scores = separations * flatness * composition.random.uniform(0.8, 1, len(positions))
             scores[(clearances < 0.55 * size + unit) | (separations < 1.3 * max_size)] = 0
             if scores.any():
                 position = positions[scores.argmax()]

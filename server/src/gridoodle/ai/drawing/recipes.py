@@ -20,7 +20,7 @@ SETTING_WEIGHTS = {
     Setting.HEAD: 3.2,
     Setting.OBJECT: 3.0,
     Setting.FACE: 2.6,
-    Setting.LARGE_LOOP: 1.7,
+    Setting.LARGE_LOOP: 2.3,
     Setting.WATER: 1.7,
     Setting.NIGHT: 1.5,
     Setting.SKY: 1.5,

@@ -21,7 +21,9 @@ from gridoodle.vision.masks import dilate, erode, fill_polygon, find_outlines
 MAX_DOT_PIXELS = 12
 # Classification runs on the stroke scaled to this extent, so the thresholds below are percentages of it.
 EXTENT = 100
-MAX_LOOP_GAP = 30
+MAX_CLASSIFIED_LENGTH = 2000
+MAX_LOOP_GAP = 50
+MAX_TAIL_DISTANCE = 22
 MAX_LINE_DEVIATION = 9
 MIN_PEAK_HEIGHT = 3.5
 
@@ -44,7 +46,7 @@ class StrokeShape(StrEnum):
 
 @dataclass(frozen=True)
 class Stroke:
-    """`points` are in drawing order, one per pixel. `loop` is the clockwise outline of a closed stroke."""
+    """`points` are smoothed and in drawing order. `loop` is the clockwise outline of a closed stroke."""
 
     shape: StrokeShape
     points: FloatArray
@@ -65,6 +67,8 @@ def classify_stroke(points: FloatArray) -> Stroke:
     if extent < MAX_DOT_PIXELS:
         return Stroke(StrokeShape.DOT, np.linspace(low, high, 3), None)
     scale = EXTENT / extent
+    if measure_length(points) * scale > MAX_CLASSIFIED_LENGTH:
+        return Stroke(StrokeShape.FREEFORM, points, None)
     normalized = smooth_curve((points - low) * scale, 1.5)
     smoothed = smooth_curve(normalized / scale + low, 1)
     if _is_spiral(normalized):
@@ -100,7 +104,11 @@ def _find_loop_outline(points: FloatArray) -> FloatArray | None:
     gaps = np.linalg.norm(head[:, None] - tail, axis=-1)
     head_index, tail_index = np.unravel_index(gaps.argmin(), gaps.shape)
     polygon = square[head_index : len(square) - len(tail) + tail_index + 1]
-    if gaps.min() > min(MAX_LOOP_GAP, 0.11 * measure_length(polygon)):
+    if gaps.min() > min(MAX_LOOP_GAP, 0.19 * measure_length(polygon)):
+        return None
+    # Ends that extend far beyond the loop make it a curl within an open stroke.
+    signed_distances = [cv2.pointPolygonTest(polygon.astype(np.float32), end, True) for end in square[[0, -1]].tolist()]
+    if -min(signed_distances) > MAX_TAIL_DISTANCE:
         return None
     margin = 8
     area = fill_polygon(polygon + margin, (EXTENT + 2 * margin,) * 2)
@@ -123,20 +131,23 @@ def _classify_outline(outline: FloatArray) -> StrokeShape:
     concavities = _find_concavities(outline, hull[:, 0].astype(np.float64))
     depths = [depth for depth, _ in concavities]
 
-    if solidity < 0.76 and sum(depth > 7 for depth in depths) >= 4:
+    if solidity < 0.8 and sum(depth > 7 for depth in depths) >= 4:
         return StrokeShape.STAR
     if sum(depth > 3.5 for depth in depths) >= 4 and solidity < 0.94 and triangularity < 0.76:
         return StrokeShape.CLOUD
     if concavities:
         depth, (x, y) = concavities[0]
-        is_top_notch = depth > 6 and 25 < x < 75 and y < 52
-        if is_top_notch and solidity > 0.7 and triangularity > 0.655 and rectangularity < 0.85:
+        is_top_notch = depth > 8 and 25 < x < 75 and y < 52
+        is_top_heavy = cv2.moments(hull)["m01"] / hull_area < 0.48 * EXTENT
+        if is_top_notch and is_top_heavy and solidity > 0.7 and triangularity > 0.655 and rectangularity < 0.85:
             return StrokeShape.HEART
     if triangularity > 0.8:
         return StrokeShape.TRIANGLE
     if solidity < 0.85:
         return StrokeShape.FREEFORM
-    return StrokeShape.RECTANGLE if rectangularity > 0.85 else StrokeShape.CIRCLE
+    # Any quadrilateral counts, because a quickly drawn rectangle is skewed. A circle fills 79% of one.
+    quadrilateral_area = cv2.contourArea(cv2.approxPolyN(hull, 4))
+    return StrokeShape.RECTANGLE if hull_area > 0.87 * quadrilateral_area else StrokeShape.CIRCLE
 
 
 def _find_concavities(outline: FloatArray, hull: FloatArray) -> list[tuple[float, FloatArray]]:

@@ -9,7 +9,7 @@ from gridoodle.ai.drawing.curves import create_rotation, sample_pixels
 from gridoodle.ai.drawing.strokes import Stroke
 from gridoodle.vision.arrays import FloatArray, Mask
 from gridoodle.vision.detector import Face
-from gridoodle.vision.masks import compute_distance_to, dilate, erode, fill_polygon, split_components
+from gridoodle.vision.masks import compute_distance_to, dilate, erode, fill_polygon, get_mask_bounds, split_components
 from gridoodle.vision.saliency import measure_edge_support, measure_solidity, run_grabcut
 from gridoodle.vision.scene import Scene
 
@@ -18,6 +18,8 @@ MIN_REGION_FRACTION = 0.35
 
 
 class Setting(StrEnum):
+    """Where a stroke is. Several settings can apply at once; PLAIN means that no region does."""
+
     HEAD = "head"
     FACE = "face"
     OBJECT = "object"
@@ -64,18 +66,31 @@ class Target:
 def find_target(scene: Scene, stroke: Stroke) -> Target:
     unit = min(float(np.sqrt(scene.size.prod())), 1.3 * scene.short_edge) / 100
     loop_area = np.zeros_like(scene.subject) if stroke.loop is None else fill_polygon(stroke.loop, scene.subject.shape)
-    is_large_loop = loop_area.sum() > (34 * unit) ** 2
+    is_large_loop = _is_large_loop(scene, loop_area, unit)
     heads, head_setting = _find_heads(scene, stroke, loop_area, unit)
     enclosure = _find_enclosure(scene, loop_area, unit) if loop_area.sum() > (14 * unit) ** 2 else None
-    settings = {Setting.ANY, *_find_region_settings(scene, stroke, unit)}
+    settings = {Setting.ANY}
+    # A large loop around an object is about that object, whatever lies under the loop itself.
+    if enclosure is None or not is_large_loop:
+        settings.update(_find_region_settings(scene, stroke, unit))
     if heads:
         settings.add(head_setting)
     if enclosure is not None:
         settings.add(Setting.OBJECT)
     if is_large_loop:
         settings.add(Setting.LARGE_LOOP)
-    is_on_subject = bool(sample_pixels(scene.subject, stroke.points).mean() > 0.7)
+    is_on_subject = bool(sample_pixels(scene.subject, stroke.points).mean() > 0.6)
     return Target(scene, stroke, unit, heads, enclosure, is_on_subject, frozenset(settings))
+
+
+def _is_large_loop(scene: Scene, loop_area: Mask, unit: float) -> bool:
+    """Return whether the loop is a frame. A medium loop around nothing is a sketch of something round instead."""
+    side = np.sqrt(loop_area.sum()) / unit
+    if side < 32:
+        return False
+    center_area = erode(loop_area, 0.2 * side * unit)
+    has_content = (center_area & (scene.subject | (scene.prominence > 0.8))).sum() > 0.08 * center_area.sum()
+    return bool(side > 55 or has_content)
 
 
 def _find_region_settings(scene: Scene, stroke: Stroke, unit: float) -> list[Setting]:
@@ -143,7 +158,13 @@ def _estimate_head_from_mask(scene: Scene, stroke: Stroke, unit: float) -> Head 
     radii = np.arange(1.0, 30 * unit)
     clearances = sample_pixels(compute_distance_to(~scene.subject), top + np.outer(radii, (0, 1)))
     width = min(2 * radii[clearances > 0.75 * radii].max(initial=0), max(2.6 * half_width, 24 * unit))
-    if width < 4 * unit or top[1] < 2 * unit:
+    gap = top[1] - stroke.points[:, 1].max()
+    if (
+        not 4 * unit < width < 56 * unit
+        or top[1] < 5 * unit
+        or gap > 7 * unit
+        or stroke.size.max() > 1.9 * width + 6 * unit
+    ):
         return None
     central_columns = cap_columns[np.abs(cap_columns - column) <= max(0.3 * width, 2)]
     slope = np.polyfit(central_columns, tops[central_columns], 1)[0] if len(central_columns) > 2 else 0
@@ -161,5 +182,13 @@ def _find_enclosure(scene: Scene, loop_area: Mask, unit: float) -> Enclosure | N
         return Enclosure(scene.subject, zone) if scene.subject[zone].mean() < 0.75 else None
     # The loop tells GrabCut where an object is that the analysis of the whole photo did not find.
     mask = run_grabcut(scene.image, foreground=erode(loop_area, 2 * unit), background=~dilate(loop_area, 3 * unit))
-    is_object = mask.sum() > 0.06 * loop_area.sum() and measure_solidity(mask) > 0.4
-    return Enclosure(mask, everywhere) if is_object and measure_edge_support(scene.image, mask) > 0.78 else None
+    return Enclosure(mask, everywhere) if _is_enclosed_object(scene, mask, loop_area) else None
+
+
+def _is_enclosed_object(scene: Scene, mask: Mask, loop_area: Mask) -> bool:
+    """A loop is drawn evenly around its object, so a mask off the loop's centre is only a part of it."""
+    if mask.sum() < 0.06 * loop_area.sum() or measure_solidity(mask) < 0.4:
+        return False
+    (low, high), (loop_low, loop_high) = get_mask_bounds(mask), get_mask_bounds(loop_area)
+    center_offset = np.abs(low + high - loop_low - loop_high) / 2 / (loop_high - loop_low)
+    return bool(center_offset.max() < 0.1) and measure_edge_support(scene.image, mask) > 0.78

@@ -1,0 +1,181 @@
+from functools import cache
+
+import cv2
+import numpy as np
+import pytest
+from hypothesis import given, settings
+from hypothesis import strategies as st
+
+from gridoodle.ai.drawing.artwork import list_motif_names
+from gridoodle.ai.drawing.encoding import encode_composition
+from gridoodle.ai.drawing.recipes import load_recipes
+from gridoodle.ai.drawing.strokes import classify_stroke
+from gridoodle.ai.drawing.targets import find_target
+from gridoodle.ai.variants import compose_variants, generate_variants
+from gridoodle.vision.scene import analyze_scene
+from tests.ai.painting import list_polylines, paint_variant
+from tests.ai.strokes import CURVE_NAMES, create_stroke
+from tests.vision.fake_detector import FakeDetector
+from tests.vision.photos import GRASS_GREEN, SKY_BLUE, draw_photo, encode_photo
+
+BODY = (0.5, 0.85, 0.17, 0.32)
+HEAD = (0.5, 0.42, 0.09, 0.16)
+PET = (0.5, 0.62, 0.16, 0.3)
+PHOTOS = {
+    "person": (draw_photo(SKY_BLUE, ground=GRASS_GREEN), FakeDetector(((0.5, 0.45, 0.2, 0),), (BODY, HEAD))),
+    "tilted person": (draw_photo("gray"), FakeDetector(((0.5, 0.45, 0.2, 0.3),), (BODY, HEAD))),
+    "group": (draw_photo("white"), FakeDetector(tuple((x, 0.4, 0.16, 0) for x in (0.3, 0.5, 0.7)))),
+    "close-up": (draw_photo("tan", size=(384, 512)), FakeDetector(((0.5, 0.45, 0.95, -0.2),), ((0.5, 0.5, 0.6, 0.6),))),
+    "pet": (draw_photo(GRASS_GREEN, ellipses=[(*PET, "tan")]), FakeDetector(subject_ellipses=(PET,))),
+    "landscape": (draw_photo(SKY_BLUE, ground=GRASS_GREEN), FakeDetector()),
+    "night": (draw_photo((12, 12, 25)), FakeDetector()),
+    "sea": (draw_photo((20, 180, 190), size=(512, 128)), FakeDetector()),
+    "white": (draw_photo("white"), FakeDetector()),
+    "orange": (draw_photo((255, 130, 20)), FakeDetector()),
+}
+
+
+@cache
+def get_scene(photo_name):
+    photo, detector = PHOTOS[photo_name]
+    return analyze_scene(np.asarray(photo), detector)
+
+
+def get_target(photo_name, curve_name, center, size):
+    return find_target(get_scene(photo_name), classify_stroke(create_stroke(curve_name, center, size)))
+
+
+def draw_recipe(recipe_name, target):
+    [recipe] = [recipe for recipe in load_recipes() if recipe.name == recipe_name]
+    return encode_composition(recipe.compose(target, np.random.default_rng(0)))
+
+
+def get_first_polyline(variant, fill):
+    path = next(shape.path for shape in variant.shapes if shape.fill == fill)
+    origin = np.array([variant.transform.x, variant.transform.y]) * (512, 384) / 4096
+    return list_polylines(path, 384 / 4096, origin)[0]
+
+
+@pytest.mark.parametrize(
+    ("photo_name", "curve_name", "center", "size", "expected_recipe"),
+    [
+        ("person", "zigzag", (256, 90), (90, 35), "crown"),
+        ("pet", "zigzag", (256, 105), (90, 35), "crown"),
+        ("landscape", "arc", (256, 110), (300, 110), "rainbow"),
+        ("pet", "circle", (256, 235), (230, 280), "sparkling-outline"),
+        ("landscape", "circle", (90, 80), (90, 90), "sun"),
+        ("landscape", "line", (256, 330), (380, 0), "flower-bed"),
+        ("pet", "heart", (256, 210), (420, 340), "heart-frame"),
+        ("night", "star", (256, 100), (100, 100), "star"),
+    ],
+)
+def test_first_variant_suits_the_stroke_and_the_photo(photo_name, curve_name, center, size, expected_recipe):
+    target = get_target(photo_name, curve_name, center, size)
+
+    assert next(iter(compose_variants(target, seed=1))) == expected_recipe
+
+
+def test_crown_fits_the_head():
+    crown = get_first_polyline(draw_recipe("crown", get_target("person", "zigzag", (270, 80), (40, 20))), "#FFD84D")
+
+    assert [crown[:, 0].min(), crown[:, 0].max(), crown[:, 1].max()] == pytest.approx([218, 294, 107], abs=5)
+
+
+def test_crown_tilts_with_the_head():
+    target = get_target("tilted person", "zigzag", (275, 90), (90, 35))
+
+    crown = get_first_polyline(draw_recipe("crown", target), "#FFD84D")
+
+    moments = cv2.moments(crown)
+    assert np.arctan2(2 * moments["mu11"], moments["mu20"] - moments["mu02"]) / 2 == pytest.approx(0.3, abs=0.03)
+
+
+def test_stroke_above_a_group_crowns_every_head():
+    variant = draw_recipe("crown", get_target("group", "zigzag", (256, 95), (280, 30)))
+
+    painted, _ = paint_variant(variant, 512, 384)
+
+    assert painted[100, [154, 256, 358]].all()
+
+
+def test_ground_decoration_passes_behind_the_subject():
+    variant = draw_recipe("flower-vine", get_target("person", "wave", (256, 320), (440, 40)))
+
+    painted, _ = paint_variant(variant, 512, 384)
+
+    assert [painted[:, 60:150].any(), painted[280:, 190:320].any(), painted[:, 360:450].any()] == [True, False, True]
+
+
+def test_decoration_drawn_on_the_subject_stays_in_front():
+    variant = draw_recipe("flower-vine", get_target("person", "wave", (256, 320), (140, 20)))
+
+    assert variant.subject_path is None
+
+
+@pytest.mark.parametrize(("photo_name", "expected_ink"), [("white", "#3D2B4F"), ("night", "#FFFFFF")])
+def test_ink_contrasts_with_the_photo(photo_name, expected_ink):
+    variant = draw_recipe("paper-plane", get_target(photo_name, "line", (256, 200), (300, 0)))
+
+    assert variant.shapes[0].stroke == expected_ink
+
+
+@pytest.mark.parametrize(("photo_name", "expected_accent"), [("orange", "#FFA24C"), ("sea", "#7FD3FF")])
+def test_accent_comes_from_the_photo(photo_name, expected_accent):
+    variant = draw_recipe("gift", get_target(photo_name, "dot", (256, 64), (0, 0)))
+
+    assert [shape.fill for shape in variant.shapes if shape.fill][2] == expected_accent
+
+
+@pytest.mark.parametrize("recipe", load_recipes(), ids=lambda recipe: recipe.name)
+def test_every_recipe_draws_a_compact_variant(recipe):
+    if recipe.settings & {"head", "face"} and recipe.guide == "none":
+        target = get_target("person", "zigzag", (256, 90), (90, 35))
+    elif recipe.guide in ("outline", "loop"):
+        target = get_target("pet", "circle", (256, 225), (260, 280))
+    else:
+        target = get_target("landscape", "arc", (256, 150), (360, 90))
+
+    assert len(draw_recipe(recipe.name, target).model_dump_json()) < 16_000
+
+
+def test_recipes_use_exactly_the_motif_files():
+    steps = [step.model_dump() for recipe in load_recipes() for step in recipe.steps]
+
+    used_names = {name for step in steps for name in step.get("motifs", [step.get("motif")])} - {None}
+
+    assert used_names == set(list_motif_names())
+
+
+def test_same_seed_gives_the_same_variants():
+    arguments = FakeDetector(), encode_photo(SKY_BLUE), [(500, 2000), (3500, 1500)], 7
+
+    assert generate_variants(*arguments) == generate_variants(*arguments)
+
+
+@pytest.mark.parametrize("size", [(1, 1), (44, 2048), (2048, 44)])
+@pytest.mark.parametrize("points", [[(0, 0)], [(0, 0), (4096, 4096)], [(0, 4096), (4096, 4096)] * 2000])
+def test_extreme_photo_sizes_and_strokes_give_three_variants(size, points):
+    assert len(generate_variants(FakeDetector(), encode_photo("gray", size=size), points, 0)) == 3
+
+
+fractions = st.tuples(st.floats(0, 1), st.floats(0, 1))
+shaped_strokes = st.builds(
+    create_stroke, st.sampled_from(CURVE_NAMES), fractions, fractions, st.integers(0, 99), st.floats(-3.2, 3.2)
+)
+random_strokes = st.lists(fractions, min_size=1, max_size=12).map(np.array)
+
+
+@settings(max_examples=40, deadline=None, derandomize=True, database=None)
+@given(st.sampled_from(list(PHOTOS)), shaped_strokes | random_strokes, st.integers(0, 99))
+def test_any_stroke_gives_three_variants_inside_the_frame_and_off_the_eyes(photo_name, points, seed):
+    scene = get_scene(photo_name)
+    target = find_target(scene, classify_stroke(np.clip(points, 0, 1) * scene.size))
+
+    compositions = compose_variants(target, seed)
+
+    assert len(compositions) == 3
+    for composition in compositions.values():
+        painted, outside_count = paint_variant(encode_composition(composition), *scene.size.astype(int))
+        assert painted.any()
+        assert outside_count == 0
+        assert not (painted & scene.eyes).any()
