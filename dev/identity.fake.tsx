@@ -38,8 +38,8 @@ export function TestLoginPicker() {
   return (
     request && (
       <Modal transparent animationType="fade" onRequestClose={() => request.resolve(null)}>
-        <View className="flex-1 bg-black/90">
-          <ScrollView contentContainerClassName="grow justify-center gap-3 px-4 py-16">
+        <View style={{ flex: 1, backgroundColor: "#000000E6" }}>
+          <ScrollView contentContainerStyle={{ flexGrow: 1, justifyContent: "center", gap: 12, padding: 16 }}>
             <ListGroup title="Test logins">
               {request.logins.map((login) => (
                 <ListRow

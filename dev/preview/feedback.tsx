@@ -1,11 +1,12 @@
 import { toast } from "burnt";
 import { Toaster } from "burnt/web";
-import { Modal, View } from "react-native";
+import { Modal, StyleSheet, View } from "react-native";
 import { create } from "zustand";
 
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import type { Confirmation, Feedback } from "@/services/interfaces/feedback";
+import { colors } from "@/utils/colors";
 
 interface Dialog extends Partial<Confirmation> {
   resolve?: (isConfirmed: boolean) => void;
@@ -36,15 +37,15 @@ export function FeedbackOverlays() {
       <Toaster theme="dark" position="top-center" mobileOffset={{ top: 56, left: 40, right: 40 }} />
       {dialog && (
         <Modal transparent>
-          <View className="flex-1 items-center justify-center bg-black/60 p-6">
-            <View role="alertdialog" className="w-full max-w-80 gap-2 rounded-3xl border border-border bg-card p-5">
+          <View style={styles.backdrop}>
+            <View role="alertdialog" style={styles.dialog}>
               <AppText variant="label">{dialog.title}</AppText>
               {dialog.message && (
                 <AppText variant="detail" className="text-secondary">
                   {dialog.message}
                 </AppText>
               )}
-              <View className="gap-2 pt-3">
+              <View style={styles.buttons}>
                 {dialog.confirmLabel && (
                   <Button
                     isCompact
@@ -67,3 +68,18 @@ export function FeedbackOverlays() {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, alignItems: "center", justifyContent: "center", padding: 24, backgroundColor: "#00000099" },
+  dialog: {
+    width: "100%",
+    maxWidth: 320,
+    gap: 8,
+    padding: 20,
+    borderRadius: 28,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  buttons: { gap: 8, paddingTop: 12 },
+});

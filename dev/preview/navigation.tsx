@@ -1,29 +1,28 @@
 import type { Href } from "expo-router";
 import { TabList, Tabs as HeadlessTabs, TabSlot, TabTrigger, type TabTriggerSlotProps } from "expo-router/ui";
 import type { PropsWithChildren } from "react";
-import { Pressable, View } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "@/components/ui/app-text";
 import { Icon } from "@/components/ui/icon";
 import { navigateBack } from "@/hooks/navigate-back";
 import type { Navigation, TabDefinition } from "@/services/interfaces/navigation";
-import { mergeClassNames } from "@/utils/class-names";
+import { colors } from "@/utils/colors";
 
 const TAB_BAR_HEIGHT = 62;
 
 function TabButton({ tab, isFocused, onPress }: TabTriggerSlotProps & { tab: TabDefinition }) {
+  const color = isFocused ? "primary" : "foreground";
   return (
     <Pressable
       role="tab"
       aria-selected={isFocused}
       onPress={onPress}
-      className={mergeClassNames("flex-1 items-center justify-center gap-0.5 rounded-full", isFocused && "bg-border")}
+      style={[styles.tab, isFocused && styles.focusedTab]}
     >
-      <Icon name={tab.icon} size={24} color={isFocused ? "primary" : "foreground"} />
-      <AppText className={mergeClassNames("text-[11px] font-semibold", isFocused && "text-primary")}>
-        {tab.label}
-      </AppText>
+      <Icon name={tab.icon} size={24} color={color} />
+      <AppText style={{ fontSize: 11, fontWeight: "600", color: colors[color] }}>{tab.label}</AppText>
     </Pressable>
   );
 }
@@ -37,23 +36,17 @@ function Tabs({ tabs }: { tabs: readonly TabDefinition[] }) {
       <SafeAreaInsetsContext value={{ ...insets, bottom: bottom + TAB_BAR_HEIGHT }}>
         <TabSlot style={{ flex: 1 }} />
       </SafeAreaInsetsContext>
-      <TabList asChild>
-        <View
-          role="tablist"
-          className="absolute inset-x-4 rounded-full border border-border bg-[#232325] p-1"
-          style={{ bottom, height: TAB_BAR_HEIGHT }}
-        >
-          {tabs.map((tab) => (
-            <TabTrigger
-              key={tab.routeName}
-              name={tab.routeName}
-              href={`/${tab.routeName.replace("index", "")}` as Href}
-              asChild
-            >
-              <TabButton tab={tab} />
-            </TabTrigger>
-          ))}
-        </View>
+      <TabList role="tablist" style={[styles.tabBar, { bottom }]}>
+        {tabs.map((tab) => (
+          <TabTrigger
+            key={tab.routeName}
+            name={tab.routeName}
+            href={`/${tab.routeName.replace("index", "")}` as Href}
+            asChild
+          >
+            <TabButton tab={tab} />
+          </TabTrigger>
+        ))}
       </TabList>
     </HeadlessTabs>
   );
@@ -61,11 +54,11 @@ function Tabs({ tabs }: { tabs: readonly TabDefinition[] }) {
 
 function SheetFrame({ children }: PropsWithChildren) {
   return (
-    <View className="flex-1 bg-black/60">
-      <Pressable role="button" aria-label="Dismiss sheet" className="flex-1" onPress={navigateBack} />
-      <View role="dialog" className="overflow-hidden rounded-t-[28px]">
+    <View style={styles.backdrop}>
+      <Pressable role="button" aria-label="Dismiss sheet" style={{ flex: 1 }} onPress={navigateBack} />
+      <View role="dialog" style={styles.sheet}>
         {children}
-        <View className="absolute top-2 h-[5px] w-9 self-center rounded-full bg-white/25" />
+        <View style={styles.grabber} />
       </View>
     </View>
   );
@@ -76,3 +69,31 @@ export const previewNavigation: Navigation = {
   SheetFrame,
   sheetOptions: { presentation: "transparentModal", contentStyle: { backgroundColor: "transparent" } },
 };
+
+// Tailwind generates classes only for src/, so the dev entry's views use style objects.
+const styles = StyleSheet.create({
+  tabBar: {
+    position: "absolute",
+    left: 16,
+    right: 16,
+    height: TAB_BAR_HEIGHT,
+    padding: 4,
+    borderRadius: 99,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: "#232325",
+  },
+  tab: { flex: 1, alignItems: "center", justifyContent: "center", gap: 2, borderRadius: 99 },
+  focusedTab: { backgroundColor: colors.border },
+  backdrop: { flex: 1, backgroundColor: "#00000099" },
+  sheet: { overflow: "hidden", borderTopLeftRadius: 28, borderTopRightRadius: 28 },
+  grabber: {
+    position: "absolute",
+    top: 8,
+    alignSelf: "center",
+    width: 36,
+    height: 5,
+    borderRadius: 3,
+    backgroundColor: "#FFFFFF40",
+  },
+});

@@ -49,6 +49,11 @@ export function fitSize(content: Size, bounds: Size): Size {
   return { width: content.width * scale, height: content.height * scale };
 }
 
+/** Returns -1 when the point is outside every cell. */
+export function findCellIndex(cells: readonly Rect[], x: number, y: number): number {
+  return cells.findIndex((cell) => x >= cell.x && x <= cell.x + cell.width && y >= cell.y && y <= cell.y + cell.height);
+}
+
 function getUniformCells(cellCount: number, columnCount: number, width: number, gap: number): Rect[] {
   const side = (width - gap * (columnCount - 1)) / columnCount;
   return Array.from({ length: cellCount }, (_, index) => ({

@@ -1,0 +1,1 @@
+export { BlockedPeopleSheet as default } from "@/components/settings/blocked-people-sheet";

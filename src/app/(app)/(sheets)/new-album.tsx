@@ -1,0 +1,1 @@
+export { NewAlbumSheet as default } from "@/components/albums/new-album-sheet";

@@ -1,0 +1,1 @@
+export { UnsentSheet as default } from "@/components/sync/unsent-sheet";

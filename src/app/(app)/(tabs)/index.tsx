@@ -1,0 +1,1 @@
+export { AlbumsScreen as default } from "@/components/albums/albums-screen";

@@ -1,0 +1,82 @@
+import { router } from "expo-router";
+import { ScrollView, View } from "react-native";
+
+import { SyncBanner } from "@/components/sync/sync-banner";
+import { AppText } from "@/components/ui/app-text";
+import { Button } from "@/components/ui/button";
+import { EmptyState, ErrorState } from "@/components/ui/empty-state";
+import { IconButton } from "@/components/ui/icon-button";
+import { NavigationBar } from "@/components/ui/navigation-bar";
+import { Screen } from "@/components/ui/screen";
+import { Skeleton } from "@/components/ui/skeleton";
+import { useAlbum } from "@/hooks/use-albums";
+import { usePresence } from "@/hooks/use-presence";
+import { getAlbumScope } from "@/services/sync/scope";
+import type { AlbumView } from "@/services/sync/types";
+
+import { ActivityRow } from "./activity-row";
+import { CleanupBanner } from "./cleanup-banner";
+import { EditorToolbar } from "./editor-toolbar";
+import { GridProgress } from "./grid-progress";
+import { PhotoGrid } from "./photo-grid";
+import { UploadBanner } from "./upload-banner";
+
+export function AlbumEditorScreen({ albumId }: { albumId: string }) {
+  const { album, status, retry } = useAlbum(albumId);
+  return (
+    <Screen>
+      <NavigationBar
+        actions={
+          album && (
+            <IconButton icon="more" label="Album options" onPress={() => router.push(`/album-menu/${albumId}`)} />
+          )
+        }
+      />
+      {album && <AlbumEditor album={album} />}
+      {!album && status === "loading" && <AlbumEditorSkeleton />}
+      {!album && status === "error" && (
+        <ErrorState title="Couldn't load this album" message="Check your connection and try again." onRetry={retry} />
+      )}
+      {!album && status === "unavailable" && (
+        <EmptyState
+          icon="photosOff"
+          title="This album isn't available"
+          message="It was deleted, or you're no longer a member."
+        >
+          <Button label="Go to Albums" onPress={() => router.dismissTo("/")} />
+        </EmptyState>
+      )}
+    </Screen>
+  );
+}
+
+function AlbumEditor({ album }: { album: AlbumView }) {
+  const viewers = usePresence(getAlbumScope(album.id));
+  return (
+    <>
+      <ScrollView contentContainerClassName="gap-3 px-4 pb-3">
+        <View>
+          <AppText variant="title">{album.title}</AppText>
+          <ActivityRow album={album} viewers={viewers} />
+        </View>
+        <SyncBanner />
+        <UploadBanner photos={album.photos} />
+        <CleanupBanner album={album} />
+        <PhotoGrid album={album} viewers={viewers} />
+        <GridProgress album={album} />
+      </ScrollView>
+      <EditorToolbar album={album} />
+    </>
+  );
+}
+
+function AlbumEditorSkeleton() {
+  return (
+    <View accessible aria-busy aria-label="Loading album" className="gap-3 px-4">
+      <Skeleton className="h-8 w-52 rounded-lg" />
+      <Skeleton className="h-8 w-36 rounded-full" />
+      <Skeleton className="aspect-square" />
+      <Skeleton className="h-16" />
+    </View>
+  );
+}

@@ -1,0 +1,30 @@
+import { router } from "expo-router";
+
+import { Banner } from "@/components/ui/banner";
+import { useServices } from "@/hooks/use-services";
+import type { AlbumView } from "@/services/sync/types";
+import { formatExpiry } from "@/utils/album-text";
+
+export function CleanupBanner({ album }: { album: AlbumView }) {
+  const { getCurrentTime } = useServices();
+  if (album.isReadOnly) {
+    return (
+      <Banner
+        icon="lock"
+        color="premium"
+        message="Read-only after 45 quiet days. Premium lets you edit again."
+        action={{ label: "Unlock", onPress: () => router.push("/premium?feature=editing") }}
+      />
+    );
+  }
+  return (
+    album.expiresAt && (
+      <Banner
+        icon="clock"
+        color="warning"
+        message={formatExpiry(album.expiresAt, getCurrentTime())}
+        action={{ label: "Keep it", onPress: () => router.push(`/expiry/${album.id}`) }}
+      />
+    )
+  );
+}

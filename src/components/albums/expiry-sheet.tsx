@@ -1,0 +1,45 @@
+import { router } from "expo-router";
+
+import { Button } from "@/components/ui/button";
+import { ListGroup, ListRow } from "@/components/ui/list-group";
+import { Sheet } from "@/components/ui/sheet";
+import { useKeepAlbum } from "@/hooks/use-album-actions";
+import { useServices } from "@/hooks/use-services";
+import type { AlbumView } from "@/services/sync/types";
+import { formatExpiry } from "@/utils/album-text";
+
+export function ExpirySheet({ album }: { album: AlbumView }) {
+  const { getCurrentTime } = useServices();
+  const keepAlbum = useKeepAlbum(album.id);
+  return (
+    <Sheet
+      title={album.expiresAt ? formatExpiry(album.expiresAt, getCurrentTime()) : "This album is safe for now"}
+      subtitle="Free albums are archived after 45 quiet days."
+      footer={
+        <>
+          <Button label="Keep this album" isLoading={keepAlbum.isPending} onPress={() => keepAlbum.mutate()} />
+          <Button
+            label="Keep every album with Premium"
+            variant="quiet"
+            onPress={() => router.replace("/premium?feature=editing")}
+          />
+        </>
+      }
+    >
+      <ListGroup isRaised>
+        <ListRow
+          icon="clock"
+          iconColor="warning"
+          title="Full-size photos are removed"
+          subtitle="The album then becomes read-only."
+        />
+        <ListRow
+          icon="heart"
+          iconColor="success"
+          title="The grid and its doodles stay"
+          subtitle="So do your exports and posters."
+        />
+      </ListGroup>
+    </Sheet>
+  );
+}

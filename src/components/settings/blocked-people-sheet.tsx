@@ -1,0 +1,45 @@
+import { Avatar } from "@/components/ui/avatar";
+import { Button } from "@/components/ui/button";
+import { ListGroup, ListRow } from "@/components/ui/list-group";
+import { Sheet } from "@/components/ui/sheet";
+import { navigateBack } from "@/hooks/navigate-back";
+import { useAction } from "@/hooks/use-action";
+import { useBlockedPeople } from "@/hooks/use-blocked-people";
+
+export function BlockedPeopleSheet() {
+  const { blockedPeople, unblockPerson } = useBlockedPeople();
+  const unblock = useAction(unblockPerson);
+
+  if (blockedPeople.length === 0) {
+    return (
+      <Sheet
+        title="Nobody is blocked"
+        subtitle="You can block someone from an album's member list."
+        footer={<Button label="Done" variant="secondary" onPress={navigateBack} />}
+      />
+    );
+  }
+  return (
+    <Sheet title="Blocked people" subtitle="Their doodles are hidden from you. They aren't told.">
+      <ListGroup isRaised>
+        {blockedPeople.map((person) => (
+          <ListRow
+            key={person.id}
+            leading={<Avatar person={person} size={34} />}
+            title={person.displayName}
+            trailing={
+              <Button
+                label="Unblock"
+                aria-label={`Unblock ${person.displayName}`}
+                variant="link"
+                isCompact
+                className="-my-2 -mr-2"
+                onPress={() => unblock.mutate(person.id)}
+              />
+            }
+          />
+        ))}
+      </ListGroup>
+    </Sheet>
+  );
+}

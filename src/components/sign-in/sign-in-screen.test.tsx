@@ -1,0 +1,31 @@
+import { screen } from "@testing-library/react-native";
+import { createSignedInPhone, createSignedOutPhone } from "@tests/support/phone";
+import { pressButton } from "@tests/support/press";
+import { renderApp } from "@tests/support/render";
+import { setUpTestServer } from "@tests/support/server";
+
+const server = setUpTestServer();
+
+test("acceptance check 1: signing in on a fresh install shows the empty Albums screen", async () => {
+  await renderApp(createSignedOutPhone(server));
+  await pressButton("Continue with Google");
+  expect(await screen.findByText("No albums yet — create one or scan a friend's code.")).toBeOnTheScreen();
+});
+
+test("a forged ID token shows the sign-in failure", async () => {
+  await renderApp(createSignedOutPhone(server, { identity: { requestIdToken: async () => ({ idToken: "forged" }) } }));
+  await pressButton("Continue with Google");
+  expect(await screen.findByText("Sign-in failed, try again.")).toBeOnTheScreen();
+});
+
+test("an invite link opened while signed out opens its album after sign-in", async () => {
+  const album = await (await createSignedInPhone(server)).createAlbum({ title: "Lisbon" });
+  await renderApp(createSignedOutPhone(server, { name: "Jun" }), `/join/${album.inviteCode}`);
+  await pressButton("Continue with Google");
+  expect(await screen.findByRole("heading", { name: "Lisbon" })).toBeOnTheScreen();
+});
+
+test("an unknown route shows the not-found screen", async () => {
+  await renderApp(await createSignedInPhone(server), "/nothing-here");
+  expect(await screen.findByText("This link leads nowhere")).toBeOnTheScreen();
+});
