@@ -130,3 +130,24 @@ async def client(app):
 async def live_server(app):
     async with serve_app(app) as server:
         yield server
+
+
+@pytest.fixture
+async def mia(factory):
+    return await factory.create_user("Mia")
+
+
+@pytest.fixture
+async def jun(factory):
+    return await factory.create_user("Jun")
+
+
+@pytest.fixture
+async def sam(factory):
+    return await factory.create_user("Sam")
+
+
+@pytest.fixture
+async def album(factory, mia, jun):
+    """Mia owns it, Jun is a participant, and Sam is not a member."""
+    return await factory.create_album(mia, members=[jun], invite_code="K7QM2XWD")

@@ -82,7 +82,7 @@ def paint_city() -> Painter:
     for color, max_height, window_probability in (("#8a4a9e", 42, 0), ("#47307a", 36, 0.2), ("#1c1745", 25, 0.5)):
         x = LEFT
         while x < RIGHT:
-            column_count, height = painter.random.integers(3, 6), painter.random.uniform(0.4, 1) * max_height
+            column_count, height = int(painter.random.integers(3, 6)), painter.random.uniform(0.4, 1) * max_height
             painter.fill_box(x, 74 - height, (column_count * 2 + 1, height), color)
             if height > 0.85 * max_height:
                 painter.draw_line([(x + column_count, 74 - height), (x + column_count, 68 - height)], 0.4, color)

@@ -61,7 +61,7 @@ class Caption:
 
     def create_items(self, photo_size: tuple[int, int]) -> list[TextData]:
         x, y = convert_to_grid((self.x, self.y), photo_size)
-        transform = Transform(x=x, y=y, scale=1.2, rotation=radians(self.degrees))
+        transform = Transform(x=x, y=y, scale=1, rotation=radians(self.degrees))
         return [
             TextData(
                 type="text", text=self.text, color=WHITE, font="handwriting", has_background=False, transform=transform

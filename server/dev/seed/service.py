@@ -20,7 +20,7 @@ from gridoodle.doodles.models import DoodleItem
 from gridoodle.links.models import DoodleLink, LinkGuest
 from gridoodle.links.service import TOKEN_BYTE_COUNT
 from gridoodle.photos.models import Photo, PhotoSource
-from gridoodle.scheduler import run_all_jobs
+from gridoodle.posters.generation import generate_posters
 from gridoodle.storage.base import ObjectStorage
 from gridoodle.users.models import User
 
@@ -38,7 +38,8 @@ async def seed_once(context: AppContext, samples: Sequence[Sample]) -> None:
         users = await add_users(session, now)
         for plan in ALBUMS:
             await add_album(session, plan, users, samples_by_album[plan.title], now)
-    await run_all_jobs(context)
+    # The scheduler adds the slow cut-outs to the posters within its first minutes.
+    await generate_posters(context)
 
 
 def assign_samples(samples: Sequence[Sample]) -> dict[str, list[Sample]]:

@@ -33,7 +33,7 @@ class RequestLimitMiddleware:
 
     def check_headers(self, headers: Headers) -> int:
         """Return the body size limit for a request with `headers`, or raise the reason to refuse it."""
-        is_upload = headers.get("content-type", "").startswith("multipart/form-data")
+        is_upload = headers.get("content-type", "").lower().startswith("multipart/form-data")
         if is_upload:
             _, token = get_authorization_scheme_param(headers.get("authorization"))
             verify_access_token(self.context.settings, token, self.context.clock.now())

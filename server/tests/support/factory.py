@@ -9,9 +9,11 @@ from gridoodle.albums.invite_codes import generate_invite_code
 from gridoodle.albums.models import Album, Membership
 from gridoodle.auth.tokens import create_access_token
 from gridoodle.context import AppContext
+from gridoodle.doodles.models import DoodleItem
 from gridoodle.links.models import DoodleLink, LinkGuest
 from gridoodle.photos.models import Photo, PhotoSource
 from gridoodle.users.models import User
+from tests.support.doodles import build_stroke
 from tests.support.images import create_jpeg, decode_image
 
 
@@ -67,7 +69,9 @@ class Factory:
         }
         album = Album(owner_id=owner.id, **defaults | columns)
         memberships = [
-            Membership(album_id=album.id, user_id=user.id, color_index=index, joined_at=now + timedelta(0, 0, index))
+            Membership(
+                album_id=album.id, user_id=user.id, color_index=index, joined_at=now + timedelta(microseconds=index)
+            )
             for index, user in enumerate([owner, *members])
         ]
         await self.add_rows(album, *memberships)
@@ -92,6 +96,16 @@ class Factory:
             await self.context.storage.put_object(key, content, "image/jpeg")
         await self.add_rows(photo)
         return photo
+
+    async def create_photos(self, album, user, count):
+        return [await self.create_photo(album, user) for _ in range(count)]
+
+    async def create_doodle(self, photo, author):
+        author_columns = {"author_id": author.id, "updated_by": author.id}
+        columns = {"data": build_stroke(), "z": 0, "sequence": 0, "created_at": self.context.clock.now()}
+        item = DoodleItem(id=uuid4(), album_id=photo.album_id, photo_id=photo.id, **author_columns, **columns)
+        await self.add_rows(item)
+        return item
 
     async def create_link(self, photo, creator, *, guests=()):
         now = self.context.clock.now()

@@ -7,7 +7,7 @@ is final. No database connection is held in between, while images are processed 
 import secrets
 from collections.abc import Sequence
 from dataclasses import dataclass
-from datetime import datetime, timedelta
+from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -41,7 +41,7 @@ async def add_photo(context: AppContext, user_id: UUID, form: AddPhotoForm) -> P
     """Idempotent for the member who added the photo with `form.id`."""
     now = context.clock.now()
     is_plausible_time = form.added_at is not None and now - MAX_OFFLINE_DURATION < form.added_at < now
-    added_at = form.added_at if form.added_at is not None and is_plausible_time else now
+    added_at = form.added_at.astimezone(UTC) if form.added_at is not None and is_plausible_time else now
     async with context.session_factory.begin() as session:
         outcome = await find_duplicate_or_free_cell(session, user_id, form, added_at=added_at, now=now)
     if isinstance(outcome, Photo):

@@ -1,0 +1,32 @@
+"""Requests that the tests of several domains share."""
+
+from uuid import uuid4
+
+from tests.support.images import create_jpeg
+
+
+def get_error(response):
+    return response.status_code, response.json()["code"]
+
+
+async def get_album(client, user, album):
+    response = await client.get(f"/albums/{album.id}", headers=user.headers)
+    return response.raise_for_status().json()
+
+
+async def upload_photo(client, user, album, content=None, *, original=None, file_name="a.jpg", **fields):
+    files = {"preview": (file_name, create_jpeg() if content is None else content, "image/jpeg")}
+    if original is not None:
+        files["original"] = (file_name, original, "image/jpeg")
+    data = {"id": uuid4(), "albumId": album.id, "source": "library"} | fields
+    return await client.post(
+        "/photos", data={name: str(value) for name, value in data.items()}, files=files, headers=user.headers
+    )
+
+
+async def join_album(client, user, invite_code):
+    return await client.post("/albums/join", json={"inviteCode": invite_code}, headers=user.headers)
+
+
+async def list_object_keys(storage):
+    return [stored_object.key async for stored_object in storage.list_objects()]
