@@ -113,6 +113,7 @@ class Composition:
         """What the user drew on the subject stays in front of it. A frame needs most of its length to be recognized."""
         if self._guide is Guide.OUTLINE:
             return False
-        if self._guide is Guide.LOOP:
-            return bool(sample_pixels(self.scene.subject, self.target.stroke.points).mean() > 0.4)
-        return self.target.is_on_subject
+        if self._guide is Guide.NONE:
+            return self.target.is_on_subject
+        hidden_fraction = sample_pixels(self.scene.subject, np.concatenate(self.create_curves())).mean()
+        return bool(hidden_fraction > (0.4 if self._guide is Guide.LOOP else 0.55))
