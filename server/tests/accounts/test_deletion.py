@@ -33,16 +33,6 @@ async def mia(factory):
 
 
 @pytest.fixture
-async def jun(factory):
-    return await factory.create_user("Jun")
-
-
-@pytest.fixture
-async def album(factory, mia, jun):
-    return await factory.create_album(mia, members=[jun])
-
-
-@pytest.fixture
 async def sockets(live_server):
     async with SocketFactory(live_server.websocket_url) as sockets:
         yield sockets

@@ -15,11 +15,6 @@ PREMIUM_STATUS = {
 }
 
 
-@pytest.fixture
-async def mia(factory):
-    return await factory.create_user("Mia")
-
-
 async def submit_receipt(client, user, receipt):
     return await client.post("/billing/purchases", json={"receipt": receipt}, headers=user.headers)
 

@@ -28,16 +28,6 @@ from tests.support.jobs import (
 DAY = timedelta(days=1)
 
 
-@pytest.fixture
-async def mia(factory):
-    return await factory.create_user("Mia")
-
-
-@pytest.fixture
-async def album(factory, mia):
-    return await factory.create_album(mia)
-
-
 async def test_removed_photo_is_deleted_with_its_doodles_after_30_days(context, clock, storage, factory, mia, album):
     expired = await factory.create_photo(album, mia, removed_at=clock.now() - 30 * DAY)
     recent = await factory.create_photo(album, mia, removed_at=clock.now() - 29 * DAY)

@@ -11,21 +11,6 @@ from tests.support.images import create_jpeg, decode_image, encode_image
 from tests.support.jobs import count_rows, list_keys, update_row, upload_export
 
 
-@pytest.fixture
-async def mia(factory):
-    return await factory.create_user("Mia")
-
-
-@pytest.fixture
-async def jun(factory):
-    return await factory.create_user("Jun")
-
-
-@pytest.fixture
-async def album(factory, mia, jun):
-    return await factory.create_album(mia, members=[jun])
-
-
 async def test_export_is_stored_at_full_size_with_a_thumbnail(client, mia, album):
     content = encode_image(Image.new("RGB", (1024, 2048), "teal"), "PNG")
 

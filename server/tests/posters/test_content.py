@@ -12,11 +12,6 @@ from tests.support.jobs import add_stroke, list_keys, list_posters, update_row, 
 
 
 @pytest.fixture
-async def jun(factory):
-    return await factory.create_user("Jun")
-
-
-@pytest.fixture
 async def shared_album(factory, mia, jun):
     return await factory.create_album(jun, members=[mia])
 
@@ -155,3 +150,20 @@ async def test_poster_still_renders_after_its_album_is_deleted_for_good(
     assert (await factory.reload(shared_album), len(poster["heroDoodles"])) == (None, 1)
     assert await list_keys(context.storage) == {photo["previewKey"], photo["thumbnailKey"]}
     assert (await client.get(photo["previewUrl"])).status_code == 200
+
+
+async def test_reusing_a_deleted_photos_id_does_not_change_the_poster(
+    client, context, clock, factory, mia, jun, album, shared_album, run_poster_job
+):
+    photo = await factory.create_photo(shared_album, mia, doodle_count=1)
+    await run_poster_job()
+    await update_row(context, Album, shared_album.id, deleted_at=clock.now() - timedelta(days=30))
+    await purge_removed_content(context)
+    await add_stroke(factory, await factory.create_photo(await factory.create_album(jun), jun, id=photo.id), jun)
+    await update_row(context, Photo, photo.id, removed_at=clock.now())
+    await factory.create_photo(album, mia)
+
+    await run_poster_job()
+
+    [poster] = await list_posters(client, mia)
+    assert (poster["heroPhotoId"], poster["heroDoodles"]) == (str(photo.id), [])

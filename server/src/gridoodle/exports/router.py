@@ -1,10 +1,9 @@
 from typing import Annotated
-from uuid import UUID
 
-from fastapi import APIRouter, File, Path
+from fastapi import APIRouter, File
 
 from gridoodle.auth.dependencies import CurrentUser, CurrentUserId
-from gridoodle.dependencies import Context, Session, Storage
+from gridoodle.dependencies import AlbumId, Context, Session, Storage
 from gridoodle.exports import service
 from gridoodle.exports.schemas import CreateExportForm, ExportResponse
 
@@ -20,7 +19,7 @@ async def create_export(
 
 @router.get("/albums/{albumId}/exports")
 async def list_exports(
-    album_id: Annotated[UUID, Path(alias="albumId")], user: CurrentUser, session: Session, storage: Storage
+    album_id: AlbumId, user: CurrentUser, session: Session, storage: Storage
 ) -> list[ExportResponse]:
     """The 200 most recent exports by all members, newest first."""
     exports = await service.list_exports(session, album_id, user.id)

@@ -84,11 +84,15 @@ async def lock_due_photos(
     photo_by_id = {row.id: DuePhoto(*row) for row in rows}
     # A second statement sees the removal that the first one may have waited for.
     sources = await session.execute(
-        select(Photo.id, Photo.removed_at.is_not(None), Album.deleted_at.is_not(None))
+        select(Photo.id, Photo.added_by, Photo.removed_at.is_not(None), Album.deleted_at.is_not(None))
         .join(Album, Album.id == Photo.album_id)
         .where(equals_any(Photo.id, photo_by_id))
     )
-    state_by_id = {photo_id: (is_removed, is_deleted) for photo_id, is_removed, is_deleted in sources}
+    state_by_id = {
+        photo_id: (is_removed, is_album_deleted)
+        for photo_id, added_by, is_removed, is_album_deleted in sources
+        if added_by == photo_by_id[photo_id].user_id
+    }
     return [(photo, *state_by_id.get(photo.id, (photo.is_removed, True))) for photo in photo_by_id.values()]
 
 

@@ -3,8 +3,9 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, exists, insert, or_, select, update
+from sqlalchemy import ColumnElement, and_, delete, exists, insert, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import InstrumentedAttribute
 
 from gridoodle.albums.models import Album, Membership
 from gridoodle.batches import equals_any
@@ -21,14 +22,15 @@ async def revise_posters(session: AsyncSession, poster_ids: Collection[UUID]) ->
     is_revised = equals_any(Poster.id, poster_ids)
     await session.execute(
         update(PosterPhoto)
-        .where(equals_any(PosterPhoto.poster_id, poster_ids), Photo.id == PosterPhoto.id, is_photo_author_a_member())
+        .where(equals_any(PosterPhoto.poster_id, poster_ids), Photo.id == PosterPhoto.id)
+        .where(is_readable_own_photo(PosterPhoto.user_id))
         .where(or_(PosterPhoto.doodle_count != Photo.doodle_count, PosterPhoto.crop_offset != Photo.crop_offset))
         .values(doodle_count=Photo.doodle_count, crop_offset=Photo.crop_offset),
         execution_options=BULK_OPTIONS,
     )
     hero_id = select(PosterPhoto.id).where(PosterPhoto.poster_id == Poster.id, ~PosterPhoto.is_removed)
     await start_revisions(session, is_revised, hero_photo_id=hero_id.order_by(*RANK_ORDER).limit(1).scalar_subquery())
-    await copy_hero_doodles(session, is_revised)
+    await copy_hero_doodles(session, poster_ids)
 
 
 async def start_revisions(session: AsyncSession, condition: ColumnElement[bool], **values: object) -> None:
@@ -37,11 +39,14 @@ async def start_revisions(session: AsyncSession, condition: ColumnElement[bool],
     await session.execute(statement, execution_options=BULK_OPTIONS)
 
 
-async def copy_hero_doodles(session: AsyncSession, is_revised: ColumnElement[bool]) -> None:
-    is_hero_readable = exists().where(Photo.id == Poster.hero_photo_id, is_photo_author_a_member()).correlate(Poster)
+async def copy_hero_doodles(session: AsyncSession, poster_ids: Collection[UUID]) -> None:
+    is_revised = equals_any(Poster.id, poster_ids)
+    is_hero_readable = (
+        exists().where(Photo.id == Poster.hero_photo_id, is_readable_own_photo(Poster.user_id)).correlate(Poster)
+    )
     await session.execute(
         delete(PosterDoodle)
-        .where(PosterDoodle.poster_id == Poster.id, is_revised)
+        .where(equals_any(PosterDoodle.poster_id, poster_ids), PosterDoodle.poster_id == Poster.id, is_revised)
         .where(or_(PosterDoodle.photo_id.is_distinct_from(Poster.hero_photo_id), is_hero_readable)),
         execution_options=BULK_OPTIONS,
     )
@@ -55,10 +60,12 @@ async def copy_hero_doodles(session: AsyncSession, is_revised: ColumnElement[boo
     await session.execute(insert(PosterDoodle).from_select(column_names, hero_doodles))
 
 
-def is_photo_author_a_member() -> ColumnElement[bool]:
-    return (
+def is_readable_own_photo(user_id: InstrumentedAttribute[UUID]) -> ColumnElement[bool]:
+    """`added_by` is compared because clients choose photo IDs, and another user can reuse that of a deleted photo."""
+    is_member = (
         exists()
         .where(Membership.album_id == Photo.album_id, Membership.user_id == Photo.added_by)
         .where(Album.id == Membership.album_id, Album.deleted_at.is_(None))
         .correlate(Photo)
     )
+    return and_(Photo.added_by == user_id, is_member)

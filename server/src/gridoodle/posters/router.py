@@ -23,6 +23,7 @@ async def begin_snapshot(context: Context) -> AsyncIterator[AsyncSession]:
 
 
 Snapshot = Annotated[AsyncSession, Depends(begin_snapshot, scope="function")]
+PosterId = Annotated[UUID, Path(alias="posterId")]
 
 
 @router.get("/posters")
@@ -36,7 +37,7 @@ async def list_posters(
 
 @router.get("/posters/{posterId}")
 async def get_poster(
-    poster_id: Annotated[UUID, Path(alias="posterId")], user_id: CurrentUserId, session: Snapshot, storage: Storage
+    poster_id: PosterId, user_id: CurrentUserId, session: Snapshot, storage: Storage
 ) -> PosterResponse:
     poster = await service.get_poster(session, poster_id, user_id)
     [response] = await build_poster_responses(session, storage, user_id, [poster])
@@ -45,7 +46,7 @@ async def get_poster(
 
 @router.put("/posters/{posterId}/image")
 async def upload_poster_image(
-    poster_id: Annotated[UUID, Path(alias="posterId")],
+    poster_id: PosterId,
     form: Annotated[PosterImageForm, File()],
     user_id: CurrentUserId,
     context: Context,
