@@ -3,6 +3,8 @@ import socket
 
 import pytest
 from sqlalchemy import make_url, text
+from tenacity import retry, retry_if_exception_type, stop_after_attempt
+from websockets.exceptions import ConnectionClosed
 
 from gridoodle.realtime.listener import APPLICATION_NAME
 from tests.support.doodles import build_add, build_stroke
@@ -58,7 +60,9 @@ async def test_an_outbox_resent_after_a_database_restart_loses_nothing_and_keeps
 
     proxy.drop_connections()
     mia_socket.websocket.transport.abort()
-    restarted_socket = await sockets.connect(mia, album)
+    # A pooled connection that died with the database can fail one attempt, which the app repeats.
+    reconnect = retry(retry=retry_if_exception_type(ConnectionClosed), stop=stop_after_attempt(3))(sockets.connect)
+    restarted_socket = await reconnect(mia, album)
     await restarted_socket.send(*outbox)
     await jun_socket.wait_for_item(outbox[-1]["id"])
 
