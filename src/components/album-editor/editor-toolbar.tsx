@@ -10,7 +10,7 @@ export function EditorToolbar({ album }: { album: AlbumView }) {
   const openAddSheet = useOpenAddSheet(album);
   const isComplete = getMissingPhotoCount(album.photoCount) === 0;
   return (
-    <View className="flex-row flex-wrap gap-2 px-4 pt-2">
+    <View className="flex-row gap-2 px-4 pt-2">
       <Button
         label="Add"
         icon={album.isReadOnly ? "lock" : "addPhoto"}

@@ -38,7 +38,7 @@ export function AlbumCard({ album }: { album: AlbumView }) {
             {album.title}
           </AppText>
           <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-            <AppText variant="caption" className="text-muted">
+            <AppText variant="caption" className="shrink text-muted">
               {hasBadge ? countText : `${countText} photos · ${formatTimeAgo(album.lastEditAt, now)}`}
             </AppText>
             {album.expiresAt && (

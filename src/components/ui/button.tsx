@@ -1,4 +1,4 @@
-import { ActivityIndicator } from "react-native";
+import { ActivityIndicator, useWindowDimensions } from "react-native";
 
 import { mergeClassNames } from "@/utils/class-names";
 import { colors } from "@/utils/colors";
@@ -15,6 +15,9 @@ const VARIANTS = {
   link: { background: "", foreground: "primary" },
   quiet: { background: "", foreground: "muted" },
 } as const;
+
+/** On a narrower screen, or with larger text, a row of buttons has room only for its labels. */
+const MIN_WIDTH_FOR_ICONS = 340;
 
 interface ButtonProps extends Omit<PressableScaleProps, "children"> {
   label: string;
@@ -35,6 +38,8 @@ export function Button({
   className,
   ...props
 }: ButtonProps) {
+  const { width, fontScale } = useWindowDimensions();
+  const visibleIcon = width / fontScale >= MIN_WIDTH_FOR_ICONS ? icon : undefined;
   const { background } = VARIANTS[variant];
   const foreground = disabled ? "muted" : VARIANTS[variant].foreground;
   return (
@@ -53,7 +58,7 @@ export function Button({
       {isLoading ? (
         <ActivityIndicator color={colors[foreground]} />
       ) : (
-        icon && <Icon name={icon} size={20} color={foreground} />
+        visibleIcon && <Icon name={visibleIcon} size={20} color={foreground} />
       )}
       <AppText
         variant={isCompact ? "detail" : "body"}
