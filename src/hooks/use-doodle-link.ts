@@ -1,17 +1,9 @@
-import type { Account } from "@/services/account/account";
-import { createDoodleLink, revokeDoodleLink } from "@/services/api/generated";
-import { keepInReplayAlbum } from "@/services/replay/replay-album";
+import { revokeDoodleLink } from "@/services/api/generated";
+import { ensureDoodleLink } from "@/services/exports/doodle-link";
 
 import { useAccount } from "./use-account";
 import { useAction, useConfirmedAction } from "./use-action";
 import { useServices } from "./use-services";
-
-/** Returns the user's link to the photo. A draft is first kept in the Replay album and uploaded. */
-export async function ensureDoodleLink(account: Account, photoId: string): Promise<string> {
-  await keepInReplayAlbum(account, photoId);
-  await account.sync.waitUntilSynced(photoId);
-  return (await createDoodleLink({ client: account.api, path: { photoId } })).data.url;
-}
 
 export function useShareDoodleLink(photoId: string) {
   const account = useAccount();

@@ -47,6 +47,7 @@ function drawTexts(context: SceneContext, { title, contributors, dates, themeNam
     text: contributors,
     font: "handwriting",
     fontSize: 38,
+    minFontSize: 22,
     color: ink,
   });
   drawLabel(context, SCRAPBOOK_AREAS.dates, {

@@ -87,8 +87,8 @@ export const POSTER_TEMPLATES: PosterTemplate[] = [
     ],
   },
   {
-    hero: { x: 450, y: 1040, width: 690, rotation: -4 },
-    slots: [createSlot(830, 630, 440, 400, 7)],
+    hero: { x: 430, y: 1060, width: 670, rotation: -4 },
+    slots: [createSlot(850, 632, 400, 390, 7)],
     ornaments: [
       ...MARGIN_ORNAMENTS,
       { shape: "heart", x: 940, y: 1190, width: 124, rotation: 14 },
@@ -98,8 +98,8 @@ export const POSTER_TEMPLATES: PosterTemplate[] = [
     ],
   },
   {
-    hero: { x: 560, y: 945, width: 660, rotation: -4 },
-    slots: [createSlot(870, 555, 370, 340, 8), createSlot(185, 1290, 320, 370, -8)],
+    hero: { x: 540, y: 960, width: 640, rotation: -4 },
+    slots: [createSlot(895, 602, 330, 330, 8), createSlot(185, 1290, 320, 370, -8)],
     ornaments: [
       ...MARGIN_ORNAMENTS,
       { shape: "heart", x: 905, y: 1400, width: 104, rotation: 12 },

@@ -24,7 +24,7 @@ export function FittedImage({ uri, size, label, children }: FittedImageProps) {
       <View className="absolute inset-0 items-center justify-center">
         {style &&
           (uri ? (
-            <Image accessible source={uri} alt={label} cachePolicy="none" style={style} />
+            <Image accessible source={uri} accessibilityLabel={label} cachePolicy="none" style={style} />
           ) : (
             <Skeleton style={style} />
           ))}

@@ -46,7 +46,7 @@ function PastExportViewer({ pastExport }: { pastExport: PastExport }) {
         <Image
           accessible
           source={uri}
-          alt="Exported image"
+          accessibilityLabel="Exported image"
           cachePolicy="none"
           contentFit="contain"
           style={{ flex: 1 }}

@@ -1,4 +1,5 @@
 import { readImageSize } from "@/rendering/image";
+import { createPhotoScene } from "@/rendering/photo";
 import { type RenderControls, renderScene, type ScenePhoto } from "@/rendering/render-scene";
 import { loadRenderResources } from "@/rendering/resources";
 import type { Account } from "@/services/account/account";
@@ -6,11 +7,11 @@ import type { ExportResolution } from "@/services/api/types";
 import type { ImageReference } from "@/services/images/types";
 import type { FilePath } from "@/services/interfaces/files";
 import type { Services } from "@/services/interfaces/services";
-import { createFingerprint } from "@/services/rendered-images/fingerprint";
+import { createFingerprint, createPhotoFingerprint } from "@/services/rendered-images/fingerprint";
 import { ImageReader } from "@/services/rendered-images/image-reader";
 import { writeRenderedFile } from "@/services/rendered-images/rendered-files";
 
-import { createPhotoKeepsake, type Keepsake } from "./keepsake";
+import type { Keepsake } from "./keepsake";
 
 export const EXPORT_LONG_EDGES: Record<ExportResolution, number> = { standard: 2048, high: 4096 };
 
@@ -94,20 +95,20 @@ export async function createFullResolutionFile(
   original: ImageReference,
   controls: RenderControls = {},
 ): Promise<ExportFile> {
-  const { scene, fingerprint } = createPhotoKeepsake(photo);
-  let content = await context.account.images.readImage(original);
-  if (photo.items.length > 0) {
-    const originalContent = content;
-    const size = readImageSize(originalContent);
-    const scale = Math.min(Math.sqrt(MAX_FULL_RESOLUTION_PIXEL_COUNT / (size.width * size.height)), 1);
-    content = await renderScene(scene, {
-      ...controls,
-      longEdge: Math.floor(Math.max(size.width, size.height) * scale),
-      resources: await loadRenderResources(context.services),
-      readImage: async () => originalContent,
-    });
+  const name = `${createPhotoFingerprint(photo)}-full`;
+  const originalContent = await context.account.images.readImage(original);
+  if (photo.items.length === 0) {
+    return { path: await writeExportFile(context, name, originalContent) };
   }
-  return { path: await writeExportFile(context, `${fingerprint}-full`, content) };
+  const size = readImageSize(originalContent);
+  const scale = Math.min(Math.sqrt(MAX_FULL_RESOLUTION_PIXEL_COUNT / (size.width * size.height)), 1);
+  const content = await renderScene(createPhotoScene({ ...photo, ...size }, { isCropped: false }), {
+    ...controls,
+    longEdge: Math.floor(Math.max(size.width, size.height) * scale),
+    resources: await loadRenderResources(context.services),
+    readImage: async () => originalContent,
+  });
+  return { path: await writeExportFile(context, name, content) };
 }
 
 function getExportDirectory({ cacheDirectory }: ExportContext["account"]): FilePath {

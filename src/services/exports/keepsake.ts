@@ -8,7 +8,8 @@ import { createFingerprint, createPhotoFingerprint } from "@/services/rendered-i
 import type { ItemsByPhotoId } from "@/services/sync/state";
 import type { AlbumView } from "@/services/sync/types";
 import { formatDateRange } from "@/utils/date-range";
-import { formatNames } from "@/utils/text";
+
+const MAX_CONTRIBUTOR_NAME_COUNT = 8;
 
 export const FORMAT_LABELS: Record<ExportFormat, string> = {
   photo: "Photo",
@@ -67,7 +68,7 @@ export function createAlbumKeepsake(
   const prints = photos.map((photo) => ({ photo, caption: names.get(photo.addedBy) ?? "" }));
   const page = {
     title: album.title,
-    contributors: `by ${formatNames([...contributorIds].flatMap((id) => names.get(id) ?? []))}`,
+    contributors: formatContributors([...contributorIds].flatMap((id) => names.get(id) ?? [])),
     dates: formatDateRange(Math.min(...addedTimes), Math.max(...addedTimes)),
     themeName,
   };
@@ -80,4 +81,10 @@ export function createAlbumKeepsake(
 
 function getFirstName(displayName: string): string {
   return displayName.trim().split(/\s+/)[0] ?? "";
+}
+
+function formatContributors(names: readonly string[]): string {
+  const hiddenCount = names.length - MAX_CONTRIBUTOR_NAME_COUNT;
+  const nameList = names.slice(0, MAX_CONTRIBUTOR_NAME_COUNT).join(", ");
+  return hiddenCount > 0 ? `by ${nameList} and ${hiddenCount} more` : `by ${nameList}`;
 }
