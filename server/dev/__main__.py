@@ -10,6 +10,7 @@ from pathlib import Path
 from tempfile import TemporaryDirectory
 
 import uvicorn
+import uvloop
 from asyncpg import PostgresError
 from sqlalchemy import make_url
 from sqlalchemy.exc import DBAPIError
@@ -66,7 +67,7 @@ def main() -> None:
         if settings.dev_temporary:
             stack.callback(lambda: asyncio.run(drop_database(settings.database_url)))
         migrate_database(settings.database_url)
-        asyncio.run(seed_and_serve(settings, listener))
+        uvloop.run(seed_and_serve(settings, listener))
 
 
 if __name__ == "__main__":

@@ -46,7 +46,7 @@ class FakeGoogle(transport.Request):
             "iat": issued_at,
             "exp": issued_at + 3600,
         }
-        return jwt.encode(claims | claim_overrides, self._private_key, "RS256", headers={"kid": KEY_ID})
+        return jwt.encode(claims | claim_overrides, jwt.Key.load(self._private_key, "RS256"), headers={"kid": KEY_ID})
 
     def create_client(self) -> GoogleOAuthClient:
         return GoogleOAuthClient(client_id=CLIENT_ID, client_secret="", certificate_transport=self)

@@ -3,15 +3,15 @@ import os
 
 import httpx
 import pytest
-from sqlalchemy import text
 
 from dev.database import DEFAULT_DATABASE_URL, create_database_if_missing, create_temporary_database_url, drop_database
 from dev.disk_storage import DiskStorage
 from dev.google import CLIENT_ID, FakeGoogle
 from dev.purchases import FakePurchaseVerifier
 from dev.senders import RecordingMailSender, RecordingPushSender
+from gridoodle.albums.models import Album
 from gridoodle.backends import Backends
-from gridoodle.database import create_engine
+from gridoodle.database import Base, create_engine
 from gridoodle.main import create_app
 from gridoodle.migrate import migrate_database
 from gridoodle.settings import Settings
@@ -39,10 +39,9 @@ async def database_url(migrated_database_url):
     """The worker's temporary database, emptied. Tests commit for real, so that races and triggers are real too."""
     engine = create_engine(migrated_database_url)
     async with engine.begin() as connection:
-        table_names = await connection.scalars(
-            text("SELECT tablename FROM pg_tables WHERE schemaname = 'public' AND tablename <> 'alembic_version'")
-        )
-        await connection.execute(text(f"TRUNCATE {', '.join(table_names)}"))
+        # DELETE is much faster than TRUNCATE on small tables. Doodles can only be deleted through their album.
+        for table in (Album.__table__, *reversed(Base.metadata.sorted_tables)):
+            await connection.execute(table.delete())
     await engine.dispose()
     return migrated_database_url
 

@@ -15,6 +15,7 @@ import uvicorn
 from pydantic import ValidationError
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from gridoodle.accounts.service import delete_user_data
 from gridoodle.billing.service import grant_premium_by_email
 from gridoodle.clock import SystemClock
 from gridoodle.database import create_engine, create_session_factory
@@ -25,6 +26,7 @@ from gridoodle.openapi import create_openapi_document
 from gridoodle.production import create_production_app
 from gridoodle.server import create_server_config
 from gridoodle.settings import DatabaseSettings
+from gridoodle.users.service import get_user_by_email
 
 Result = TypeVar("Result")
 
@@ -52,6 +54,8 @@ def run_in_transaction(operation: Callable[[AsyncSession], Awaitable[Result]]) -
         try:
             async with create_session_factory(engine).begin() as session:
                 return await operation(session)
+        except LookupError as error:
+            sys.exit(str(error))
         finally:
             await engine.dispose()
 
@@ -80,11 +84,16 @@ def apply_migrations() -> None:
 def grant_premium(email: str, days: Annotated[int, typer.Option(min=1, max=3650)] = 30) -> None:
     """Add Premium days to the account with this email address."""
     duration, now = timedelta(days=days), SystemClock().now()
-    try:
-        user = run_in_transaction(lambda session: grant_premium_by_email(session, email, duration, now))
-    except LookupError as error:
-        sys.exit(str(error))
+    user = run_in_transaction(lambda session: grant_premium_by_email(session, email, duration, now))
     typer.echo(f"{email} has Premium until {user.premium_until:%Y-%m-%d %H:%M %Z}")
+
+
+@cli.command()
+def delete_account(email: str) -> None:
+    """Delete the account with this email address, at its owner's request. The daily sweep deletes its images."""
+    user = run_in_transaction(lambda session: get_user_by_email(session, email))
+    typer.confirm(f"Permanently delete the account of {user.display_name!r}?", abort=True)
+    run_in_transaction(lambda session: delete_user_data(session, user.id, SystemClock().now()))
 
 
 @cli.command()

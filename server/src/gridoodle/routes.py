@@ -1,3 +1,5 @@
+from functools import cache
+
 from fastapi import APIRouter
 from fastapi.routing import APIRoute
 from pydantic.alias_generators import to_camel
@@ -26,6 +28,7 @@ def get_operation_id(route: APIRoute) -> str:
     return to_camel(route.name)
 
 
+@cache
 def create_api_router() -> APIRouter:
     api_router = APIRouter(
         responses={"default": {"model": ErrorResponse, "description": "Refusal or failure"}},

@@ -44,7 +44,9 @@ async def test_access_token_expires_after_an_hour(client, clock, mia):
     assert get_error(await get_me(client, access_token)) == (401, "token_expired")
 
 
-@pytest.mark.parametrize(("key", "algorithm"), [("another-secret-of-at-least-32-characters", "HS256"), (None, "none")])
+@pytest.mark.parametrize(
+    ("key", "algorithm"), [(jwt.Key.from_secret("another-secret" * 3, "HS256"), "HS256"), (None, "none")]
+)
 async def test_forged_access_token_is_refused(client, mia, key, algorithm):
     access_token = jwt.encode({"sub": str(mia.id), "exp": 4_000_000_000}, key, algorithm)
 

@@ -5,6 +5,8 @@ from dataclasses import dataclass
 
 import uvicorn
 
+from gridoodle.server import create_server_config
+
 
 @dataclass(frozen=True)
 class LiveServer:
@@ -16,7 +18,9 @@ class LiveServer:
 async def serve_app(app):
     """Serve `app` on a free port in the current event loop. The caller runs the app's lifespan."""
     with socket.create_server(("127.0.0.1", 0)) as listener:
-        config = uvicorn.Config(app, lifespan="off", log_config=None, timeout_graceful_shutdown=1)
+        listener.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, True)
+        config = create_server_config(app, host="127.0.0.1", port=0)
+        config.lifespan = "off"
         server = uvicorn.Server(config)
         task = asyncio.create_task(server.serve([listener]))
         address = f"127.0.0.1:{listener.getsockname()[1]}"

@@ -19,9 +19,13 @@ class AccessClaims:
     expires_at: datetime
 
 
+def load_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.from_secret(settings.jwt_secret.get_secret_value(), ALGORITHM)
+
+
 def create_access_token(settings: Settings, user_id: UUID, now: datetime) -> str:
     claims = {"sub": str(user_id), "exp": now + ACCESS_TOKEN_LIFETIME}
-    return jwt.encode(claims, settings.jwt_secret.get_secret_value(), ALGORITHM)
+    return jwt.encode(claims, load_signing_key(settings), ALGORITHM)
 
 
 def verify_access_token(settings: Settings, token: str, now: datetime) -> AccessClaims:
@@ -29,7 +33,7 @@ def verify_access_token(settings: Settings, token: str, now: datetime) -> Access
         # PyJWT would compare `exp` with the system time, not with `now`.
         payload = jwt.decode(
             token,
-            settings.jwt_secret.get_secret_value(),
+            load_signing_key(settings),
             [ALGORITHM],
             options={"require": ["sub", "exp"], "verify_exp": False},
         )

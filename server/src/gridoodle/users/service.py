@@ -1,6 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -15,6 +16,14 @@ async def get_signed_in_user(session: AsyncSession, user_id: UUID) -> User:
     if user is None:
         raise InvalidTokenError("The access token belongs to a deleted account")
     return user
+
+
+async def get_user_by_email(session: AsyncSession, email: str) -> User:
+    """Refuse an address that several accounts share, which is possible because Google identifies them by subject."""
+    users = (await session.scalars(select(User).where(func.lower(User.email) == func.lower(email)))).all()
+    if len(users) != 1:
+        raise LookupError(f"email={email!r} matches {len(users)} accounts, not 1")
+    return users[0]
 
 
 async def upsert_user(session: AsyncSession, identity: GoogleIdentity, timezone: str | None, now: datetime) -> User:
