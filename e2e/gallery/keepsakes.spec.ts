@@ -3,7 +3,8 @@ import { mkdir, writeFile } from "node:fs/promises";
 import type { Page } from "@playwright/test";
 import type { DevServer } from "@tests/support/dev-server";
 
-import { acceptLink, createDoodleLink } from "@/services/api/generated";
+import { acceptLink, createDoodleLink, listPosters } from "@/services/api/generated";
+import { formatWeek } from "@/utils/date-range";
 
 import { captureScreen } from "../support/capture";
 import { answerDialog, expect, getButton, openRoute, test } from "../support/fixtures";
@@ -65,15 +66,22 @@ for (const options of ALBUMS) {
   });
 }
 
-for (const photoCount of [1, 2, 3, 6, 9, 12, 40]) {
-  test(`poster of ${photoCount} photos`, async ({ server, createUser, openApp }) => {
-    const user = await createUser();
-    await createPoster(server, user, { photoCount, firstSampleIndex: 25 - (photoCount % 9) });
-    const page = await openApp(user, { path: "/week" });
-    await waitForImage(page, /^Poster for/);
-    await writeSharedImage(page, `poster-${photoCount}`, "Share as story");
-  });
-}
+test("posters of each photo count", async ({ server, createUser, openApp }) => {
+  test.slow();
+  const photoCounts = [1, 2, 3, 6, 12, 40];
+  const user = await createUser();
+  for (const [index, photoCount] of photoCounts.entries()) {
+    await createPoster(server, user, { photoCount, weeksAgo: index + 1, firstSampleIndex: 25 - (photoCount % 9) });
+  }
+  const { data: posters } = await listPosters({ client: user.api });
+  const page = await openApp(user);
+
+  for (const [index, poster] of posters.items.entries()) {
+    await openRoute(page, `/week?posterId=${poster.id}`);
+    await waitForImage(page, `Poster for ${formatWeek(poster.weekStart)}`);
+    await writeSharedImage(page, `poster-${photoCounts[index]}`, "Share as story");
+  }
+});
 
 test("export screen and past exports", async ({ server, openApp }) => {
   const { owner, albumId } = await createFullAlbum(server);

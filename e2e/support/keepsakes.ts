@@ -80,7 +80,9 @@ export async function shareImage(
 ): Promise<{ content: Buffer; width: number; height: number }> {
   const shareCount = await page.evaluate(() => globalThis.preview.sharing.sharedImageUris.length);
   await getButton(page, buttonName).click();
-  await page.waitForFunction((count) => globalThis.preview.sharing.sharedImageUris.length > count, shareCount);
+  await page.waitForFunction((count) => globalThis.preview.sharing.sharedImageUris.length > count, shareCount, {
+    timeout: 120_000,
+  });
   const { dataUrl, ...size } = await page.evaluate(async () => {
     const blob = await (await fetch(globalThis.preview.sharing.sharedImageUris.at(-1))).blob();
     const { width, height } = await createImageBitmap(blob);

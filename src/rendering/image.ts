@@ -55,7 +55,7 @@ function createGamutFilter(gamutMatrix: number[][]): SkColorFilter {
   return filter;
 }
 
-/** Reads only the header of `content`. */
+/** On a phone, this reads only the header of `content`. */
 export function readImageSize(content: Uint8Array): Size {
   const image = openImage(content);
   const size = { width: image.width(), height: image.height() };
@@ -63,7 +63,6 @@ export function readImageSize(content: Uint8Array): Size {
   return size;
 }
 
-/** The pixels are decoded when the image is first drawn. */
 function openImage(content: Uint8Array): SkImage {
   const data = Skia.Data.fromBytes(content);
   const image = Skia.Image.MakeImageFromEncoded(data);

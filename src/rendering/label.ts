@@ -10,12 +10,13 @@ interface LabelOptions extends Pick<TextOptions, "text" | "font" | "fontSize" | 
   minFontSize?: number;
 }
 
-/** Centres the text vertically in `rect`. It shrinks down to `minFontSize` to fit, and then ends in an ellipsis. */
+/** Centres the text vertically in `rect`. To fit, it shrinks down to `minFontSize`, then wraps, then ends in an ellipsis. */
 export function drawLabel({ canvas, resources }: SceneContext, rect: Rect, label: LabelOptions): void {
-  const { minFontSize = label.fontSize * 0.7, ...style } = label;
+  const { minFontSize = label.fontSize * 0.6, ...style } = label;
   const options = { ...style, maxWidth: rect.width, lineHeight: LINE_HEIGHT };
-  while (options.fontSize > minFontSize && measureText(options, resources).height > rect.height) {
-    options.fontSize *= SHRINK_FACTOR;
+  const isWrapped = () => measureText(options, resources).height > 1.5 * options.fontSize * LINE_HEIGHT;
+  while (options.fontSize > minFontSize && isWrapped()) {
+    options.fontSize = Math.max(options.fontSize * SHRINK_FACTOR, minFontSize);
   }
   const maxLines = Math.max(Math.floor(rect.height / (options.fontSize * LINE_HEIGHT)), 1);
   const { height } = measureText({ ...options, maxLines }, resources);

@@ -1,6 +1,7 @@
-import { Skia, type SkCanvas } from "@shopify/react-native-skia";
+import { ClipOp, Skia, type SkCanvas } from "@shopify/react-native-skia";
 
 import { colors } from "@/utils/colors";
+import { expandRect } from "@/utils/doodle-geometry";
 import type { Rect } from "@/utils/grid-layout";
 import { getPrintParts, type Placement } from "@/utils/print-layout";
 
@@ -31,19 +32,27 @@ export async function drawPrint(
   const { width } = placement;
   const parts = getPrintParts(width);
   enterPlacement(canvas, placement);
-  drawWithPaint({ color: theme.shadow, blurSigma: width * 0.022 }, (paint) =>
-    canvas.drawRect({ ...parts.frame, y: parts.frame.y + width * 0.018 }, paint),
-  );
+  drawShadow(canvas, parts.frame, theme.shadow);
   drawWithPaint({ color: colors.print }, (paint) => canvas.drawRect(parts.frame, paint));
   await drawPhoto(context, photo, parts.photo, { isCropped: true });
   drawLabel(context, parts.caption, {
     text: caption,
     font: "handwriting",
-    fontSize: Math.min(width * 0.12, 34 + width * 0.035),
+    fontSize: Math.min(width * 0.12, 26 + width * 0.055),
     color: colors.paperInk,
     align: "center",
   });
   drawTape(canvas, parts.tape, -Math.sign(placement.rotation) * 4, index);
+  canvas.restore();
+}
+
+function drawShadow(canvas: SkCanvas, frame: Rect, color: string): void {
+  canvas.save();
+  // The print hides most of its shadow, and blending those pixels takes time at 4096 px.
+  canvas.clipRect(expandRect(frame, -frame.width * 0.02), ClipOp.Difference, false);
+  drawWithPaint({ color, blurSigma: frame.width * 0.022 }, (paint) =>
+    canvas.drawRect({ ...frame, y: frame.y + frame.width * 0.018 }, paint),
+  );
   canvas.restore();
 }
 

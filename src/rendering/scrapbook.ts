@@ -40,7 +40,7 @@ function drawTexts(context: SceneContext, { title, contributors, dates, themeNam
     text: title,
     font: "handwriting",
     fontSize: 112,
-    minFontSize: 32,
+    minFontSize: 38,
     color: ink,
   });
   drawLabel(context, SCRAPBOOK_AREAS.contributors, {

@@ -42,7 +42,10 @@ export function getPosterLayout<Sticker extends { outline: Polygon }>(
   );
   const emptySlotOrnaments = template.slots
     .slice(stickers.length)
-    .flatMap(({ x, y }) => [createSparkle(x - 14, y - 12, 66), createSparkle(x + 44, y + 40, 34)]);
+    .flatMap(({ x, y }) => [
+      createSparkle(x, y - 12, 66),
+      createSparkle(x + (x < template.hero.x ? -56 : 56), y + 40, 34),
+    ]);
   return {
     hero: template.hero,
     stickers: sortedStickers.flatMap((sticker, index) =>

@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 import { createSignedInPhone, type TestPhone } from "@tests/support/phone";
 import { pressButton } from "@tests/support/press";
 import { renderScreen } from "@tests/support/render";
-import { setUpTestServer } from "@tests/support/server";
+import { setUpExclusiveTestServer } from "@tests/support/server";
 import { waitUntil } from "@tests/support/wait-until";
 
 import WeekRoute from "@/app/(app)/(tabs)/week";
@@ -10,7 +10,7 @@ import { listPosters } from "@/services/api/generated";
 
 import { decodeImage, waitForImageFile } from "./fixtures";
 
-const server = setUpTestServer();
+const server = setUpExclusiveTestServer();
 
 let currentTime = 0;
 
