@@ -15,6 +15,7 @@ export function SessionProvider({ children }: PropsWithChildren): ReactNode {
 
   useEffect(() => {
     const restoration = store.getState().restoreSession();
+    runInBackground(restoration);
     return () => runInBackground(restoration.then(() => store.getState().account?.close()));
   }, [store]);
 

@@ -1,4 +1,5 @@
 import { type QueryClient, replaceEqualDeep } from "@tanstack/react-query";
+import pLimit from "p-limit";
 
 import { type AuthenticatedApi, createAuthenticatedApi } from "@/services/api/client";
 import { getErrorCode } from "@/services/api/errors";
@@ -62,12 +63,18 @@ export async function openAccount(services: Services, session: Session): Promise
     onExportUploaded: () => runInBackground(queryClient.invalidateQueries()),
   });
 
-  async function saveUser({ data }: { data: User }): Promise<void> {
-    store.setState(({ user }) => ({ user: replaceEqualDeep(user, data) }));
-    await session.saveUser(data);
+  // One request at a time, so that an older response never replaces a newer tier or setting.
+  const runInOrder = pLimit(1);
+
+  function saveUser(sendRequest: () => Promise<{ data: User }>): Promise<void> {
+    return runInOrder(async () => {
+      const { data } = await sendRequest();
+      store.setState(({ user }) => ({ user: replaceEqualDeep(user, data) }));
+      await session.saveUser(data);
+    });
   }
 
-  const updateUser: Account["updateUser"] = (body) => updateMe({ client: api, body }).then(saveUser);
+  const updateUser: Account["updateUser"] = (body) => saveUser(() => updateMe({ client: api, body }));
 
   async function refreshUser(): Promise<void> {
     try {
@@ -77,7 +84,7 @@ export async function openAccount(services: Services, session: Session): Promise
       if (getErrorCode(error) !== "invalid_request") {
         throw error;
       }
-      await saveUser(await getMe({ client: api }));
+      await saveUser(() => getMe({ client: api }));
     }
   }
 

@@ -1,0 +1,33 @@
+import { createTestDatabases } from "@tests/support/database";
+
+import { Database } from "./database";
+
+const CREATE_TABLE = "CREATE TABLE cards (id INTEGER PRIMARY KEY)";
+const insertCard = (id) => ({ sql: "INSERT INTO cards (id) VALUES (?)", parameters: [id] });
+
+async function openCardDatabase() {
+  const database = new Database(await createTestDatabases().openDatabase("test.db"));
+  await database.migrate("cards", [CREATE_TABLE]);
+  return database;
+}
+
+test("migrate runs only the statements that were appended", async () => {
+  const database = await openCardDatabase();
+  await database.runTransaction([insertCard(1)]);
+
+  await database.migrate("cards", [CREATE_TABLE, "ALTER TABLE cards ADD COLUMN date TEXT"]);
+
+  expect(await database.getRows("SELECT * FROM cards")).toEqual([{ id: 1, date: null }]);
+});
+
+test("a failed transaction changes nothing and does not affect a concurrent one", async () => {
+  const database = await openCardDatabase();
+
+  const results = await Promise.allSettled([
+    database.runTransaction([insertCard(1), insertCard(1)]),
+    database.runTransaction([insertCard(2)]),
+  ]);
+
+  expect(results.map(({ status }) => status)).toEqual(["rejected", "fulfilled"]);
+  expect(await database.getRows("SELECT * FROM cards")).toEqual([{ id: 2 }]);
+});
