@@ -10,6 +10,8 @@ const transformedPackages = [
   "p-limit",
   "yocto-queue",
   "is-network-error",
+  "fast-check",
+  "pure-rand",
 ];
 
 function createProject(platform) {
