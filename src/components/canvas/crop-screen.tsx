@@ -65,7 +65,7 @@ function CropEditor({ openPhoto: { photo, items }, resources }: { openPhoto: Ope
   return (
     <Screen>
       <NavigationBar title="Move the crop" dismissIcon="close" />
-      <View className="mx-4 flex-1 items-center justify-center" onLayout={onLayout}>
+      <View className="mx-4 flex-1 items-center justify-center" testID="photo-area" onLayout={onLayout}>
         {error && <ErrorState title="Couldn't load this photo" message={getErrorMessage(error)} onRetry={retry} />}
         {size && !picture && !error && <Skeleton style={size} />}
         {size && picture && (

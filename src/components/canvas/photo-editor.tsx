@@ -64,7 +64,7 @@ export function PhotoEditor({ openPhoto, resources, tool, onToolChange, onStepPh
             <CanvasHeader openPhoto={openPhoto} edits={editor.edits} />
             {kind !== "draft" && <SyncBanner className="mx-4 mb-2" />}
           </Animated.View>
-          <View className="flex-1 items-center justify-center overflow-hidden" onLayout={onLayout}>
+          <View className="flex-1 items-center justify-center overflow-hidden" testID="photo-area" onLayout={onLayout}>
             {error && <ErrorState title="Couldn't load this photo" message={getErrorMessage(error)} onRetry={retry} />}
             {size && !picture && !error && <Skeleton style={{ width: layout.fit.width, height: layout.fit.height }} />}
             {size && picture && (

@@ -5,6 +5,7 @@ import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
 import type { OpenPhoto } from "@/hooks/canvas/use-canvas-editor";
 import type { Playback } from "@/hooks/canvas/use-playback";
+import { useSyncValue } from "@/hooks/use-account";
 
 import { ControlRow, RowText, Stepper } from "./stepper";
 
@@ -15,13 +16,10 @@ interface PhotoRowProps {
   onStepPhoto: (step: 1 | -1) => void;
 }
 
-export function PhotoRow({
-  openPhoto: { photo, album, kind, items, people },
-  playback,
-  canCrop,
-  onStepPhoto,
-}: PhotoRowProps) {
+export function PhotoRow({ openPhoto: { photo, album, kind, items }, playback, canCrop, onStepPhoto }: PhotoRowProps) {
   const params = { photoId: photo.id };
+  const sharedPhotos = useSyncValue((sync) => sync.getSharedPhotos());
+  const sharedBy = kind === "shared" && sharedPhotos.find((shared) => shared.photo.id === photo.id)?.sharedBy;
   const photoCount = album?.photos.length ?? 0;
   return (
     <ControlRow>
@@ -44,7 +42,7 @@ export function PhotoRow({
             onPress={() => router.push({ pathname: "/keep/[photoId]", params })}
           />
         )}
-        {kind === "shared" && <RowText>{people[0] ? `Shared by ${people[0].displayName}` : "Shared with you"}</RowText>}
+        {sharedBy && <RowText>{`Shared by ${sharedBy.displayName}`}</RowText>}
         {kind === "album" && album && photoCount > 1 && (
           <Stepper noun="photo" onStep={onStepPhoto}>
             <RowText className="min-w-14 font-semibold">{`${album.photos.findIndex(({ id }) => id === photo.id) + 1} of ${photoCount}`}</RowText>

@@ -10,7 +10,7 @@ export interface AiRequest {
   trace: DoodleDataOf<"stroke">;
 }
 
-const POLLING = { minTimeout: 200, maxTimeout: 1000, factor: 1.2, retries: 60 };
+const POLLING = { minTimeout: 200, maxTimeout: 1000, factor: 1.2, retries: 85 };
 
 function getStorageKey(photoId: string): string {
   return `aiRequest:${photoId}`;

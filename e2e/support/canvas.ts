@@ -1,0 +1,48 @@
+import { expect, type Locator, type Page } from "@playwright/test";
+
+/** Fractions of the canvas area's width and height. The photo is centred in that area. */
+export type CanvasPoint = readonly [number, number];
+
+export function getCanvas(page: Page): Locator {
+  return page.getByRole("img", { name: /^Photo with/ });
+}
+
+export async function expectDoodleCount(page: Page, count: number): Promise<void> {
+  await expect(getCanvas(page)).toHaveAccessibleName(new RegExp(`^Photo with ${count} doodles?$`));
+}
+
+/** Presses on the first point and moves through the others without lifting. */
+export async function startStroke(page: Page, points: readonly CanvasPoint[], stepCount = 3): Promise<void> {
+  const { x, y, width, height } = (await getCanvas(page).boundingBox())!;
+  for (const [index, [fractionX, fractionY]] of points.entries()) {
+    await page.mouse.move(x + width * fractionX, y + height * fractionY, { steps: index === 0 ? 1 : stepCount });
+    if (index === 0) {
+      await page.mouse.down();
+    }
+  }
+}
+
+/** A single point is a tap. */
+export async function drawStroke(page: Page, points: readonly CanvasPoint[], stepCount?: number): Promise<void> {
+  await startStroke(page, points, stepCount);
+  await page.mouse.up();
+}
+
+/** The number of pixels of exactly `color` (#RRGGBB) that the canvas area shows on the screen. */
+export async function countInkPixels(page: Page, color: string): Promise<number> {
+  const screenshot = await page.screenshot({ clip: (await getCanvas(page).boundingBox())! });
+  return page.evaluate(
+    async ([content, rgb]) => {
+      const image = await createImageBitmap(await (await fetch(`data:image/png;base64,${content}`)).blob());
+      const context = new OffscreenCanvas(image.width, image.height).getContext("2d")!;
+      context.drawImage(image, 0, 0);
+      const pixels = new DataView(context.getImageData(0, 0, image.width, image.height).data.buffer);
+      let count = 0;
+      for (let offset = 0; offset < pixels.byteLength; offset += 4) {
+        count += Number(pixels.getUint32(offset) >>> 8 === rgb);
+      }
+      return count;
+    },
+    [screenshot.toString("base64"), parseInt(color.slice(1), 16)] as const,
+  );
+}

@@ -1,0 +1,50 @@
+import * as fc from "fast-check";
+
+import { decodePoints, encodePoints } from "./point-codec";
+
+const coordinate = fc.integer({ min: 0, max: 4096 });
+const points = fc.array(fc.record({ x: coordinate, y: coordinate }, { noNullPrototype: true }), {
+  minLength: 1,
+  maxLength: 4000,
+  size: "medium",
+});
+
+test("encodes points to the same bytes as the server", () => {
+  expect(
+    encodePoints([
+      { x: 0, y: 4096 },
+      { x: 100, y: 4095 },
+      { x: 36, y: 0 },
+    ]),
+  ).toBe("AIBAyAEBf/0/");
+});
+
+test("decoding returns the encoded points", () => {
+  fc.assert(
+    fc.property(points, (input) => {
+      expect(decodePoints(encodePoints(input))).toEqual(input);
+    }),
+    { seed: 1 },
+  );
+});
+
+test("decoding arbitrary bytes returns integer points or throws a codec error", () => {
+  fc.assert(
+    fc.property(fc.base64String(), (encoded) => {
+      try {
+        return decodePoints(encoded).every(({ x, y }) => Number.isInteger(x) && Number.isInteger(y));
+      } catch (error) {
+        return (error as Error).message.startsWith("encoded ");
+      }
+    }),
+    { seed: 1 },
+  );
+});
+
+test("refuses bytes that end inside a varint", () => {
+  expect(() => decodePoints("AIA=")).toThrow("encoded ends inside a varint");
+});
+
+test("refuses a coordinate without its pair", () => {
+  expect(() => decodePoints("AA==")).toThrow("got 1 coordinates");
+});
