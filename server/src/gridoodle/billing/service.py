@@ -1,6 +1,5 @@
 from datetime import datetime, timedelta
 
-from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -10,6 +9,7 @@ from gridoodle.billing.models import Purchase
 from gridoodle.billing.schemas import BillingStatus
 from gridoodle.billing.verifier import VerifiedPurchase
 from gridoodle.users.models import User
+from gridoodle.users.service import get_user_by_email
 
 
 async def build_billing_status(session: AsyncSession, user: User, now: datetime) -> BillingStatus:
@@ -38,13 +38,10 @@ async def apply_purchase(session: AsyncSession, user: User, purchase: VerifiedPu
 
 
 async def grant_premium_by_email(session: AsyncSession, email: str, duration: timedelta, now: datetime) -> User:
-    """Refuse an address that several accounts share, which is possible because Google identifies them by subject."""
-    statement = select(User).where(func.lower(User.email) == func.lower(email)).with_for_update(key_share=True)
-    users = (await session.scalars(statement)).all()
-    if len(users) != 1:
-        raise LookupError(f"email={email!r} matches {len(users)} accounts, not 1")
-    add_premium_time(users[0], duration, now)
-    return users[0]
+    user = await get_user_by_email(session, email)
+    await session.refresh(user, with_for_update={"key_share": True})
+    add_premium_time(user, duration, now)
+    return user
 
 
 def add_premium_time(user: User, duration: timedelta, now: datetime) -> None:
