@@ -35,6 +35,10 @@ test("replay: dial, viewer and import", async ({ createUser, openApp }) => {
   await captureScreen(page, "replay-download-failed");
   await getButton(page, "Choose album").click();
   await captureScreen(page, "replay-choose-album");
+  await page.goBack();
+  await page.evaluate(() => globalThis.preview.photoLibrary.setAssets([]));
+  await getButton(page, "Import").click();
+  await captureScreen(page, "replay-photo-deleted");
 });
 
 test("replay: opened card, drafts and Keep", async ({ createUser, openApp }) => {
@@ -86,6 +90,7 @@ test("replay: first use, loading, error and empty library", async ({ createUser,
   });
   await captureScreen(page, "replay-error");
   await getButton(page, "Retry").click();
+  await expect(page.getByText("No photos yet")).toBeVisible();
   await captureScreen(page, "replay-empty");
 });
 

@@ -20,6 +20,16 @@ function describeAlbums(phone) {
   return Object.fromEntries(phone.sync.getAlbums().map(({ title, photoCount }) => [title, photoCount]));
 }
 
+/** Offline, so that the photos need no upload. */
+async function createOfflineAlbum(phone, title, photoCount) {
+  phone.network.setOnline(false);
+  const albumId = await phone.sync.createAlbum(title);
+  for (let index = 0; index < photoCount; index++) {
+    await phone.addPhoto(albumId);
+  }
+  return albumId;
+}
+
 function waitForCanvas(router) {
   return waitUntil(() => expect(router.getPathname()).toMatch(/^\/photos\//));
 }
@@ -37,7 +47,7 @@ test("Import puts the photo into the Replay album and opens the canvas", async (
 
 test("the 17th import starts Replay 2", async () => {
   const { phone } = await createReplayPhone(server, { assets: createAssets() });
-  await phone.createAlbum({ title: "Replay", photoCount: 16 });
+  await createOfflineAlbum(phone, "Replay", 16);
   const router = await openViewer(phone);
   await pressButton("Import");
   await waitForCanvas(router);
@@ -66,7 +76,7 @@ test("a photo can be imported into a new album", async () => {
 
 test("a full album cannot be chosen, and says why", async () => {
   const { phone } = await createReplayPhone(server, { assets: createAssets() });
-  await phone.createAlbum({ title: "Lisbon", photoCount: 16 });
+  await createOfflineAlbum(phone, "Lisbon", 16);
   await renderReplay(phone, "/import-photo?assetId=asset-0");
   expect(await screen.findByRole("button", { name: /Lisbon.*Album is full \(16 photos\)\./ })).toBeDisabled();
 });
@@ -133,8 +143,8 @@ describe("the library grid for limited access", () => {
 
   async function selectPhotos(photoCount) {
     const { phone } = await createReplayPhone(server, { assets }, "limited");
-    const album = await phone.createAlbum({ photoCount });
-    await renderReplay(phone, `/library/${album.id}`);
+    const albumId = await createOfflineAlbum(phone, "Lisbon", photoCount);
+    await renderReplay(phone, `/library/${albumId}`);
     for (const name of ["Photo from February 3, 2021", "Photo from July 4, 2026"]) {
       await fireEvent.press(await screen.findByRole("checkbox", { name }));
     }

@@ -26,7 +26,7 @@ export function DraftsSheet() {
     );
   }
   return (
-    <Sheet title="Drafts" subtitle="These are only on this phone. Open one to keep or share it.">
+    <Sheet title="Drafts" subtitle="Only on this phone until you keep them.">
       <ListGroup isRaised>
         {drafts.map(({ day, photoId }) => (
           <DraftRow key={photoId} day={day} photoId={photoId} />

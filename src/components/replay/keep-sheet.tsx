@@ -28,7 +28,7 @@ export function KeepSheet({ photoId }: { photoId: string }) {
   return (
     <AlbumChooser
       title="Keep this photo"
-      subtitle="The photo and your doodles go into the album you choose."
+      subtitle="Choose an album for it and your doodles."
       isBusy={isBusy || status === "loading"}
       onChoose={keepPhoto.mutate}
     />

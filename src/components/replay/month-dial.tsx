@@ -37,7 +37,9 @@ export function MonthDial({ months, selectedIndex, isComplete, isCompact, onSele
   const { feedback } = useServices();
   const { width } = useWindowDimensions();
   const bottomPadding = useBottomPadding();
-  const [centerIndex, setCenterIndex] = useState(selectedIndex);
+  // The month at the top while the dial moves. Null at rest.
+  const [passingIndex, setPassingIndex] = useState<number | null>(null);
+  const centerIndex = passingIndex ?? selectedIndex;
   const dwellTimeout = useRef<ReturnType<typeof setTimeout>>(undefined);
   const geometry = { centerX: width / 2, radius: Math.max(width * 0.74, 260) };
 
@@ -53,7 +55,7 @@ export function MonthDial({ months, selectedIndex, isComplete, isCompact, onSele
   }
 
   function handleIndexChange(index: number, currentPhase: DialPhase): void {
-    setCenterIndex(index);
+    setPassingIndex(currentPhase === "resting" ? null : index);
     cancelDwell();
     if (currentPhase !== "resting") {
       feedback.playHaptic("tick");
@@ -69,7 +71,10 @@ export function MonthDial({ months, selectedIndex, isComplete, isCompact, onSele
     initialIndex: selectedIndex,
     onIndexChange: handleIndexChange,
     onRelease: cancelDwell,
-    onSettle: selectIndex,
+    onSettle(index) {
+      setPassingIndex(null);
+      selectIndex(index);
+    },
   });
 
   // The selection also moves without a touch: by a screen reader, or when a scan adds or removes a newer month.
