@@ -3,7 +3,7 @@ from pathlib import Path
 from alembic import command
 from alembic.config import Config
 
-MIGRATIONS_DIRECTORY = Path(__file__).parents[2] / "migrations"
+MIGRATIONS_DIRECTORY = Path(__file__).parent / "migrations"
 
 
 def create_alembic_config(database_url: str) -> Config:
