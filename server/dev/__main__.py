@@ -22,6 +22,7 @@ from dev.seed.service import seed_once
 from dev.settings import DevSettings
 from gridoodle.migrate import migrate_database
 from gridoodle.server import create_server_config
+from gridoodle.settings import exit_on_invalid_settings
 
 
 def open_listener(settings: DevSettings) -> socket.socket:
@@ -53,7 +54,8 @@ async def seed_and_serve(settings: DevSettings, listener: socket.socket) -> None
 
 
 def main() -> None:
-    settings = DevSettings()
+    with exit_on_invalid_settings():
+        settings = DevSettings()
     logging.basicConfig(format="%(levelname)s: %(name)s: %(message)s")
     logging.getLogger("dev").setLevel(logging.INFO)
     # SIGTERM would otherwise end the process without the cleanup below.

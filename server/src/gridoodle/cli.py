@@ -4,15 +4,13 @@ import asyncio
 import json
 import logging
 import sys
-from collections.abc import Awaitable, Callable, Iterator
-from contextlib import contextmanager
+from collections.abc import Awaitable, Callable
 from datetime import timedelta
 from pathlib import Path
 from typing import Annotated, TypeVar
 
 import typer
 import uvicorn
-from pydantic import ValidationError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from gridoodle.accounts.service import delete_user_data
@@ -25,21 +23,12 @@ from gridoodle.moderation.service import list_latest_reports
 from gridoodle.openapi import create_openapi_document
 from gridoodle.production import create_production_app
 from gridoodle.server import create_server_config
-from gridoodle.settings import DatabaseSettings
+from gridoodle.settings import DatabaseSettings, exit_on_invalid_settings
 from gridoodle.users.service import get_user_by_email
 
 Result = TypeVar("Result")
 
 cli = typer.Typer(help="Run and operate the Gridoodle server.", no_args_is_help=True, pretty_exceptions_enable=False)
-
-
-@contextmanager
-def exit_on_invalid_settings() -> Iterator[None]:
-    """Name each missing or invalid variable, but never its value, which may be a secret."""
-    try:
-        yield
-    except ValidationError as error:
-        sys.exit("\n".join(f"{str(issue['loc'][0]).upper()}: {issue['msg']}" for issue in error.errors()))
 
 
 def get_database_url() -> str:

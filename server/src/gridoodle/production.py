@@ -27,6 +27,8 @@ class ProductionSettings(Settings):
     public_url: Annotated[str, Field(pattern=r"^https://[^/]+$")]
     google_client_id: Annotated[str, Field(pattern=r"^\d+-\w+\.apps\.googleusercontent\.com$")]
     google_client_secret: Annotated[SecretStr, Field(min_length=1)]
+    # Read by boto3, which would otherwise sign for us-east-1 whatever the bucket's region.
+    aws_default_region: str
     s3_bucket: Annotated[str, Field(min_length=3)]
     s3_endpoint_url: str | None = None
     s3_public_endpoint_url: str | None = None
@@ -49,7 +51,7 @@ def create_production_app() -> FastAPI:
     backends = Backends(
         clock=SystemClock(),
         storage=S3Storage(
-            boto3.Session(),
+            boto3.Session(region_name=settings.aws_default_region),
             settings.s3_bucket,
             endpoint_url=settings.s3_endpoint_url,
             public_endpoint_url=settings.s3_public_endpoint_url,

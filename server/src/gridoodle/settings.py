@@ -1,4 +1,8 @@
-from pydantic import SecretStr
+import sys
+from collections.abc import Iterator
+from contextlib import contextmanager
+
+from pydantic import SecretStr, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -23,3 +27,12 @@ class Settings(DatabaseSettings):
     app_store_url: str | None = None
     play_store_url: str | None = None
     support_email: str | None = None
+
+
+@contextmanager
+def exit_on_invalid_settings() -> Iterator[None]:
+    """Name each missing or invalid variable, but never its value, which may be a secret."""
+    try:
+        yield
+    except ValidationError as error:
+        sys.exit("\n".join(f"{str(issue['loc'][0]).upper()}: {issue['msg']}" for issue in error.errors()))

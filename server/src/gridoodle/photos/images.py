@@ -113,7 +113,7 @@ def decode_upright(image: Image.Image, size: tuple[int, int]) -> Image.Image:
     """Return `image` scaled to `size` and then rotated upright, in sRGB and without metadata."""
     orientation, icc_profile = get_orientation(image), image.info.get("icc_profile")
     image.draft(None, size)
-    result = flatten_image(image).resize(size, Image.Resampling.HAMMING, reducing_gap=2)
+    result = flatten_image(image).resize(size, Image.Resampling.HAMMING, reducing_gap=1.25)
     # Only the orientation is carried over, because rotating would otherwise rewrite untrusted EXIF data.
     result.info = {}
     result.getexif()[ExifTags.Base.Orientation] = orientation

@@ -1,17 +1,17 @@
 import asyncio
+import time
 from collections.abc import AsyncIterator, Iterator, Sequence
 from contextlib import contextmanager
 from datetime import timedelta
 from typing import TYPE_CHECKING
-from urllib.parse import quote, urlsplit
+from urllib.parse import urlsplit
 
 import boto3
-from botocore.auth import S3SigV4QueryAuth
-from botocore.awsrequest import AWSRequest
 from botocore.config import Config
 from botocore.exceptions import BotoCoreError, ClientError
 
 from gridoodle.storage.base import SIGNED_URL_LIFETIME, ObjectNotFoundError, StorageUnavailableError, StoredObject
+from gridoodle.storage.signing import create_url_signer
 
 if TYPE_CHECKING:
     from types_boto3_s3 import S3Client
@@ -55,11 +55,11 @@ class S3Storage:
             raise ValueError("boto3 found no credentials: set AWS_ACCESS_KEY_ID and AWS_SECRET_ACCESS_KEY")
         self._credentials = credentials
         self._bucket = bucket
-        self._url_lifetime_seconds = int(url_lifetime.total_seconds())
+        self._url_lifetime = url_lifetime
         self._client: S3Client = session.client("s3", endpoint_url=endpoint_url, config=CLIENT_CONFIG)
         public_client = session.client("s3", endpoint_url=public_endpoint_url or endpoint_url, config=CLIENT_CONFIG)
         bucket_url = public_client.generate_presigned_url("head_bucket", {"Bucket": bucket})
-        self._bucket_url = urlsplit(bucket_url)._replace(query="").geturl().rstrip("/")
+        self._bucket_url = urlsplit(bucket_url)._replace(query="")
 
     async def put_object(self, key: str, content: bytes, content_type: str) -> None:
         with translate_errors():
@@ -91,8 +91,6 @@ class S3Storage:
                     yield StoredObject(item["Key"], item["LastModified"])
 
     def create_signed_url(self, key: str) -> str:
-        # A page of albums has up to 960 URLs, and generate_presigned_url resolves the endpoint again for each.
-        request = AWSRequest("GET", f"{self._bucket_url}/{quote(key)}")
-        credentials = self._credentials.get_frozen_credentials()
-        S3SigV4QueryAuth(credentials, "s3", self._client.meta.region_name, self._url_lifetime_seconds).add_auth(request)
-        return str(request.url)
+        credentials, region = self._credentials.get_frozen_credentials(), self._client.meta.region_name
+        signer = create_url_signer(self._bucket_url, credentials, region, self._url_lifetime, int(time.time()))
+        return signer.sign_url(key)
