@@ -1,6 +1,13 @@
 import { createDoodleLink } from "@/services/api/generated";
 
-import { type CanvasPoint, drawStroke, expectDoodleCount, getCanvas, startStroke } from "../support/canvas";
+import {
+  type CanvasPoint,
+  drawStroke,
+  expectDoodleCount,
+  getCanvas,
+  spreadFingers,
+  startStroke,
+} from "../support/canvas";
 import { captureScreen } from "../support/capture";
 import { expect, getButton, openRoute, test } from "../support/fixtures";
 
@@ -65,7 +72,21 @@ test("canvas of a free user", async ({ createUser, openApp }) => {
   await getButton(page, "Select").click();
   await page.context().setOffline(true);
   await captureScreen(page, "canvas-offline");
-  await page.context().setOffline(false);
+});
+
+test("zoom, playback and crop", async ({ createUser, openApp }) => {
+  const mia = await createUser({ name: "Mia" });
+  const album = await mia.createAlbum({ photoCount: 1 });
+  const page = await openApp(mia, { path: `/photos/${album.photos[0]!.id}` });
+  await drawStroke(page, CROWN);
+  await drawStroke(page, CURL, 1);
+  await spreadFingers(page, [0.3, 0.45], 3);
+  await expect(getButton(page, "Show the whole photo")).toBeVisible();
+  await expectDoodleCount(page, 2);
+  await captureScreen(page, "canvas-zoomed");
+  await getButton(page, "Show the whole photo").click();
+  await getButton(page, "Play the doodles").click();
+  await page.screenshot({ path: "screenshots/390x844/canvas-playing.png" });
   await openRoute(page, `/crop/${album.photos[0]!.id}`);
   await captureScreen(page, "canvas-crop");
   await openRoute(page, "/photos/unknown");

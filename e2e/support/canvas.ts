@@ -28,6 +28,17 @@ export async function drawStroke(page: Page, points: readonly CanvasPoint[], ste
   await page.mouse.up();
 }
 
+/** Presses two fingers around `center`, moves them `factor` times further apart, and lifts them. */
+export async function spreadFingers(page: Page, center: CanvasPoint, factor: number): Promise<void> {
+  const { x, y, width, height } = (await getCanvas(page).boundingBox())!;
+  const getFingers = (distance: number) =>
+    [-1, 1].map((side, id) => ({ id, x: x + width * center[0] + side * distance, y: y + height * center[1] }));
+  const session = await page.context().newCDPSession(page);
+  await session.send("Input.dispatchTouchEvent", { type: "touchStart", touchPoints: getFingers(25) });
+  await session.send("Input.dispatchTouchEvent", { type: "touchMove", touchPoints: getFingers(25 * factor) });
+  await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+}
+
 /** The number of pixels of exactly `color` (#RRGGBB) that the canvas area shows on the screen. */
 export async function countInkPixels(page: Page, color: string): Promise<number> {
   const screenshot = await page.screenshot({ clip: (await getCanvas(page).boundingBox())! });

@@ -45,7 +45,7 @@ function ToolRows({ openPhoto, editor, tool, canCrop, onToolChange, onOpenOverla
       ) : (
         <ControlRow>
           <Stepper noun="doodle" isDisabled={items.length === 0} onStep={editor.stepSelection}>
-            <RowText className="flex-1">{items.length === 0 ? emptyHint : "Tap a doodle to select it"}</RowText>
+            <RowText className="flex-1">{items.length === 0 ? emptyHint : "Tap any doodle"}</RowText>
           </Stepper>
         </ControlRow>
       )}

@@ -39,16 +39,17 @@ export function ColorSwatch({
   value: string;
   onChange: (color: string) => void;
 }) {
-  const isSelected = color.value === value;
+  const { name, value: swatchColor } = color;
+  const isSelected = swatchColor === value;
   return (
     <Swatch
       role="radio"
-      aria-label={color.name}
+      aria-label={name}
       aria-checked={isSelected}
       isSelected={isSelected}
-      onPress={() => onChange(color.value)}
+      onPress={() => onChange(swatchColor)}
     >
-      <View className="size-8 rounded-full border border-white/25" style={{ backgroundColor: color.value }} />
+      <View className="size-8 rounded-full border border-white/25" style={{ backgroundColor: swatchColor }} />
     </Swatch>
   );
 }

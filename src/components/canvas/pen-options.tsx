@@ -43,7 +43,7 @@ export function PenOptions({
   const nextWidth = PEN_WIDTHS.find(({ value }) => value > width) ?? PEN_WIDTHS[0];
 
   return (
-    <View className="flex-1 flex-row items-center justify-center px-1">
+    <View className="flex-1 flex-row items-center justify-center px-1.5">
       <View role="radiogroup" aria-label="Pen colour" className="flex-row">
         {FREE_COLORS.map((option) => (
           <ColorSwatch key={option.value} color={option} value={color} onChange={setPenColor} />

@@ -72,9 +72,17 @@ export function SelectionControls({
       {isMovable ? (
         <ControlRow className="justify-evenly gap-0 px-1">
           <IconButton icon="delete" label="Delete" className="bg-destructive/30" onPress={deleteItem} />
-          {data.type === "text" && <IconButton icon="edit" label="Edit text" onPress={() => onEditText(id, data)} />}
+          {data.type === "text" && (
+            <IconButton icon="edit" label="Edit text" className="bg-transparent" onPress={() => onEditText(id, data)} />
+          )}
           {STEP_BUTTONS.map(({ icon, label, step }) => (
-            <IconButton key={label} icon={icon} label={label} onPress={() => applyStep(step)} />
+            <IconButton
+              key={label}
+              icon={icon}
+              label={label}
+              className="bg-transparent"
+              onPress={() => applyStep(step)}
+            />
           ))}
           <IconButton icon="check" label="Done" variant="primary" onPress={deselectItem} />
         </ControlRow>

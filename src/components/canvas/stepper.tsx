@@ -46,7 +46,7 @@ export function RowText({
       aria-live="polite"
       numberOfLines={lineCount}
       maxFontSizeMultiplier={1.2}
-      className={mergeClassNames("shrink text-center leading-5 text-secondary", className)}
+      className={mergeClassNames("shrink text-center text-secondary", className)}
     >
       {children}
     </AppText>
