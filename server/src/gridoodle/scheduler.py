@@ -14,6 +14,7 @@ from gridoodle.cleanup.objects import sweep_objects
 from gridoodle.cleanup.originals import expire_originals
 from gridoodle.cleanup.stale_rows import delete_stale_rows
 from gridoodle.context import AppContext, create_context
+from gridoodle.metrics import JOB_FAILURES, JOB_SECONDS
 from gridoodle.notifications.delivery import check_receipts, send_mails, send_pushes
 from gridoodle.posters.cutouts import compute_cutouts
 from gridoodle.posters.generation import generate_posters
@@ -25,6 +26,11 @@ class Job:
     crontab: str
     # False lets every process share the work.
     is_exclusive: bool = True
+
+    async def run(self, context: AppContext) -> None:
+        name = self.function.__name__
+        with JOB_SECONDS.labels(name).time(), JOB_FAILURES.labels(name).count_exceptions():
+            await self.function(context)
 
 
 # In dependency order, which `run_all_jobs` follows. Times are in UTC.
@@ -60,14 +66,14 @@ async def run_scheduler(app_context: AppContext) -> AsyncIterator[None]:
 async def run_job(context: AppContext, job: Job) -> None:
     """Run `job`, unless it is exclusive and another process is running it."""
     if not job.is_exclusive:
-        await job.function(context)
+        await job.run(context)
         return
     lock_key = func.hashtext(job.function.__name__)
     # A session lock outside any transaction does not hold back vacuum, and a crash releases it.
     async with context.engine.execution_options(isolation_level="AUTOCOMMIT").connect() as connection:
         if await connection.scalar(select(func.pg_try_advisory_lock(lock_key))):
             try:
-                await job.function(context)
+                await job.run(context)
             finally:
                 await connection.execute(select(func.pg_advisory_unlock(lock_key)))
 
@@ -75,4 +81,4 @@ async def run_job(context: AppContext, job: Job) -> None:
 async def run_all_jobs(context: AppContext) -> None:
     """Run every job now. This takes no advisory lock, which only saves repeated work: row locks keep jobs correct."""
     for job in JOBS:
-        await job.function(context)
+        await job.run(context)
