@@ -84,5 +84,5 @@ export function useExportImage({ image }: PastExport) {
     staleTime: Infinity,
     gcTime: 0,
   });
-  return { uri: data ?? null, error, retry: () => void refetch() };
+  return { uri: data ?? null, error: data ? null : error, retry: () => void refetch() };
 }

@@ -85,7 +85,7 @@ export function usePosterImage(poster: PosterResponse) {
     staleTime: Infinity,
   });
 
-  return { uri: path ? services.files.getUri(path) : null, error, retry: () => void refetch() };
+  return { uri: path ? services.files.getUri(path) : null, error: path ? null : error, retry: () => void refetch() };
 }
 
 function flattenPages({ pages }: InfiniteData<PosterPage>): {

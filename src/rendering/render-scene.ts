@@ -89,6 +89,7 @@ export async function renderScene(scene: Scene, options: RenderOptions): Promise
     await yieldToEventLoop();
     return content;
   } finally {
+    // On a phone the canvas also references the surface, so its pixels are freed by the next garbage collection.
     surface.dispose();
   }
 }

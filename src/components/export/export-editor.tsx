@@ -81,7 +81,7 @@ function OfflineNotice({ album }: { album: AlbumView }) {
       />
     );
   }
-  return isOffline && <Banner icon="offline" color="warning" message="You're offline. Exporting still works." />;
+  return isOffline && <Banner icon="offline" color="warning" message="Offline. Exports still work." />;
 }
 
 /** A share sheet cannot reliably carry both an image and a link, so the link is a second action. */
@@ -91,7 +91,7 @@ function DoodleLinkBanner({ photoId }: { photoId: string }) {
     <Banner
       icon="link"
       color="primary"
-      message="Friends can doodle on it too."
+      message="Friends can doodle too"
       action={{ label: "Send link", onPress: () => shareLink.mutate() }}
     />
   );

@@ -26,7 +26,7 @@ export function FittedImage({ uri, size, label, children }: FittedImageProps) {
           (uri ? (
             <Image accessible source={uri} accessibilityLabel={label} cachePolicy="none" style={style} />
           ) : (
-            <Skeleton style={style} />
+            <Skeleton className="bg-raised" style={style} />
           ))}
       </View>
       {children && <View className="absolute inset-0 items-center justify-center">{children}</View>}

@@ -16,16 +16,17 @@ const THEME_OPTIONS: { name: PaperThemeName; label: string }[] = [
 
 function OptionRow({ label, children }: PropsWithChildren<{ label: string }>) {
   return (
-    <ScrollView
-      horizontal
-      role="radiogroup"
-      aria-label={label}
-      showsHorizontalScrollIndicator={false}
-      className="-mx-4 shrink-0 grow-0"
-      contentContainerClassName="grow items-center justify-center gap-1 px-4"
-    >
-      {children}
-    </ScrollView>
+    <View className="-mx-4">
+      <ScrollView
+        horizontal
+        role="radiogroup"
+        aria-label={label}
+        showsHorizontalScrollIndicator={false}
+        contentContainerClassName="grow items-center justify-center gap-1 px-4"
+      >
+        {children}
+      </ScrollView>
+    </View>
   );
 }
 

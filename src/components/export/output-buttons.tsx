@@ -16,9 +16,9 @@ export function OutputButtons({ output: { progress, cancelOutput }, disabled, on
   if (progress !== null) {
     return (
       <View className="min-h-[50px] flex-row items-center gap-3 rounded-2xl bg-raised pl-3.5">
-        <ProgressRing fraction={progress} label="Making your image" size={26} />
+        <ProgressRing fraction={progress} label="Exporting" size={26} />
         <AppText variant="detail" aria-hidden maxFontSizeMultiplier={1.3} className="flex-1 font-semibold">
-          Making your image…
+          Exporting…
         </AppText>
         <Button label="Cancel" variant="link" isCompact onPress={cancelOutput} />
       </View>

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
 import { Icon } from "@/components/ui/icon";
@@ -8,8 +8,8 @@ import { SegmentedControl } from "@/components/ui/segmented-control";
 import type { ExportResolution } from "@/services/api/types";
 import { EXPORT_LONG_EDGES } from "@/services/exports/export-files";
 
-const STANDARD = { value: "standard", label: `Standard · ${EXPORT_LONG_EDGES.standard} px` } as const;
-const HIGH = { value: "high", label: `High · ${EXPORT_LONG_EDGES.high} px` } as const;
+/** The screen width, at the default text size, below which the pixel sizes do not fit beside the names. */
+const MIN_DETAILED_WIDTH = 340;
 
 interface ResolutionPickerProps {
   value: ExportResolution;
@@ -18,22 +18,30 @@ interface ResolutionPickerProps {
 }
 
 export function ResolutionPicker({ value, isPremium, onChange }: ResolutionPickerProps) {
+  const { width, fontScale } = useWindowDimensions();
+  const createOption = (resolution: ExportResolution, name: string) => ({
+    value: resolution,
+    label: width / fontScale < MIN_DETAILED_WIDTH ? name : `${name} · ${EXPORT_LONG_EDGES[resolution]} px`,
+  });
+  const standard = createOption("standard", "Standard");
+  const high = createOption("high", "High");
+
   if (isPremium) {
-    return <SegmentedControl label="Resolution" options={[STANDARD, HIGH]} value={value} onChange={onChange} />;
+    return <SegmentedControl label="Resolution" options={[standard, high]} value={value} onChange={onChange} />;
   }
   return (
-    <View className="flex-row flex-wrap items-center justify-between rounded-2xl bg-card px-3.5">
+    <View className="flex-row items-center justify-between rounded-2xl bg-card px-3.5">
       <AppText variant="detail" maxFontSizeMultiplier={1.3} className="py-3">
-        {STANDARD.label}
+        {standard.label}
       </AppText>
       <PressableScale
-        aria-label={`${HIGH.label}, needs Premium`}
+        aria-label={`${high.label}, needs Premium`}
         className="min-h-11 flex-row items-center gap-1"
         onPress={() => router.push("/premium?feature=export")}
       >
         <Icon name="lock" size={14} color="premium" />
         <AppText variant="detail" maxFontSizeMultiplier={1.3} className="font-semibold text-premium">
-          {HIGH.label}
+          {high.label}
         </AppText>
       </PressableScale>
     </View>

@@ -1,8 +1,8 @@
 import { router } from "expo-router";
 import { ActivityIndicator, useWindowDimensions, View } from "react-native";
 
-import { Badge } from "@/components/ui/badge";
 import { Button } from "@/components/ui/button";
+import { Icon } from "@/components/ui/icon";
 import { ListGroup, ListRow } from "@/components/ui/list-group";
 import { Sheet } from "@/components/ui/sheet";
 import { Skeleton } from "@/components/ui/skeleton";
@@ -88,7 +88,7 @@ function SharePhotoOptions({
           <ListRow
             icon="link"
             title="Send a doodle link"
-            subtitle="Friends can draw on this photo, and see nothing else."
+            subtitle="Friends can draw on this photo only."
             trailing={shareLink.isPending && <ActivityIndicator aria-label="Making the link" color={colors.muted} />}
             disabled={shareLink.isPending}
             onPress={() => shareLink.mutate()}
@@ -114,6 +114,7 @@ function FullResolutionRow({ photo, output }: { photo: ScenePhoto; output: Image
   const account = useAccount();
   const { isPremium } = useCurrentUser();
   const { original } = photo;
+  const planNote = isPremium ? undefined : "Included in Premium.";
 
   function saveFullResolution(): void {
     if (!isPremium) {
@@ -130,8 +131,8 @@ function FullResolutionRow({ photo, output }: { photo: ScenePhoto; output: Image
       icon="save"
       iconColor="premium"
       title="Save in full resolution"
-      subtitle={original ? undefined : "This photo's original isn't available."}
-      trailing={!isPremium && <Badge label="Premium" color="premium" icon="lock" />}
+      subtitle={original ? planNote : "The original isn't available."}
+      trailing={!isPremium && <Icon name="lock" size={18} color="premium" />}
       disabled={!original || output.progress !== null}
       onPress={saveFullResolution}
     />
