@@ -14,12 +14,14 @@ import uvloop
 from asyncpg import PostgresError
 from sqlalchemy import make_url
 from sqlalchemy.exc import DBAPIError
+from structlog.dev import ConsoleRenderer
 
 from dev.app import create_dev_app
 from dev.database import create_database_if_missing, create_temporary_database_url, drop_database
 from dev.samples.catalog import list_samples
 from dev.seed.service import seed_once
 from dev.settings import DevSettings
+from gridoodle.logs import configure_logging
 from gridoodle.migrate import migrate_database
 from gridoodle.server import create_server_config
 from gridoodle.settings import exit_on_invalid_settings
@@ -56,7 +58,7 @@ async def seed_and_serve(settings: DevSettings, listener: socket.socket) -> None
 def main() -> None:
     with exit_on_invalid_settings():
         settings = DevSettings()
-    logging.basicConfig(format="%(levelname)s: %(name)s: %(message)s")
+    configure_logging(logging.WARNING, ConsoleRenderer(colors=False))
     logging.getLogger("dev").setLevel(logging.INFO)
     # SIGTERM would otherwise end the process without the cleanup below.
     signal.signal(signal.SIGTERM, signal.default_int_handler)

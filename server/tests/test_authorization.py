@@ -16,6 +16,7 @@ from tests.support.images import create_jpeg
 
 PUBLIC_ROUTES = {
     "GET /health",
+    "GET /ready",
     "POST /auth/google/exchange",
     "GET /auth/google/callback",
     "POST /auth/google",

@@ -11,12 +11,15 @@ from typing import Annotated, TypeVar
 
 import typer
 import uvicorn
+from prometheus_client import start_http_server
 from sqlalchemy.ext.asyncio import AsyncSession
+from structlog.processors import JSONRenderer
 
 from gridoodle.accounts.service import delete_user_data
 from gridoodle.billing.service import grant_premium_by_email
 from gridoodle.clock import SystemClock
 from gridoodle.database import create_engine, create_session_factory
+from gridoodle.logs import configure_logging
 from gridoodle.migrate import migrate_database
 from gridoodle.moderation.schemas import ReportRecord
 from gridoodle.moderation.service import list_latest_reports
@@ -55,11 +58,15 @@ def run_in_transaction(operation: Callable[[AsyncSession], Awaitable[Result]]) -
 def serve_api(
     host: Annotated[str, typer.Option(envvar="API_HOST")] = "127.0.0.1",
     port: Annotated[int, typer.Option(envvar="API_PORT")] = 8000,
+    metrics_host: Annotated[str, typer.Option(envvar="METRICS_HOST")] = "127.0.0.1",
+    metrics_port: Annotated[int | None, typer.Option(envvar="METRICS_PORT")] = None,
 ) -> None:
     """Serve the API and run the scheduled jobs. Behind a proxy, set FORWARDED_ALLOW_IPS to the proxy's address."""
-    logging.basicConfig(format="%(asctime)s %(levelname)s %(name)s: %(message)s")
     with exit_on_invalid_settings():
         app = create_production_app()
+    configure_logging(logging.INFO, JSONRenderer())
+    if metrics_port is not None:
+        start_http_server(metrics_port, metrics_host)
     uvicorn.Server(create_server_config(app, host=host, port=port)).run()
 
 

@@ -1,9 +1,13 @@
 from datetime import datetime
 from enum import StrEnum
 
-from sqlalchemy import DateTime, Enum, MetaData, Text, func, make_url, select
+from sqlalchemy import DateTime, Enum, MetaData, Text, event, func, select
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker, create_async_engine
 from sqlalchemy.orm import DeclarativeBase
+
+from gridoodle.database_outages import reject_closed_connection
+
+CONNECT_TIMEOUT_SECONDS = 10
 
 SessionFactory = async_sessionmaker[AsyncSession]
 
@@ -27,9 +31,14 @@ class Base(DeclarativeBase):
 
 def create_engine(database_url: str) -> AsyncEngine:
     """Create an asyncpg engine for a standard `postgresql://` URL."""
-    url = make_url(database_url).set(drivername="postgresql+asyncpg")
+    # asyncpg parses the URL itself, because SQLAlchemy does not translate parameters such as `sslmode`.
+    connect_args = {"dsn": database_url, "timeout": CONNECT_TIMEOUT_SECONDS}
     # Parameters include tokens and users' text, which must stay out of logged exceptions.
-    return create_async_engine(url, pool_size=10, max_overflow=5, hide_parameters=True)
+    engine = create_async_engine(
+        "postgresql+asyncpg://", connect_args=connect_args, pool_size=10, max_overflow=5, hide_parameters=True
+    )
+    event.listen(engine.sync_engine, "checkout", reject_closed_connection)
+    return engine
 
 
 def create_session_factory(engine: AsyncEngine) -> SessionFactory:

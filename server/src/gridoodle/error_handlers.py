@@ -8,6 +8,7 @@ from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from starlette.exceptions import HTTPException
 
+from gridoodle.database_outages import DatabaseUnavailableError, is_database_outage
 from gridoodle.errors import ApiError, ErrorResponse, InternalError, InvalidRequestError, RequestTooLargeError
 
 
@@ -40,5 +41,7 @@ def add_error_handlers(app: FastAPI) -> None:
 
     # Starlette re-raises the exception after this response, and the server logs it.
     @app.exception_handler(Exception)
-    async def handle_unexpected_error(_: Request, __: Exception) -> JSONResponse:
+    async def handle_unexpected_error(_: Request, error: Exception) -> JSONResponse:
+        if is_database_outage(error):
+            return create_error_response(DatabaseUnavailableError("The database is unavailable; retry the request"))
         return create_error_response(InternalError("The server failed to process the request"))
