@@ -86,6 +86,8 @@ export function createFakePhotoLibrary(options: FakePhotoLibraryOptions): FakePh
     interceptDownload: async () => {},
     async getAssets(query) {
       await loadImageUris();
+      // A native call returns in a later task, which lets the screen render between two pages of a scan.
+      await new Promise((resolve) => setTimeout(resolve));
       await library.interceptQuery(query);
       const page = getSortedAssets(query.orderBy).slice(query.offset, query.offset + query.limit);
       library.queries.push({ ...query, resultCount: page.length });

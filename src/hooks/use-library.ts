@@ -34,7 +34,7 @@ export function useLibrary(isAccessLimited: boolean): Library {
       await scanner.updateIndex({
         isFullScanRequired: isAccessLimited,
         signal,
-        onProgress: () => runInBackground(invalidateQueries()),
+        onProgress: invalidateQueries,
       });
       return null;
     },

@@ -20,8 +20,8 @@ interface ScanOptions {
   /** With limited access, old photos come and go without being modified. */
   isFullScanRequired: boolean;
   signal: AbortSignal;
-  /** Called when the index has new content to show. */
-  onProgress: () => void;
+  /** Called when the index has new content. The scan waits for it, so that the screen's reads go before more writes. */
+  onProgress: () => Promise<void>;
 }
 
 /** Keeps the index equal to the system library, reading the most recently modified photos first. */
@@ -67,7 +67,7 @@ export class LibraryScanner {
         return;
       }
       await this.index.saveAssets(newestAssets, { ...context, scanId: lastScanId });
-      onProgress();
+      await onProgress();
     }
 
     for (let pageIndex = 0; ; pageIndex++) {
@@ -91,16 +91,19 @@ export class LibraryScanner {
         baseline = null;
       }
       if (pageIndex % PAGES_PER_REPORT === 0) {
-        onProgress();
+        await onProgress();
       }
     }
 
+    if (signal.aborted) {
+      return;
+    }
     await this.keyValues.setValue(CHECKPOINT_KEY, {
       scannedAt: context.now,
       fullyScannedAt: baseline?.fullyScannedAt ?? context.now,
       timezone: context.timezone,
     } satisfies Checkpoint);
-    onProgress();
+    await onProgress();
   }
 
   /** The library has no count method, but it has N photos exactly when one photo follows the first N - 1. */
