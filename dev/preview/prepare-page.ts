@@ -14,7 +14,7 @@ export async function preparePage(): Promise<void> {
   style.textContent = `
     body { background: #000; letter-spacing: -0.015em; }
     #root { position: relative; max-width: 430px; margin: 0 auto; overflow: hidden; }
-    input, textarea { outline: none; }
+    input, textarea { outline: none; resize: none; }
     * { scrollbar-width: none; }`;
   document.head.append(style);
 

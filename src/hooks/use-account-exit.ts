@@ -1,4 +1,4 @@
-import { deleteMe } from "@/services/api/generated";
+import { deleteAccount } from "@/services/api/generated";
 import { formatCount } from "@/utils/text";
 
 import { useAccount } from "./use-account";
@@ -39,7 +39,7 @@ export function useDeleteAccount() {
       confirmLabel: "Delete account",
     }),
     async () => {
-      await deleteMe({ client: api });
+      await deleteAccount({ client: api });
       await eraseAccount();
     },
   );
