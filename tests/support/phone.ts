@@ -1,3 +1,4 @@
+import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 
 import type { Account } from "@/services/account/account";
@@ -73,7 +74,7 @@ export class TestPhone {
   }
 
   waitUntilDrained(): Promise<void> {
-    return waitUntil(() => expect(this.sync.getStatus().pendingCount).toBe(0));
+    return waitUntil(() => assert.equal(this.sync.getStatus().pendingCount, 0));
   }
 
   /** Resolves once the album and its photos are on the server. */
@@ -114,7 +115,7 @@ export class TestPhone {
   async openAlbum(albumId: string): Promise<() => void> {
     const scope = getAlbumScope(albumId);
     const closeAlbum = this.sync.openScope(scope);
-    await waitUntil(() => expect(this.sync.getState().connectionStatuses.get(scope)).toBe("live"));
+    await waitUntil(() => assert.equal(this.sync.getState().connectionStatuses.get(scope), "live"));
     return closeAlbum;
   }
 }

@@ -1,4 +1,6 @@
-import { QueryClientProvider } from "@tanstack/react-query";
+import { clearInterval, clearTimeout, setInterval, setTimeout } from "node:timers";
+
+import { QueryClientProvider, timeoutManager } from "@tanstack/react-query";
 import { configure, renderHook } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
 import { type ComponentType, type PropsWithChildren, type ReactElement, useState } from "react";
@@ -10,6 +12,14 @@ import type { TestPhone } from "./phone";
 
 // These tests wait for a real server.
 configure({ asyncUtilTimeout: 15_000 });
+
+// Unmounting starts five-minute garbage collection timers, which would keep Jest from exiting.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  clearTimeout,
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearInterval,
+});
 
 type RenderedRouter = ReturnType<typeof renderRouter>;
 

@@ -64,13 +64,13 @@ test("the server exchanges the code with the verifier of the challenge", async (
 });
 
 test.each([
-  ["another state", () => "code=abc&state=other"],
-  ["an error", (state) => `error=access_denied&state=${state}`],
-  ["no code", (state) => `state=${state}`],
-])("a callback with %s is rejected without an exchange", async (_name, getQuery) => {
+  ["another state", () => "code=abc&state=other", "Cached state and returned state do not match"],
+  ["an error", (state) => `error=access_denied&state=${state}`, "denied the request"],
+  ["no code", (state) => `state=${state}`, "no code parameter"],
+])("a callback with %s is rejected without an exchange", async (_name, getQuery, expectedMessage) => {
   answerWithQuery(getQuery);
 
-  await expect(provider.requestIdToken()).rejects.toThrow();
+  await expect(provider.requestIdToken()).rejects.toThrow(expectedMessage);
   expect(fetchMock).not.toHaveBeenCalled();
 });
 

@@ -42,7 +42,7 @@ test("an uncached image with an expired URL is signed again once", async () => {
 
   const content = await friend.account.images.readImage(album.photos[0].preview);
 
-  expect([...content.slice(0, 2)]).toEqual([0xff, 0xd8]);
+  expect(Array.from(content.subarray(0, 2))).toEqual([0xff, 0xd8]);
   expect(countRequests(friend, "/media/urls")).toBe(1);
 });
 

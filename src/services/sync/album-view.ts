@@ -123,6 +123,7 @@ function buildPendingAlbum({ albumId, title, createdAt }: OutboxEntry<"createAlb
     sequence: 0,
     lastEditAt: timestamp,
     createdAt: timestamp,
+    warningDueAt: null,
     expiresAt: null,
     members: [{ ...toPerson(user), role: "owner", joinedAt: timestamp }],
     otherAuthors: [],

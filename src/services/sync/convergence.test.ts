@@ -120,7 +120,7 @@ test.each(Array.from({ length: SEED_COUNT }, (_, index) => index + 1))(
     const { items } = (await getAlbumDoodles(request)).data;
     const album = (await getAlbum(request)).data;
     expect(new Map(items.map(({ z: _z, ...item }) => [item.id, item]))).toEqual(expected.items);
-    expect(album.photos.map(({ id }) => id).sort()).toEqual(expected.photoIds.sort());
+    expect(new Set(album.photos.map(({ id }) => id))).toEqual(new Set(expected.photoIds));
     expect(album.photos.reduce((sum, { doodleCount }) => sum + doodleCount, 0)).toBe(expected.items.size);
     for (const phone of phones) {
       await waitUntil(() => expect(getLocalItems(phone, albumId)).toEqual(items));

@@ -71,7 +71,7 @@ test("HEIC bytes are converted to JPEG before they are stored or uploaded", asyn
   const { thumbnail, preview, original } = phone.sync.findPhoto(photoId).photo;
   for (const image of [thumbnail, preview, original]) {
     const content = await readFileUri(phone.account.images.getCachedUri(image));
-    expect([...content.slice(0, 3)]).toEqual([0xff, 0xd8, 0xff]);
+    expect(Array.from(content.subarray(0, 3))).toEqual([0xff, 0xd8, 0xff]);
   }
   expect(phone.sync.getStatus().refusedOperations).toEqual([]);
 });
