@@ -64,7 +64,8 @@ test("two members decorate one photo with ink, text, a sticker and an AI doodle"
       [0.65, 0.37],
       [0.8, 0.45],
     ]);
-    await getButton(miaPage, "Next idea").click();
+    // The server's first job starts a process and loads the vision models.
+    await getButton(miaPage, "Next idea").click({ timeout: 90_000 });
     await expect(miaPage.getByText("Idea 2 of 3")).toBeVisible();
     await expectDoodleCount(junPage, 1);
     await getButton(miaPage, "Add to photo").click();

@@ -142,7 +142,10 @@ test("canvas of a link guest", async ({ createUser, openApp }) => {
   await captureScreen(page, "canvas-shared");
 });
 
-test("canvas of an archived album", async ({ createUser, openApp, server }) => {
+// Overriding a worker fixture starts another worker, so moving the clock purges no album of another test.
+const testWithOwnServer = test.extend({ server: [({ server }, provide) => provide(server), { scope: "worker" }] });
+
+testWithOwnServer("canvas of an archived album", async ({ createUser, openApp, server }) => {
   const mia = await createUser({ name: "Mia" });
   const album = await mia.createAlbum({ photoCount: 1 });
   for (const dayCount of [39, 47]) {
@@ -151,5 +154,6 @@ test("canvas of an archived album", async ({ createUser, openApp, server }) => {
   }
   const page = await openApp(mia, { path: `/photos/${album.photos[0]!.id}` });
   await expect(page.getByText("This album is archived.")).toBeVisible();
+  await expect(page.getByText("No doodles here yet")).toBeVisible();
   await captureScreen(page, "canvas-read-only");
 });

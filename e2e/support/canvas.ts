@@ -1,5 +1,7 @@
 import { expect, type Locator, type Page } from "@playwright/test";
 
+import { countImageColors } from "./photos";
+
 /** Fractions of the canvas area's width and height. The photo is centred in that area. */
 export type CanvasPoint = readonly [number, number];
 
@@ -39,21 +41,9 @@ export async function spreadFingers(page: Page, center: CanvasPoint, factor: num
   await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
 }
 
-/** The number of pixels of exactly `color` (#RRGGBB) that the canvas area shows on the screen. */
+/** The number of pixels of `color` (#RRGGBB) that the canvas area shows on the screen. */
 export async function countInkPixels(page: Page, color: string): Promise<number> {
-  const screenshot = await page.screenshot({ clip: (await getCanvas(page).boundingBox())! });
-  return page.evaluate(
-    async ([content, rgb]) => {
-      const image = await createImageBitmap(await (await fetch(`data:image/png;base64,${content}`)).blob());
-      const context = new OffscreenCanvas(image.width, image.height).getContext("2d")!;
-      context.drawImage(image, 0, 0);
-      const pixels = new DataView(context.getImageData(0, 0, image.width, image.height).data.buffer);
-      let count = 0;
-      for (let offset = 0; offset < pixels.byteLength; offset += 4) {
-        count += Number(pixels.getUint32(offset) >>> 8 === rgb);
-      }
-      return count;
-    },
-    [screenshot.toString("base64"), parseInt(color.slice(1), 16)] as const,
-  );
+  const area = (await getCanvas(page).boundingBox())!;
+  const [count] = await countImageColors(page, await page.screenshot(), area, [color]);
+  return count!;
 }

@@ -19,23 +19,23 @@ test("encodes points to the same bytes as the server", () => {
   ).toBe("AIBAyAEBf/0/");
 });
 
-test("decoding returns the encoded points", () => {
-  fc.assert(
-    fc.property(points, (input) => {
+test("decoding returns the encoded points", async () => {
+  await fc.assert(
+    fc.asyncProperty(points, async (input) => {
       expect(decodePoints(encodePoints(input))).toEqual(input);
     }),
     { seed: 1 },
   );
 });
 
-test("decoding arbitrary bytes returns integer points or throws a codec error", () => {
-  fc.assert(
-    fc.property(fc.base64String(), (encoded) => {
-      try {
-        return decodePoints(encoded).every(({ x, y }) => Number.isInteger(x) && Number.isInteger(y));
-      } catch (error) {
-        return (error as Error).message.startsWith("encoded ");
-      }
+test("decoding arbitrary bytes returns integer points or throws a codec error", async () => {
+  await fc.assert(
+    fc.asyncProperty(fc.base64String(), async (encoded) => {
+      const outcome = await Promise.resolve(encoded)
+        .then(decodePoints)
+        .then((decoded) => decoded.every(({ x, y }) => Number.isInteger(x) && Number.isInteger(y)))
+        .catch((error: Error) => error.message.startsWith("encoded "));
+      expect(outcome).toBe(true);
     }),
     { seed: 1 },
   );

@@ -11,6 +11,14 @@ import { createCanvasAlbum, dragFinger, getItemData, renderCanvas, tapCanvas } f
 
 const server = setUpTestServer();
 
+// The server's first job starts a process and loads the vision models.
+const JOB_TIMEOUT_MS = 90_000;
+jest.setTimeout(JOB_TIMEOUT_MS * 2);
+
+function findFirstIdea() {
+  return screen.findByText("Idea 1 of 3", {}, { timeout: JOB_TIMEOUT_MS, interval: 250 });
+}
+
 async function openAiTool() {
   const context = await createCanvasAlbum(server, { isPremium: true });
   await renderCanvas(context.mia, context.photoId);
@@ -30,6 +38,7 @@ async function fetchUsesLeft(phone: TestPhone): Promise<number> {
 test("one trace gives three ideas, and the chosen one becomes the only item", async () => {
   const { mia, jun, photoId } = await openAiTool();
   await traceLine();
+  await findFirstIdea();
   await pressButton("Previous idea");
   await screen.findByText("Idea 3 of 3");
   await pressButton("Add to photo");
@@ -48,12 +57,12 @@ test("a tap starts no job", async () => {
 test("the ideas survive a restart and cost one use", async () => {
   const { mia, photoId } = await openAiTool();
   await traceLine();
-  await screen.findByText("Idea 1 of 3");
+  await findFirstIdea();
   await screen.unmount();
   await mia.restart();
   await renderCanvas(mia, photoId);
   await pressButton("AI (doodle ready)");
-  await screen.findByText("Idea 1 of 3");
+  await findFirstIdea();
   expect(await fetchUsesLeft(mia)).toBe(9);
 });
 
@@ -61,6 +70,7 @@ test("the ideas stay when the user declines to discard them", async () => {
   const { mia } = await openAiTool();
   mia.services.feedback.isConfirming = false;
   await traceLine();
+  await findFirstIdea();
   await pressButton("Discard");
   await tapCanvas(248, 180);
   expect(screen.getByText("Idea 1 of 3")).toBeOnTheScreen();
@@ -74,7 +84,7 @@ test("a job that could not be sent is sent by Try again", async () => {
   await screen.findByText("Can't reach Gridoodle. Check your connection and try again.");
   mia.network.interceptRequest = (_request, sendRequest) => sendRequest();
   await pressButton("Try again");
-  expect(await screen.findByText("Idea 1 of 3")).toBeOnTheScreen();
+  expect(await findFirstIdea()).toBeOnTheScreen();
 });
 
 test("offline, the tool says that it needs a connection", async () => {

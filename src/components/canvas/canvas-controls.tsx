@@ -77,7 +77,7 @@ export function CanvasControls(props: CanvasControlsProps) {
           color="premium"
           className="mx-4"
           message={openPhoto.kind === "shared" ? "This photo is archived." : "This album is archived."}
-          action={{ label: "Edit with Premium", onPress: () => openPremium("editing") }}
+          action={{ label: "Unlock", onPress: () => openPremium("editing") }}
         />
       ) : (
         <Toolbar tool={tool} hasAiResult={editor.ai.state.status === "ready"} onAction={handleAction} />

@@ -102,12 +102,13 @@ export function useCanvasEditor({ openPhoto, tool, bounds, layout, onEditText, o
 
   const { handleEffect, zoom, touchSerial } = useTouchEffects(photo.id, scope, {
     isStrokeRelayed: tool === "pen",
-    onStroke(id, data) {
+    onStroke({ id, data, isRelayed }) {
       selectItem(null);
-      if (tool === "ai") {
-        ai.startJob(data);
-      } else {
+      // Not `tool`, which another finger can change during the stroke.
+      if (isRelayed) {
         void edits.addItem(id, data);
+      } else {
+        ai.startJob(data);
       }
     },
     onTap: handleTap,

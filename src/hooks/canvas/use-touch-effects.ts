@@ -2,11 +2,11 @@ import { useEffect, useState } from "react";
 
 import { useAccount } from "@/hooks/use-account";
 import { useServices } from "@/hooks/use-services";
-import { StrokeRecorder } from "@/services/canvas/stroke-recorder";
+import { type FinishedStroke, StrokeRecorder } from "@/services/canvas/stroke-recorder";
 import type { Scope } from "@/services/sync/scope";
 import type { TouchEffect } from "@/utils/canvas/touch-state";
 import { NO_ZOOM, type Zoom } from "@/utils/canvas/view";
-import type { DoodleDataOf, DoodleTransform } from "@/utils/doodle-geometry";
+import type { DoodleTransform } from "@/utils/doodle-geometry";
 import type { Point } from "@/utils/point-codec";
 
 import { useStableCallback } from "./use-stable-callback";
@@ -14,7 +14,7 @@ import { useStableCallback } from "./use-stable-callback";
 export interface TouchHandlers {
   /** False for a stroke that friends must not see. */
   isStrokeRelayed: boolean;
-  onStroke: (id: string, data: DoodleDataOf<"stroke">) => void;
+  onStroke: (stroke: FinishedStroke) => void;
   /** Returns true when the tap should leave a dot. */
   onTap: (point: Point, tolerance: number) => boolean;
   onDragStart: (itemId: string) => void;
@@ -47,7 +47,7 @@ export function useTouchEffects(photoId: string, scope: Scope | null, handlers: 
   const finishStroke = useStableCallback(() => {
     const stroke = recorder.finishStroke();
     if (stroke) {
-      handlers.onStroke(stroke.id, stroke.data);
+      handlers.onStroke(stroke);
     }
   });
   // Leaving the screen in the middle of a stroke keeps it.

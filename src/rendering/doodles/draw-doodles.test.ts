@@ -3,7 +3,7 @@ import { CENTER, createAiData, createStrokeData, createTextData } from "@tests/s
 import { fontSource } from "@tests/support/fallback-fonts";
 
 import { loadRenderResources, type RenderResources } from "@/rendering/resources";
-import type { DoodleData } from "@/services/api/types";
+import type { DoodleItem } from "@/services/api/types";
 import { STICKER_PACKS } from "@/utils/stickers";
 
 import { drawArtwork } from "./artwork";
@@ -20,7 +20,7 @@ beforeAll(async () => {
   resources = await loadRenderResources(fontSource);
 });
 
-function renderItems(items: (DoodleData | null)[], photoSize = PHOTO, surfaceSize = photoSize) {
+function renderItems(items: DoodleItem["data"][], photoSize = PHOTO, surfaceSize = photoSize) {
   return drawPixels(surfaceSize, (canvas) =>
     drawDoodles(
       canvas,

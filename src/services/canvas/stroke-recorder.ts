@@ -9,8 +9,15 @@ interface Recording {
   color: string;
   width: number;
   points: Point[];
+  isRelayed: boolean;
   sentCount: number;
   timer: ReturnType<typeof setInterval> | null;
+}
+
+export interface FinishedStroke {
+  id: string;
+  data: DoodleDataOf<"stroke">;
+  isRelayed: boolean;
 }
 
 const SEND_INTERVAL_MS = 40;
@@ -30,7 +37,7 @@ export class StrokeRecorder {
   /** `id` becomes the item's ID, by which friends replace the live stroke with the item. */
   startStroke(id: string, { color, width, points }: Stroke, { isRelayed }: { isRelayed: boolean }): void {
     this.cancelStroke();
-    const recording: Recording = { id, color, width, points: [...points], sentCount: 0, timer: null };
+    const recording: Recording = { id, color, width, points: [...points], isRelayed, sentCount: 0, timer: null };
     recording.timer = isRelayed ? setInterval(() => this.sendNewPoints(recording), SEND_INTERVAL_MS) : null;
     this.recording = recording;
   }
@@ -40,13 +47,13 @@ export class StrokeRecorder {
   }
 
   /** Null when no stroke is in progress. */
-  finishStroke(): { id: string; data: DoodleDataOf<"stroke"> } | null {
+  finishStroke(): FinishedStroke | null {
     const recording = this.stopRecording();
     if (!recording) {
       return null;
     }
-    const { id, color, width, points } = recording;
-    return { id, data: { type: "stroke", color, width, points: encodePoints(points) } };
+    const { id, color, width, points, isRelayed } = recording;
+    return { id, isRelayed, data: { type: "stroke", color, width, points: encodePoints(points) } };
   }
 
   cancelStroke(): void {
