@@ -40,7 +40,7 @@ class Notification(NamedTuple):
 
 def encode_payloads(notifications: Iterable[Notification]) -> list[str]:
     """Pack `notifications`, in order, into as few payloads as possible. One that is too large loses its `text`."""
-    payloads: list[bytes] = []
+    payloads: list[bytearray] = []
     for notification in notifications:
         line = _encode_line(notification)
         if len(line) > MAX_PAYLOAD_BYTES:
@@ -48,7 +48,7 @@ def encode_payloads(notifications: Iterable[Notification]) -> list[str]:
         if payloads and len(payloads[-1]) + len(line) < MAX_PAYLOAD_BYTES:
             payloads[-1] += b"\n" + line
         else:
-            payloads.append(line)
+            payloads.append(bytearray(line))
     return [payload.decode() for payload in payloads]
 
 

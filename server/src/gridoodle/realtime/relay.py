@@ -6,7 +6,11 @@ from sqlalchemy.ext.asyncio import AsyncEngine
 from gridoodle.realtime.channel import SEND_PAYLOADS, Notification, encode_payloads
 
 # One NOTIFY for each live message would queue behind every commit, and each would cost a frame for every peer.
-FLUSH_INTERVAL_SECONDS = 0.05
+# A flush costs one frame for each member of each album in it, so a busy process flushes less often, which leaves
+# its time to the committed strokes.
+MIN_FLUSH_INTERVAL_SECONDS = 0.033
+MAX_FLUSH_INTERVAL_SECONDS = 0.1
+FLUSH_INTERVAL_SECONDS_PER_ALBUM = 0.002
 FLUSH_TIMEOUT_SECONDS = 5
 MAX_PENDING_COUNT = 20_000
 
@@ -29,8 +33,10 @@ class Relay:
     async def run(self) -> None:
         while True:
             await self._has_pending.wait()
+            album_count = len({notification.album_id for notification in self._pending})
             await self.flush()
-            await asyncio.sleep(FLUSH_INTERVAL_SECONDS)
+            interval = max(album_count * FLUSH_INTERVAL_SECONDS_PER_ALBUM, MIN_FLUSH_INTERVAL_SECONDS)
+            await asyncio.sleep(min(interval, MAX_FLUSH_INTERVAL_SECONDS))
 
     async def flush(self) -> None:
         self._has_pending.clear()
