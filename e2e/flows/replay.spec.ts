@@ -1,14 +1,14 @@
 import { getAlbumDoodles, listAlbums } from "@/services/api/generated";
 
 import { expect, getButton, test } from "../support/fixtures";
-import { drawStroke, REPLAY_OPTIONS, traceCard, turnDial } from "../support/replay";
+import { drawStroke, REPLAY_OPTIONS, SMALL_LIBRARY, traceCard, turnDial } from "../support/replay";
 
 test("a user turns the dial, traces the card, doodles, keeps and shares", async ({ createUser, openApp }) => {
   const user = await createUser();
   const getAlbums = async () => (await listAlbums({ client: user.api })).data.items;
   const page = await openApp(user, {
     ...REPLAY_OPTIONS,
-    photoLibrary: { newestTime: Date.parse("2025-10-20T12:00Z") },
+    photoLibrary: { ...SMALL_LIBRARY, newestTime: Date.parse("2025-10-20T12:00Z") },
   });
   await expect(page.getByRole("slider", { name: "Month" })).toHaveAttribute(
     "aria-valuetext",

@@ -2,7 +2,14 @@ import type { Page } from "@playwright/test";
 
 import { expect } from "./fixtures";
 
-export const REPLAY_OPTIONS = { path: "/replay", permissions: { photos: "granted" } } as const;
+/** Small, because the browser's SQLite writes slowly. The Jest tests cover large libraries. */
+export const SMALL_LIBRARY = { photoCount: 300, yearCount: 2 };
+
+export const REPLAY_OPTIONS = {
+  path: "/replay",
+  permissions: { photos: "granted" },
+  photoLibrary: SMALL_LIBRARY,
+} as const;
 
 async function dragPointer(page: Page, points: { x: number; y: number }[]): Promise<void> {
   await page.mouse.move(points[0]!.x, points[0]!.y);

@@ -1,5 +1,6 @@
 import { useWindowDimensions, View } from "react-native";
 
+import { AppText } from "@/components/ui/app-text";
 import { Card } from "@/components/ui/card";
 import { Skeleton } from "@/components/ui/skeleton";
 import { useCardActions, useDailyCard } from "@/hooks/use-daily-card";
@@ -21,7 +22,16 @@ function getCardHeight(isCompact: boolean): number {
 export function DailyCardView({ isIndexComplete, isCompact }: { isIndexComplete: boolean; isCompact: boolean }) {
   const card = useDailyCard(isIndexComplete);
   if (card === undefined) {
-    return <Skeleton style={{ height: getCardHeight(isCompact) }} />;
+    return (
+      <View className="items-center justify-center" style={{ height: getCardHeight(isCompact) }}>
+        <Skeleton className="absolute inset-0" />
+        {!isIndexComplete && (
+          <AppText variant="detail" className="text-muted" maxFontSizeMultiplier={1.4}>
+            Choosing today’s card…
+          </AppText>
+        )}
+      </View>
+    );
   }
   return card && <CardLayers key={`${card.day} ${card.assetId}`} card={card} isCompact={isCompact} />;
 }

@@ -75,10 +75,13 @@ function SelectionMark({ selectionIndex }: { selectionIndex: number }) {
 export function PhotoGridSkeleton({ columnCount }: { columnCount: number }) {
   return (
     <View accessible aria-label="Loading photos" aria-busy className="-m-px flex-1 flex-row flex-wrap overflow-hidden">
+      <Skeleton className="absolute inset-0" />
       {Array.from({ length: columnCount * 6 }, (_, index) => (
-        <View key={index} className="aspect-square p-px" style={{ width: `${100 / columnCount}%` }}>
-          <Skeleton className="flex-1 rounded-none" />
-        </View>
+        <View
+          key={index}
+          className="aspect-square border border-background"
+          style={{ width: `${100 / columnCount}%` }}
+        />
       ))}
     </View>
   );
