@@ -10,6 +10,7 @@ from gridoodle.doodles.errors import WriteUnavailableError
 from gridoodle.doodles.rules import Actor, apply_operation
 from gridoodle.doodles.schemas import Operation
 from gridoodle.errors import ApiError, InvalidRequestError
+from gridoodle.metrics import WRITER_BATCH_SECONDS, WRITER_BATCH_SIZE, WRITER_FAILURES
 
 MAX_BATCH_SIZE = 500
 BATCH_TIMEOUT_SECONDS = 15
@@ -58,9 +59,11 @@ class DoodleWriter:
         if not batch:
             return
         outcomes: list[Outcome]
+        WRITER_BATCH_SIZE.observe(len(batch))
         try:
-            async with asyncio.timeout(BATCH_TIMEOUT_SECONDS):
-                outcomes = await self._commit_batch(batch)
+            with WRITER_BATCH_SECONDS.time(), WRITER_FAILURES.count_exceptions():
+                async with asyncio.timeout(BATCH_TIMEOUT_SECONDS):
+                    outcomes = await self._commit_batch(batch)
         except Exception as error:
             # An OSError (connection refused, timeout) is not the fault of any one operation.
             if len(batch) > 1 and not isinstance(error, OSError):
