@@ -28,7 +28,7 @@ function findOverlaps(polygons: NamedPolygons, otherPolygons: NamedPolygons): st
 
 describe.each([2, 3, 4, 9, 16])("a scrapbook of %d photos", (photoCount) => {
   const { prints } = getScrapbookLayout(photoCount);
-  const getParts = (index: number, names: (keyof ReturnType<typeof getPrintParts>)[]): NamedPolygons =>
+  const getParts = (index: number, names: ("frame" | "tape" | "photo" | "caption")[]): NamedPolygons =>
     names.map((name) => [`${name} ${index}`, placeRect(getPrintParts(prints[index]!.width)[name], prints[index]!)]);
   const outerParts = prints.flatMap((_, index) => getParts(index, ["frame", "tape"]));
 

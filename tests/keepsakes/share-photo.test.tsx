@@ -14,8 +14,10 @@ import { waitForImageFile } from "./fixtures";
 
 const server = setUpTestServer();
 
-function openSheet(phone: TestPhone, photoId: string) {
-  return renderScreen(phone, { "share-photo/[photoId]": SharePhotoRoute }, `/share-photo/${photoId}`);
+async function openSheet(phone: TestPhone, photoId: string) {
+  const router = await renderScreen(phone, { "share-photo/[photoId]": SharePhotoRoute }, `/share-photo/${photoId}`);
+  await screen.findByRole("button", { name: "Share", disabled: false });
+  return router;
 }
 
 async function createAlbumPhoto({ isPremium = false, width = 64, height = 48 } = {}) {

@@ -32,25 +32,20 @@ export function SharePhotoSheet({ photoId }: { photoId: string }) {
       />
     );
   }
-  if (!areItemsLoaded) {
-    return (
-      <Sheet title="Share photo">
-        <Skeleton className="h-64 bg-raised" />
-      </Sheet>
-    );
-  }
-  return <SharePhotoOptions photo={{ ...photo, items }} kind={kind} ownerId={album?.ownerId} />;
+  // The options stay mounted while the doodles load, because keeping a draft reloads them in the middle of a share.
+  return (
+    <SharePhotoOptions photo={{ ...photo, items }} isLoaded={areItemsLoaded} kind={kind} ownerId={album?.ownerId} />
+  );
 }
 
-function SharePhotoOptions({
-  photo,
-  kind,
-  ownerId,
-}: {
+interface SharePhotoOptionsProps {
   photo: ScenePhoto;
+  isLoaded: boolean;
   kind: PhotoState["kind"];
   ownerId?: string;
-}) {
+}
+
+function SharePhotoOptions({ photo, isLoaded, kind, ownerId }: SharePhotoOptionsProps) {
   const services = useServices();
   const account = useAccount();
   const output = useImageOutput();
@@ -78,10 +73,10 @@ function SharePhotoOptions({
     <Sheet
       title="Share photo"
       subtitle={kind === "draft" ? "Sharing also keeps it in your Replay album." : undefined}
-      footer={<OutputButtons output={output} onPress={startOutput} />}
+      footer={<OutputButtons output={output} disabled={!isLoaded} onPress={startOutput} />}
     >
       <View style={{ height: previewHeight }}>
-        <KeepsakePreview keepsake={keepsake} />
+        {isLoaded ? <KeepsakePreview keepsake={keepsake} /> : <Skeleton className="flex-1 bg-raised" />}
       </View>
       {kind !== "shared" && (
         <ListGroup isRaised>
@@ -93,7 +88,7 @@ function SharePhotoOptions({
             disabled={shareLink.isPending}
             onPress={() => shareLink.mutate()}
           />
-          <FullResolutionRow photo={photo} output={output} />
+          <FullResolutionRow photo={photo} isLoaded={isLoaded} output={output} />
           {kind === "album" && (
             <ListRow
               icon="linkOff"
@@ -109,7 +104,7 @@ function SharePhotoOptions({
   );
 }
 
-function FullResolutionRow({ photo, output }: { photo: ScenePhoto; output: ImageOutput }) {
+function FullResolutionRow({ photo, isLoaded, output }: { photo: ScenePhoto; isLoaded: boolean; output: ImageOutput }) {
   const services = useServices();
   const account = useAccount();
   const { isPremium } = useCurrentUser();
@@ -133,7 +128,7 @@ function FullResolutionRow({ photo, output }: { photo: ScenePhoto; output: Image
       title="Save in full resolution"
       subtitle={original ? planNote : "The original isn't available."}
       trailing={!isPremium && <Icon name="lock" size={18} color="premium" />}
-      disabled={!original || output.progress !== null}
+      disabled={!original || !isLoaded || output.progress !== null}
       onPress={saveFullResolution}
     />
   );
