@@ -106,6 +106,14 @@ def test_ground_decoration_passes_behind_the_subject():
     assert [painted[:, 60:150].any(), painted[280:, 190:320].any(), painted[:, 360:450].any()] == [True, False, True]
 
 
+def test_no_variant_hides_what_a_loop_encloses():
+    compositions = compose_variants(get_target("pet", "heart", (256, 210), (420, 340)), seed=1)
+
+    for composition in compositions.values():
+        painted, _ = paint_variant(encode_composition(composition), 512, 384)
+        assert not painted[170:300, 210:300].any()
+
+
 def test_decoration_drawn_on_the_subject_stays_in_front():
     variant = draw_recipe("flower-vine", get_target("person", "wave", (256, 320), (140, 20)))
 

@@ -32,5 +32,5 @@ class FakeDetector:
 def create_face(x, y, size, rotation=0.0):
     center = np.array([x, y])
     axes = size * np.array([[np.cos(rotation), np.sin(rotation)], [-np.sin(rotation), np.cos(rotation)]])
-    left_eye, right_eye, nose, mouth = center + np.array([(-0.21, -0.22), (0.21, -0.22), (0, 0), (0, 0.22)]) @ axes
-    return Face(center, size, left_eye, right_eye, nose, mouth)
+    left_eye, right_eye, mouth = center + np.array([(-0.21, -0.22), (0.21, -0.22), (0, 0.22)]) @ axes
+    return Face(center, size, left_eye, right_eye, mouth)

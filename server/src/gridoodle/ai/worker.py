@@ -16,12 +16,11 @@ from gridoodle.context import AppContext
 from gridoodle.doodles.data import AiData
 from gridoodle.doodles.points import decode_points
 from gridoodle.photos.models import Photo
-from gridoodle.vision.process import run_in_worker_process
+from gridoodle.vision.process import RUN_TIMEOUT_SECONDS, run_in_worker_process
 
 # The process that queues a job starts it at once. Polling only finds the jobs of a process that has stopped.
 POLL_INTERVAL_SECONDS = 5
 PRELOAD_DELAY_SECONDS = 3
-RUN_TIMEOUT_SECONDS = 15
 LEASE_DURATION = timedelta(seconds=20)
 # The app has stopped polling an older job, so running it would cost a use and show nothing.
 MAX_JOB_AGE = timedelta(minutes=1)
@@ -73,16 +72,17 @@ class AiJobWorker:
             return job
 
     async def _generate_variants(self, job: AiJob) -> list[AiData]:
-        if self._context.clock.now() - job.created_at > MAX_JOB_AGE:
+        remaining_time = job.created_at + MAX_JOB_AGE - self._context.clock.now()
+        if remaining_time <= timedelta(0):
             raise TimeoutError(f"The job is older than MAX_JOB_AGE={MAX_JOB_AGE}")
         async with self._context.session_factory() as session:
             statement = select(Photo).where(Photo.id == job.photo_id, Photo.removed_at.is_(None))
             photo = (await session.scalars(statement)).one()
-        with anyio.fail_after(self._run_timeout_seconds):
+        with anyio.fail_after(remaining_time.total_seconds()):
             image_content = await self._context.storage.get_object(photo.thumbnail_key)
             points = decode_points(job.trace_points)
-            detector = self._context.backends.detector
-            return await run_in_worker_process(partial(generate_variants, detector, image_content, points, job.id.int))
+            generate = partial(generate_variants, self._context.backends.detector, image_content, points, job.id.int)
+            return await run_in_worker_process(generate, self._run_timeout_seconds)
 
     async def _finish_job(self, job: AiJob, state: AiJobState, variants: list[AiData]) -> None:
         """Change nothing when another worker has claimed the job since, which replaces the lease."""

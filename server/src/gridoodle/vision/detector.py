@@ -14,7 +14,6 @@ class Face:
     size: float
     left_eye: FloatArray
     right_eye: FloatArray
-    nose: FloatArray
     mouth: FloatArray
 
     @property

@@ -66,8 +66,8 @@ class MediaPipeDetector:
         for index in np.flatnonzero(scores > MIN_FACE_SCORE):
             row, column = divmod(int(index), FACE_INPUT_SIZE // FACE_ANCHOR_STRIDE)
             anchor = (np.array([column, row]) + 0.5) * FACE_ANCHOR_STRIDE
-            center, _, left_eye, right_eye, nose, mouth, *_ = (pairs[index] + anchor) * scale + (left, top)
-            face = Face(center, float(pairs[index, 1, 0] * scale), left_eye, right_eye, nose, mouth)
+            center, _, left_eye, right_eye, _, mouth, *_ = (pairs[index] + anchor) * scale + (left, top)
+            face = Face(center, float(pairs[index, 1, 0] * scale), left_eye, right_eye, mouth)
             detections.append((float(scores[index]), face))
         return detections
 

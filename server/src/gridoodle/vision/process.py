@@ -7,18 +7,25 @@ import cv2
 
 Result = TypeVar("Result")
 
-TIMEOUT_SECONDS = 20
+RUN_TIMEOUT_SECONDS = 15
+# A new worker process imports the whole application, which can take longer than any single call.
+STARTUP_TIMEOUT_SECONDS = 120
+
+# Calls take turns, so that AI jobs and cut-outs share one worker process and occupy at most one core.
+_worker_lock = anyio.Lock()
 
 
-async def run_in_worker_process(function: Callable[[], Result], timeout_seconds: float = TIMEOUT_SECONDS) -> Result:
+async def run_in_worker_process(function: Callable[[], Result], timeout_seconds: float = RUN_TIMEOUT_SECONDS) -> Result:
     """Run the picklable `function` outside this process, so that it never holds the event loop's GIL.
 
-    Raises TimeoutError after `timeout_seconds` and kills the worker process; the next call starts a new one.
+    Raises TimeoutError when it runs for `timeout_seconds`, and kills the worker process; the next call starts another.
     """
-    with anyio.fail_after(timeout_seconds):
-        return await anyio.to_process.run_sync(_run_single_threaded, function, cancellable=True)
+    async with _worker_lock:
+        with anyio.fail_after(STARTUP_TIMEOUT_SECONDS):
+            await anyio.to_process.run_sync(_configure_worker_process, cancellable=True)
+        with anyio.fail_after(timeout_seconds):
+            return await anyio.to_process.run_sync(function, cancellable=True)
 
 
-def _run_single_threaded(function: Callable[[], Result]) -> Result:
+def _configure_worker_process() -> None:
     cv2.setNumThreads(1)
-    return function()

@@ -67,10 +67,14 @@ class Composition:
         *,
         is_behind_subject: bool | None = None,
         min_visible_fraction: float = 0.5,
-        max_face_fraction: float = 0.1,
+        max_protected_fraction: float = 0.1,
         max_overlap_fraction: float = 1,
     ) -> bool:
-        """Add the element and return True, unless it leaves the frame, covers an eye or exceeds one of the limits."""
+        """Add the element and return True, unless it leaves the frame, covers an eye or exceeds a limit.
+
+        The limits are the fraction of the element that the subject leaves visible, and the fractions of its visible
+        part that lie on `Target.protected_area` and on earlier elements.
+        """
         low, high = measure_bounds(layers)
         if (low < SAFETY_MARGIN / 2).any() or (high > self.scene.size - SAFETY_MARGIN / 2).any():
             return False
@@ -81,7 +85,7 @@ class Composition:
         if (
             (footprint & (self._eye_area_outside_subject if is_behind else self._eye_area)).any()
             or visible_area <= min_visible_fraction * footprint_area
-            or np.count_nonzero(visible & self.scene.face_area) > max_face_fraction * visible_area
+            or np.count_nonzero(visible & self.target.protected_area) > max_protected_fraction * visible_area
             or np.count_nonzero(visible & self.painted_area) > max_overlap_fraction * visible_area
         ):
             return False

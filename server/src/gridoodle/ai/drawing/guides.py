@@ -18,9 +18,9 @@ from gridoodle.ai.drawing.curves import (
 )
 from gridoodle.ai.drawing.paths import flatten_subpath
 from gridoodle.ai.drawing.strokes import StrokeShape
-from gridoodle.ai.drawing.targets import Enclosure, Target
-from gridoodle.vision.arrays import FloatArray
-from gridoodle.vision.masks import close_gaps, dilate, find_outlines
+from gridoodle.ai.drawing.targets import Target
+from gridoodle.vision.arrays import FloatArray, Mask
+from gridoodle.vision.masks import close_gaps, compute_clearance, dilate, find_outlines
 
 FRAME_INSET = 7
 MIN_CURVE_EXTENT = 18
@@ -48,7 +48,7 @@ def is_guide_available(guide: Guide, target: Target) -> bool:
         case Guide.NONE:
             return True
         case Guide.OUTLINE:
-            return target.enclosure is not None
+            return target.enclosed_object is not None
         case Guide.GESTURE | Guide.STROKE:
             return bool(is_traceable and max(width, height) > MIN_CURVE_EXTENT)
         case Guide.LOOP:
@@ -62,8 +62,8 @@ def is_guide_available(guide: Guide, target: Target) -> bool:
 
 def create_guide_curves(guide: Guide, target: Target, offset: float) -> list[FloatArray]:
     """Return curves with one point per pixel, `offset` pixels above or outside the guide."""
-    if guide is Guide.OUTLINE and target.enclosure is not None:
-        return _create_outline_curves(target.enclosure, offset, target.unit)
+    if guide is Guide.OUTLINE and target.enclosed_object is not None:
+        return _create_outline_curves(target.enclosed_object, offset, target.unit)
     inset = np.full(2, FRAME_INSET * target.unit)
     curve = smooth_curve(fit_curve_inside(_create_curve(guide, target), inset, target.scene.size - inset), target.unit)
     return [smooth_curve(curve + offset * compute_normals(curve), 1 + abs(offset) / 2)]
@@ -112,12 +112,12 @@ def _stretch_curve(points: FloatArray, low: FloatArray, high: FloatArray) -> Flo
     return np.asarray((points - points.min(axis=0)) / np.ptp(points, axis=0) * (high - low) + low)
 
 
-def _create_outline_curves(enclosure: Enclosure, offset: float, unit: float) -> list[FloatArray]:
-    mask = dilate(close_gaps(enclosure.mask, 2.5 * unit + offset / 2), offset + unit / 2)
-    margin = round(1.5 * unit)
-    zone = enclosure.zone & np.pad(np.ones(np.subtract(mask.shape, 2 * margin), np.bool_), margin)
+def _create_outline_curves(enclosed_object: Mask, offset: float, unit: float) -> list[FloatArray]:
+    mask = dilate(close_gaps(enclosed_object, 2.5 * unit + offset / 2), offset + unit / 2)
+    # Where the object touches the frame, the contour runs along the frame and is no part of the outline.
+    frame_distances = compute_clearance(np.zeros_like(mask))
     curves = []
     for outline in find_outlines(mask):
         curve = smooth_curve(close_curve(outline), unit)
-        curves += split_curve(curve, sample_pixels(zone, curve) > 0, round(14 * unit))
+        curves += split_curve(curve, sample_pixels(frame_distances, curve) > 1.5 * unit, round(14 * unit))
     return curves

@@ -92,7 +92,7 @@ class RibbonStep(BaseModel, extra="forbid"):
             *(Layer([_join_edges(edge, edges[-1])], color) for edge, color in zip(edges, self.colors, strict=False)),
             Layer(outline, None, DARK_INK, 1.2 * OUTLINE_WIDTH * unit),
         ]
-        return composition.add_element("ribbon", layers, max_face_fraction=0.02)
+        return composition.add_element("ribbon", layers, max_protected_fraction=0.02)
 
 
 class RepeatStep(BaseModel, extra="forbid"):

@@ -11,6 +11,7 @@ from gridoodle.ai.drawing.curves import create_rotation, measure_length, sample_
 from gridoodle.ai.drawing.paths import measure_bounds
 from gridoodle.ai.drawing.targets import Head
 from gridoodle.vision.arrays import FloatArray, Mask
+from gridoodle.vision.detector import Face
 from gridoodle.vision.image import blur
 from gridoodle.vision.masks import compute_clearance, compute_distance_to
 
@@ -30,7 +31,7 @@ class FigureStep(BaseModel, extra="forbid"):
     def draw(self, composition: Composition) -> bool:
         for placement in self._rank_placements(composition):
             layers = composition.move_into_frame(composition.create_sticker(self.motif, placement), placement.size)
-            if composition.add_element(self.motif, layers, min_visible_fraction=0.8, max_face_fraction=1):
+            if composition.add_element(self.motif, layers, min_visible_fraction=0.8, max_protected_fraction=1):
                 return True
         return False
 
@@ -44,7 +45,7 @@ class FigureStep(BaseModel, extra="forbid"):
         distance_costs = np.linalg.norm(positions - target.stroke.center, axis=1) / full_size
         eye_clearances = sample_pixels(compute_clearance(scene.eyes), positions)
         landmark_clearances = sample_pixels(compute_distance_to(scene.prominence > 0.9), positions)
-        pixel_costs = 8.0 * scene.face_area + (0.6 if target.is_on_subject else 3.0) * scene.subject
+        pixel_costs = 8.0 * target.protected_area + (0.6 if target.is_on_subject else 3.0) * scene.subject
         rotation = composition.random.uniform(-0.16, 0.16)
         candidates = []
         for scale in (1, 0.8, 0.62, 0.4):
@@ -85,10 +86,12 @@ class EndStep(BaseModel, extra="forbid"):
             if self.max_pitch is not None:
                 placement = Placement.create_heading(position, scale * size, angle, self.max_pitch)
             layers = composition.move_into_frame(composition.create_sticker(self.motif, placement), size)
-            # The motif ends the drawing, so it comes in front when the subject would hide it.
-            if composition.add_element(self.motif, layers, min_visible_fraction=0.8) or composition.add_element(
-                self.motif, layers, is_behind_subject=False
-            ):
+            if self.is_at_both_ends:
+                is_added = composition.add_element(self.motif, layers, min_visible_fraction=0.1)
+            else:
+                # A single motif is the drawing's main figure, so the subject never hides it.
+                is_added = composition.add_element(self.motif, layers, is_behind_subject=False)
+            if is_added:
                 return True
         return False
 
@@ -105,20 +108,20 @@ class HeadwearStep(BaseModel, extra="forbid"):
 
     def _add_to_head(self, composition: Composition, head: Head) -> bool:
         down = np.array([0.0, 1.0]) @ create_rotation(head.rotation)
-        width = max(head.width, min(MIN_HEADWEAR_WIDTH * composition.unit, 1.5 * head.width))
+        width = max(head.width, min(MIN_HEADWEAR_WIDTH * composition.unit, 1.7 * head.width))
         for scale, sink in product(np.linspace(1, self.min_scale, 4), np.linspace(0, head.max_sink, 3)):
             layers = composition.create_sticker(
                 self.motif, Placement(head.top + sink * down, scale * width, head.rotation)
             )
             if composition.add_element(
-                self.motif, composition.move_into_frame(layers, 0.04 * width), max_face_fraction=1
+                self.motif, composition.move_into_frame(layers, 0.04 * width), max_protected_fraction=1
             ):
                 return True
         return False
 
 
 class FacePairStep(BaseModel, extra="forbid"):
-    """A mirrored pair of motifs on each frontal face. `offset` from the nose and `size` are multiples of the face."""
+    """A mirrored pair of motifs on each frontal face. `offset` from its middle and `size` are multiples of the face."""
 
     type: Literal["face_pair"]
     motif: str
@@ -128,22 +131,21 @@ class FacePairStep(BaseModel, extra="forbid"):
     is_required: bool = False
 
     def draw(self, composition: Composition) -> bool:
-        added_count = 0
-        for head, side in product(composition.target.heads, (-1, 1)):
-            face = head.face
-            if face is None or not face.is_frontal or (self.is_behind_subject and not composition.scene.subject.any()):
-                continue
+        faces = [head.face for head in composition.target.heads if head.face and head.face.is_frontal]
+        return sum(self._add_to_face(composition, face) for face in faces) > 0 or not self.is_required
+
+    def _add_to_face(self, composition: Composition, face: Face) -> bool:
+        if self.is_behind_subject and not composition.scene.subject.any():
+            return False
+        layers = []
+        for side in (-1, 1):
             offset = np.multiply(self.offset, (side, 1)) * face.size @ create_rotation(face.rotation)
-            origin = face.eye_center + (face.mouth - face.eye_center) / 2
-            placement = Placement(origin + offset, self.size * face.size, face.rotation, is_mirrored=side < 0)
-            added_count += composition.add_element(
-                self.motif,
-                composition.create_sticker(self.motif, placement),
-                is_behind_subject=self.is_behind_subject,
-                min_visible_fraction=0.3,
-                max_face_fraction=1,
-            )
-        return added_count > 0 or not self.is_required
+            position = (face.eye_center + face.mouth) / 2 + offset
+            placement = Placement(position, self.size * face.size, face.rotation, is_mirrored=side < 0)
+            layers += composition.create_sticker(self.motif, placement)
+        return composition.add_element(
+            self.motif, layers, is_behind_subject=self.is_behind_subject, max_protected_fraction=1
+        )
 
 
 class ScatterStep(BaseModel, extra="forbid"):
@@ -157,13 +159,11 @@ class ScatterStep(BaseModel, extra="forbid"):
 
     def draw(self, composition: Composition) -> bool:
         target, scene, unit = composition.target, composition.scene, composition.unit
-        obstacles = composition.painted_area | scene.face_area
+        obstacles = composition.painted_area | target.protected_area
         if not target.is_on_subject:
             obstacles |= scene.subject
-        if target.enclosure is not None:
-            obstacles |= target.enclosure.mask
         low, high = measure_bounds([layer for element in composition.elements for layer in element.layers])
-        max_size = float(np.clip(0.34 * (high - low).max(), 0.7 * self.size * unit, self.size * unit))
+        max_size = float(np.clip(0.34 * (high - low).max(), 0.6 * self.size * unit, self.size * unit))
         positions = _list_pixels(compute_distance_to(composition.painted_area) < max_size / 2 + self.reach * unit)
         clearances = sample_pixels(compute_clearance(obstacles), positions)
         flatness = 1 - 0.8 * sample_pixels(scene.prominence, positions)

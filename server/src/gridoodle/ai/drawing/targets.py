@@ -10,6 +10,7 @@ from gridoodle.ai.drawing.strokes import Stroke
 from gridoodle.vision.arrays import FloatArray, Mask
 from gridoodle.vision.detector import Face
 from gridoodle.vision.masks import compute_distance_to, dilate, erode, fill_polygon, get_mask_bounds, split_components
+from gridoodle.vision.regions import Region
 from gridoodle.vision.saliency import measure_edge_support, measure_solidity, run_grabcut
 from gridoodle.vision.scene import Scene
 
@@ -44,21 +45,15 @@ class Head:
 
 
 @dataclass(frozen=True)
-class Enclosure:
-    """The object inside a loop. An outline follows `mask`, but only within `zone`."""
-
-    mask: Mask
-    zone: Mask
-
-
-@dataclass(frozen=True)
 class Target:
     scene: Scene
     stroke: Stroke
     # 1% of the photo's typical edge in pixels. Recipes give their lengths in this unit.
     unit: float
     heads: list[Head]
-    enclosure: Enclosure | None
+    enclosed_object: Mask | None
+    # Faces, and whatever the stroke encloses. Only what is worn may cover much of it.
+    protected_area: Mask
     is_on_subject: bool
     settings: frozenset[Setting]
 
@@ -68,19 +63,21 @@ def find_target(scene: Scene, stroke: Stroke) -> Target:
     loop_area = np.zeros_like(scene.subject) if stroke.loop is None else fill_polygon(stroke.loop, scene.subject.shape)
     is_large_loop = _is_large_loop(scene, loop_area, unit)
     heads, head_setting = _find_heads(scene, stroke, loop_area, unit)
-    enclosure = _find_enclosure(scene, loop_area, unit) if loop_area.sum() > (14 * unit) ** 2 else None
+    enclosed_object = _find_enclosed_object(scene, stroke, loop_area, unit)
     settings = {Setting.ANY}
-    # A large loop around an object is about that object, whatever lies under the loop itself.
-    if enclosure is None or not is_large_loop:
+    # A large loop is about its content, whatever lies under the loop itself.
+    if not is_large_loop:
         settings.update(_find_region_settings(scene, stroke, unit))
     if heads:
         settings.add(head_setting)
-    if enclosure is not None:
+    if enclosed_object is not None:
         settings.add(Setting.OBJECT)
     if is_large_loop:
         settings.add(Setting.LARGE_LOOP)
     is_on_subject = bool(sample_pixels(scene.subject, stroke.points).mean() > 0.6)
-    return Target(scene, stroke, unit, heads, enclosure, is_on_subject, frozenset(settings))
+    framed_area = erode(loop_area & is_large_loop, 10 * unit) if enclosed_object is None else enclosed_object
+    protected_area = scene.face_area | framed_area
+    return Target(scene, stroke, unit, heads, enclosed_object, protected_area, is_on_subject, frozenset(settings))
 
 
 def _is_large_loop(scene: Scene, loop_area: Mask, unit: float) -> bool:
@@ -90,7 +87,7 @@ def _is_large_loop(scene: Scene, loop_area: Mask, unit: float) -> bool:
         return False
     center_area = erode(loop_area, 0.2 * side * unit)
     has_content = (center_area & (scene.subject | (scene.prominence > 0.8))).sum() > 0.08 * center_area.sum()
-    return bool(side > 55 or has_content)
+    return bool(side > 55 or has_content or scene.prominence[center_area].sum() > 0.3 * center_area.sum())
 
 
 def _find_region_settings(scene: Scene, stroke: Stroke, unit: float) -> list[Setting]:
@@ -114,10 +111,11 @@ def _find_heads(scene: Scene, stroke: Stroke, loop_area: Mask, unit: float) -> t
     ]
     if heads_on_stroke:
         return heads_on_stroke, Setting.FACE
-    if any(sample_pixels(loop_area, face.center[None])[0] for face in scene.faces):
+    if _contains_face(scene, loop_area):
         return [], Setting.HEAD
     heads_below = [head for head in heads if _is_above_head(stroke, head, unit)]
-    if not heads_below and not sample_pixels(scene.face_area, stroke.center[None])[0]:
+    is_around_subject = scene.subject[loop_area].sum() > 0.35 * loop_area.sum()
+    if not heads_below and not is_around_subject and not sample_pixels(scene.face_area, stroke.center[None])[0]:
         head = _estimate_head_from_mask(scene, stroke, unit)
         heads_below = [head] if head and _is_above_head(stroke, head, unit) else []
     if not heads_below:
@@ -172,23 +170,40 @@ def _estimate_head_from_mask(scene: Scene, stroke: Stroke, unit: float) -> Head 
     return Head(top + np.array([0, 0.05 * width]), width, rotation, 0.15 * width, None)
 
 
-def _find_enclosure(scene: Scene, loop_area: Mask, unit: float) -> Enclosure | None:
-    everywhere = np.ones_like(loop_area)
+def _contains_face(scene: Scene, loop_area: Mask) -> bool:
+    return any(sample_pixels(loop_area, face.center[None])[0] for face in scene.faces)
+
+
+def _find_enclosed_object(scene: Scene, stroke: Stroke, loop_area: Mask, unit: float) -> Mask | None:
+    """Return whole subjects inside the loop, or else the part of one that it singles out, or else any other object."""
+    if loop_area.sum() < (9 * unit) ** 2:
+        return None
     components = [part for part in split_components(scene.subject, 0.05) if loop_area[part].mean() > 0.6]
     if components:
-        return Enclosure(np.asarray(np.any(components, axis=0)), everywhere)
-    if any(sample_pixels(loop_area, face.center[None])[0] for face in scene.faces) and scene.subject.any():
-        zone = dilate(loop_area, 8 * unit)
-        return Enclosure(scene.subject, zone) if scene.subject[zone].mean() < 0.75 else None
+        return np.asarray(np.any(components, axis=0))
+    crossing_fraction = sample_pixels(scene.subject, stroke.points).mean()
+    if crossing_fraction < 0.35 and scene.subject[erode(loop_area, 2 * unit)].sum() > 0.12 * loop_area.sum():
+        part = split_components(scene.subject & dilate(loop_area, 2 * unit), 1)[0]
+        return part if _is_centered(part & loop_area, loop_area) else None
+    if _contains_face(scene, loop_area):
+        return None
     # The loop tells GrabCut where an object is that the analysis of the whole photo did not find.
-    mask = run_grabcut(scene.image, foreground=erode(loop_area, 2 * unit), background=~dilate(loop_area, 3 * unit))
-    return Enclosure(mask, everywhere) if _is_enclosed_object(scene, mask, loop_area) else None
+    low, high = get_mask_bounds(dilate(loop_area, 9 * unit))
+    window = np.s_[int(low[1]) : int(high[1]), int(low[0]) : int(high[0])]
+    foreground, background = erode(loop_area, 1.5 * unit), ~dilate(loop_area, 2 * unit)
+    mask = np.zeros_like(loop_area)
+    mask[window] = run_grabcut(scene.image[window], foreground=foreground[window], background=background[window])
+    return mask if _is_distinct_object(scene, mask, loop_area) else None
 
 
-def _is_enclosed_object(scene: Scene, mask: Mask, loop_area: Mask) -> bool:
-    """A loop is drawn evenly around its object, so a mask off the loop's centre is only a part of it."""
-    if mask.sum() < 0.06 * loop_area.sum() or measure_solidity(mask) < 0.4:
+def _is_distinct_object(scene: Scene, mask: Mask, loop_area: Mask) -> bool:
+    if mask.sum() < 0.06 * loop_area.sum() or not _is_centered(mask, loop_area):
         return False
+    is_cloud = scene.regions[Region.SKY][mask].mean() > 0.6
+    return not is_cloud and measure_solidity(mask) > 0.4 and measure_edge_support(scene.image, mask) > 0.78
+
+
+def _is_centered(mask: Mask, loop_area: Mask) -> bool:
+    """A loop is drawn evenly around its object, so a mask off the loop's centre is something else."""
     (low, high), (loop_low, loop_high) = get_mask_bounds(mask), get_mask_bounds(loop_area)
-    center_offset = np.abs(low + high - loop_low - loop_high) / 2 / (loop_high - loop_low)
-    return bool(center_offset.max() < 0.1) and measure_edge_support(scene.image, mask) > 0.78
+    return bool((np.abs(low + high - loop_low - loop_high) / 2 < 0.1 * (loop_high - loop_low)).all())
