@@ -15,6 +15,7 @@ from gridoodle.ai.variants import generate_variants, preload_generator
 from gridoodle.context import AppContext
 from gridoodle.doodles.data import AiData
 from gridoodle.doodles.points import decode_points
+from gridoodle.metrics import JOB_FAILURES, JOB_SECONDS
 from gridoodle.photos.models import Photo
 from gridoodle.vision.process import RUN_TIMEOUT_SECONDS, run_in_worker_process
 
@@ -50,7 +51,8 @@ class AiJobWorker:
     async def run_pending_jobs(self) -> None:
         while job := await self._claim_job():
             try:
-                variants, state = await self._generate_variants(job), AiJobState.DONE
+                with JOB_SECONDS.labels("ai").time(), JOB_FAILURES.labels("ai").count_exceptions():
+                    variants, state = await self._generate_variants(job), AiJobState.DONE
             except Exception:
                 logger.exception("ai_job_failed", job_id=str(job.id))
                 variants, state = [], AiJobState.FAILED
