@@ -87,14 +87,14 @@ export function PhotoViewer({ month, initialIndex }: { month: Month; initialInde
           <Button
             label="Choose album"
             variant="secondary"
-            className="flex-1"
+            className="shrink grow"
             disabled={!photo || loader.isBusy}
             onPress={() => photo && router.push({ pathname: "/import-photo", params: { assetId: photo.id } })}
           />
           <Button
             label="Import"
             icon="pen"
-            className="flex-1"
+            className="shrink grow"
             disabled={!photo}
             isLoading={loader.isBusy}
             onPress={() => photo && importAsset(photo.id, () => ensureReplayAlbum(account))}
