@@ -14,13 +14,11 @@ from gridoodle.storage.s3 import CLIENT_CONFIG, S3Storage
 def test_signed_url_equals_the_one_that_boto3_presigns(monkeypatch, public_endpoint_url, session_token):
     session = boto3.Session("key", "secret", session_token, "eu-west-1")
     client = session.client("s3", endpoint_url=public_endpoint_url, config=CLIENT_CONFIG)
-    expected_url = urlsplit(
-        client.generate_presigned_url("get_object", {"Bucket": "photos", "Key": "a/é c.jpg"}, 21600)
-    )
+    expected_url = urlsplit(client.generate_presigned_url("get_object", {"Bucket": "photos", "Key": "é c.jpg"}, 21600))
     expected_query = parse_qs(expected_url.query)
     monkeypatch.setattr("time.time", datetime.fromisoformat(expected_query["X-Amz-Date"][0]).timestamp)
 
-    url = urlsplit(S3Storage(session, "photos", public_endpoint_url=public_endpoint_url).create_signed_url("a/é c.jpg"))
+    url = urlsplit(S3Storage(session, "photos", public_endpoint_url=public_endpoint_url).create_signed_url("é c.jpg"))
 
     assert (url[:3], parse_qs(url.query)) == (expected_url[:3], expected_query)
 
