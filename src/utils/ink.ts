@@ -1,4 +1,5 @@
-import { getDistance, interpolatePoint, normalizeAngle } from "./doodle-geometry";
+import { convertGridToSpace, getDistance, interpolatePoint, normalizeAngle, type Stroke } from "./doodle-geometry";
+import type { Size } from "./grid-layout";
 import type { Point } from "./point-codec";
 
 export interface Circle extends Point {
@@ -10,6 +11,11 @@ export interface InkOutline {
   polygons: Point[][];
   circles: Circle[];
 }
+
+/** How many later points shape the ink at a point. */
+export const INK_LOOKAHEAD = 2;
+/** How many earlier points do: the speed of an older one weighs less than 0.1%. */
+const INK_LOOKBEHIND = 25;
 
 // Lengths are in length units.
 const MAX_JITTER = 12;
@@ -55,13 +61,17 @@ function interpolateCircle(start: Circle, end: Circle, fraction: number): Circle
   };
 }
 
-/** Samples the quadratic curves that join the midpoints between `controls`. No two neighbours coincide. */
-function sampleCurve(controls: readonly Circle[]): Circle[] {
+/** Samples the curves from midpoint to midpoint around a range of `controls`. No two neighbours coincide. */
+function sampleCurve(controls: readonly Circle[], startIndex: number, endIndex: number): Circle[] {
   "worklet";
-  const samples = controls.slice(0, 1);
-  controls.forEach((control, index) => {
+  const samples: Circle[] = [];
+  controls.slice(startIndex, endIndex).forEach((control, offset) => {
+    const index = startIndex + offset;
     const start = interpolateCircle(controls[index - 1] ?? control, control, 0.5);
     const end = interpolateCircle(control, controls[index + 1] ?? control, 0.5);
+    if (offset === 0) {
+      samples.push(start);
+    }
     const deviation = getDistance(control, interpolatePoint(start, end, 0.5)) / 2;
     const stepCount = Math.max(1, Math.ceil(Math.sqrt(deviation / CURVE_TOLERANCE)));
     for (let step = 1; step <= stepCount; step++) {
@@ -106,10 +116,26 @@ function outlineSection(samples: readonly Circle[]): Point[] {
   return leftEdge.concat(rightEdge.reverse());
 }
 
-/** The shape of a stroke, in progress or finished. A new point changes only the last three segments. */
-export function getInkOutline(points: readonly Point[], width: number): InkOutline {
+/**
+ * The shape of a stroke, in progress or finished, from the point at `startIndex` to the one before `endIndex`.
+ * Adjacent ranges add up to the shape of the whole, so ink does not shift on release.
+ */
+export function getInkOutline(
+  { points, width }: Stroke,
+  space: Size,
+  startIndex: number,
+  endIndex: number,
+): InkOutline {
   "worklet";
-  const samples = sampleCurve(addRadii(removeJitter(points), width));
+  const firstIndex = Math.max(0, startIndex - INK_LOOKBEHIND);
+  const nearbyPoints = points
+    .slice(firstIndex, endIndex + INK_LOOKAHEAD)
+    .map((point) => convertGridToSpace(point, space));
+  const samples = sampleCurve(
+    addRadii(removeJitter(nearbyPoints), width),
+    startIndex - firstIndex,
+    endIndex - firstIndex,
+  );
   const outline: InkOutline = { polygons: [], circles: [] };
   let sectionStartIndex = 0;
   samples.forEach((sample, index) => {

@@ -3,6 +3,7 @@ import { useState } from "react";
 import { type SharedValue, useAnimatedReaction, useSharedValue } from "react-native-reanimated";
 
 import { drawFrame, type Frame } from "@/rendering/doodles/frame";
+import { type CachedStroke, cacheOpenStrokes, type OpenStroke } from "@/rendering/doodles/open-strokes";
 import type { Scene } from "@/rendering/doodles/scene";
 import type { LiveStroke } from "@/services/canvas/live-strokes";
 import type { TouchState } from "@/utils/canvas/touch-state";
@@ -12,6 +13,14 @@ interface FrameInputs extends Pick<Frame, "layout" | "photo" | "crop"> {
   progress: SharedValue<number>;
   liveStrokes: SharedValue<LiveStroke[]>;
   touch: SharedValue<TouchState>;
+}
+
+function getOwnStrokes({ finishedStrokes, stroke }: TouchState): OpenStroke[] {
+  "worklet";
+  return [...finishedStrokes, ...(stroke ? [stroke] : [])].map((ownStroke) => ({
+    ...ownStroke,
+    id: `own-${ownStroke.serial}`,
+  }));
 }
 
 /** Records a frame on the UI thread whenever an input changes. */
@@ -26,6 +35,7 @@ export function useFramePicture({
 }: FrameInputs): SharedValue<SkPicture> {
   const [emptyPicture] = useState(() => createPicture(() => undefined));
   const picture = useSharedValue(emptyPicture);
+  const cachedStrokes = useSharedValue<CachedStroke[]>([]);
   const recentPictures = useSharedValue<SkPicture[]>([]);
 
   // A picture keeps megabytes of tiles alive, so it cannot wait for the garbage collector. The previous one stays
@@ -48,8 +58,18 @@ export function useFramePicture({
       liveStrokes: liveStrokes.get(),
       touch: touch.get(),
     }),
-    (frame) =>
-      showPicture(createPicture((canvas) => drawFrame(canvas, frame), { x: 0, y: 0, ...frame.layout.viewport })),
+    (inputs) => {
+      const { space, viewport } = inputs.layout;
+      const openStrokes = cacheOpenStrokes(
+        cachedStrokes.get(),
+        [...inputs.liveStrokes, ...getOwnStrokes(inputs.touch)],
+        space,
+      );
+      cachedStrokes.set(openStrokes);
+      showPicture(
+        createPicture((canvas) => drawFrame(canvas, { ...inputs, openStrokes }), { x: 0, y: 0, ...viewport }),
+      );
+    },
   );
 
   return picture;

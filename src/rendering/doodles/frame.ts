@@ -3,11 +3,12 @@ import { ClipOp, FilterMode, MipmapMode, type SkCanvas, type SkPicture } from "@
 import type { ItemDrag } from "@/utils/canvas/item-transform";
 import { isEditingByTouch, type TouchState } from "@/utils/canvas/touch-state";
 import { type CanvasLayout, getPhotoRect, getViewScale } from "@/utils/canvas/view";
-import type { DoodleTransform, Stroke } from "@/utils/doodle-geometry";
+import type { DoodleTransform } from "@/utils/doodle-geometry";
 import type { Rect, Size } from "@/utils/grid-layout";
 
 import { drawArtwork } from "./artwork";
 import { drawCropMarks, drawSelection, drawSnapLines } from "./guides";
+import { type CachedStroke, drawCachedStroke } from "./open-strokes";
 import type { RasterTile } from "./raster";
 import type { FloatingItem, Scene } from "./scene";
 import { drawStroke } from "./stroke";
@@ -20,7 +21,7 @@ export interface Frame {
   scene: Scene;
   /** Of `scene.animation`, from 0 to 1. */
   progress: number;
-  liveStrokes: readonly Stroke[];
+  openStrokes: readonly CachedStroke[];
   touch: TouchState;
 }
 
@@ -77,7 +78,7 @@ function drawFloatingItem(
 }
 
 /** Draws the canvas screen in points. Its cost does not depend on the number of finished items. */
-export function drawFrame(canvas: SkCanvas, { layout, photo, crop, scene, progress, liveStrokes, touch }: Frame): void {
+export function drawFrame(canvas: SkCanvas, { layout, photo, crop, scene, progress, openStrokes, touch }: Frame): void {
   "worklet";
   const { space } = layout;
   const photoRect = getPhotoRect(layout, touch.zoom);
@@ -93,8 +94,8 @@ export function drawFrame(canvas: SkCanvas, { layout, photo, crop, scene, progre
   for (const item of scene.floatingItems) {
     drawFloatingItem(canvas, item, touch.drag, space, item.id === scene.animation?.itemId ? progress : 1);
   }
-  for (const stroke of [...liveStrokes, ...touch.finishedStrokes, ...(touch.stroke ? [touch.stroke] : [])]) {
-    drawStroke(canvas, stroke, space);
+  for (const stroke of openStrokes) {
+    drawCachedStroke(canvas, stroke, space);
   }
 
   if (crop) {

@@ -11,6 +11,7 @@ import { decodePoints } from "@/utils/point-codec";
 
 import { DoodleBounds } from "./bounds";
 import { drawFrame, type Frame } from "./frame";
+import { type CachedStroke, cacheOpenStrokes } from "./open-strokes";
 import { disposeRetiredObjects, EMPTY_SCENE, type RetiredObjects, type Scene } from "./scene";
 import { SceneRenderer, type SceneRequest } from "./scene-renderer";
 
@@ -69,7 +70,7 @@ function createFrame(overrides: Partial<Frame>): Frame {
     crop: null,
     scene: EMPTY_SCENE,
     progress: 1,
-    liveStrokes: [],
+    openStrokes: [],
     touch: INITIAL_TOUCH_STATE,
     ...overrides,
   };
@@ -80,8 +81,8 @@ function getFramePixels(overrides: Partial<Frame>) {
 }
 
 /** Pixels whose opacity differs by more than antialiasing explains. */
-function countDifferentPixels(first: Uint8Array, second: Uint8Array): number {
-  return first.filter((value, index) => index % 4 === 3 && Math.abs(value - second[index]!) > 64).length;
+function countDifferentPixels(first: Uint8Array, second: Uint8Array, tolerance = 64): number {
+  return first.filter((value, index) => index % 4 === 3 && Math.abs(value - second[index]!) > tolerance).length;
 }
 
 test.each<[string, DoodleData[]]>([
@@ -126,14 +127,35 @@ test("a frame makes the same draw calls for 20 and for 5,000 items", async () =>
   expect(await recordCalls(5000)).toEqual(await recordCalls(20));
 });
 
-test("a stroke has the same pixels before and after the finger lifts", async () => {
-  const scene = await (await createRenderer()).renderScene([diagonal]);
-  const stroke = { ...diagonal, serial: 1, points: decodePoints(diagonal.points) };
-  const inProgress = getFramePixels({ touch: { ...INITIAL_TOUCH_STATE, stroke } });
-  expect([
-    inProgress.getColor(133, 131),
-    countDifferentPixels(inProgress.bytes, getFramePixels({ scene }).bytes),
-  ]).toEqual(["#FF0000FF", 0]);
+describe("a long stroke", () => {
+  const spiral = createStrokeData(
+    Array.from({ length: 300 }, (_, index) =>
+      [Math.cos, Math.sin].map((wave) => Math.round(2048 + index * 6 * wave(index / 12))),
+    ),
+  );
+  const points = decodePoints(spiral.points);
+
+  function extendStroke(cachedStrokes: CachedStroke[], pointCount: number): CachedStroke[] {
+    return cacheOpenStrokes(
+      cachedStrokes,
+      [{ ...spiral, id: "own", points: points.slice(0, pointCount) }],
+      layout.space,
+    );
+  }
+
+  test("covers the same pixels before and after the finger lifts", async () => {
+    const scene = await (await createRenderer()).renderScene([spiral]);
+    const inProgress = getFramePixels({ openStrokes: [1, 65, 66, 131, 300].reduce(extendStroke, []) });
+    expect(inProgress.countInk()).toBeGreaterThan(5000);
+    // Where two chunks meet, their antialiased edges add up.
+    expect(countDifferentPixels(inProgress.bytes, getFramePixels({ scene }).bytes, 128)).toBe(0);
+  });
+
+  test("outlines each complete chunk once", () => {
+    const [earlier] = extendStroke([], 130);
+    const [later] = extendStroke([earlier!], 300);
+    expect(later!.chunkPaths.map((path) => earlier!.chunkPaths.includes(path))).toEqual([true, true, false, false]);
+  });
 });
 
 test("ink is sharp again after zooming", async () => {

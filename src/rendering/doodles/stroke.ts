@@ -1,18 +1,15 @@
-import { type SkCanvas, Skia } from "@shopify/react-native-skia";
+import { type SkCanvas, Skia, type SkPath } from "@shopify/react-native-skia";
 
-import { convertGridToSpace, type Stroke } from "@/utils/doodle-geometry";
+import type { Stroke } from "@/utils/doodle-geometry";
 import type { Size } from "@/utils/grid-layout";
 import { getInkOutline } from "@/utils/ink";
 
 import { paintPath } from "./shapes";
 
-/** Draws finished and in-progress strokes alike, on either thread, so that ink does not shift on release. */
-export function drawStroke(canvas: SkCanvas, { color, width, points }: Stroke, space: Size): void {
+/** The ink from the point at `startIndex` to the one before `endIndex`. The caller disposes of the path. */
+export function createStrokePath(stroke: Stroke, space: Size, startIndex: number, endIndex: number): SkPath {
   "worklet";
-  const { polygons, circles } = getInkOutline(
-    points.map((point) => convertGridToSpace(point, space)),
-    width,
-  );
+  const { polygons, circles } = getInkOutline(stroke, space, startIndex, endIndex);
   const builder = Skia.PathBuilder.Make();
   for (const polygon of polygons) {
     builder.addPoly(polygon, true);
@@ -21,7 +18,13 @@ export function drawStroke(canvas: SkCanvas, { color, width, points }: Stroke, s
     builder.addCircle(x, y, radius, false);
   }
   const path = builder.detach();
-  paintPath(canvas, path, color);
-  path.dispose();
   builder.dispose();
+  return path;
+}
+
+export function drawStroke(canvas: SkCanvas, stroke: Stroke, space: Size): void {
+  "worklet";
+  const path = createStrokePath(stroke, space, 0, stroke.points.length);
+  paintPath(canvas, path, stroke.color);
+  path.dispose();
 }
