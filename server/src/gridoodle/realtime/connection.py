@@ -98,6 +98,8 @@ class Connection:
                 await self._handle_frame(frame)
             except InvalidMessageError as error:
                 self._send_error(error, error.operation_id)
+            # Buffered frames are received without suspending, so a backlog would starve the writer and other sockets.
+            await asyncio.sleep(0)
 
     async def _handle_frame(self, frame: str | bytes) -> None:
         user_id = self.actor.user_id
