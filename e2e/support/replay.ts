@@ -36,7 +36,7 @@ export async function turnDial(page: Page, monthCount: number): Promise<void> {
 /** Follows the card's dots between two fractions of the line. */
 export async function traceCard(page: Page, start = 0, end = 1): Promise<void> {
   const card = page.getByRole("button", { name: /^Today's card: [^,]*$/ });
-  // The card is chosen only after the first scan, which shares the database with the image cache.
+  // The card is chosen only after the first scan, which can be slow on a busy machine.
   await expect(card).toBeVisible({ timeout: 90_000 });
   const box = (await card.boundingBox())!;
   const pathData = (await page.getByTestId("trace-dots").getAttribute("d"))!;
