@@ -6,33 +6,12 @@ from dev.app import DEV_SECRET
 from dev.google import CLIENT_ID
 from gridoodle.cli import cli
 from gridoodle.production import create_production_app
-
-ENVIRONMENT = {
-    "DATABASE_URL": "postgresql://gridoodle@database.invalid/gridoodle",
-    "PUBLIC_URL": "https://gridoodle.test",
-    "JWT_SECRET": "0123456789abcdef" * 4,
-    "GOOGLE_CLIENT_ID": "1234-abcd.apps.googleusercontent.com",
-    "GOOGLE_CLIENT_SECRET": "google-secret",
-    "S3_BUCKET": "photos",
-    "SEGMENTATION_MODEL_PATH": __file__,
-    "FACE_MODEL_PATH": __file__,
-    "AWS_ACCESS_KEY_ID": "key",
-    "AWS_SECRET_ACCESS_KEY": "secret",
-    "AWS_DEFAULT_REGION": "us-east-1",
-    "AWS_EC2_METADATA_DISABLED": "true",
-    "MAIL_SERVER": "mail.invalid",
-    "MAIL_PORT": "587",
-    "MAIL_USERNAME": "gridoodle",
-    "MAIL_PASSWORD": "mail-secret",
-    "MAIL_FROM": "hello@example.com",
-    "MAIL_STARTTLS": "true",
-    "MAIL_SSL_TLS": "false",
-}
+from tests.support.production import PRODUCTION_ENVIRONMENT
 
 
 @pytest.fixture(autouse=True)
 def environment(monkeypatch):
-    for name, value in ENVIRONMENT.items():
+    for name, value in PRODUCTION_ENVIRONMENT.items():
         monkeypatch.setenv(name, value)
 
 

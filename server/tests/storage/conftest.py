@@ -1,12 +1,12 @@
 import json
-import socket
 import subprocess
-from contextlib import ExitStack
 
 import boto3
 import pytest
 from botocore.config import Config
 from tenacity import Retrying, stop_after_delay, wait_fixed
+
+from tests.support.ports import find_free_ports
 
 PORT_OPTIONS = [f"-{name}.port{suffix}" for name in ("master", "volume", "filer", "s3") for suffix in ("", ".grpc")]
 IDENTITY = {
@@ -14,11 +14,6 @@ IDENTITY = {
     "credentials": [{"accessKey": "test-key", "secretKey": "test-secret"}],
     "actions": ["Admin", "Read", "Write", "List"],
 }
-
-
-def find_free_ports(count):
-    with ExitStack() as stack:
-        return [stack.enter_context(socket.create_server(("127.0.0.1", 0))).getsockname()[1] for _ in range(count)]
 
 
 @pytest.fixture(scope="session")
