@@ -7,7 +7,7 @@ export interface Circle extends Point {
 }
 
 /** Clockwise shapes whose union is the stroke, for a nonzero fill. */
-export interface InkOutline {
+interface InkOutline {
   polygons: Point[][];
   circles: Circle[];
 }

@@ -20,7 +20,7 @@ export type AiState =
   | { status: "failed"; request: AiRequest; error: Error }
   | { status: "ready"; request: AiRequest; variant: DoodleDataOf<"ai">; variantIndex: number; variantCount: number };
 
-export interface AiDoodle {
+interface AiDoodle {
   state: AiState;
   startJob: (trace: DoodleDataOf<"stroke">) => void;
   retryJob: () => void;

@@ -11,7 +11,7 @@ import type { Point } from "@/utils/point-codec";
 
 import { useStableCallback } from "./use-stable-callback";
 
-export interface TouchHandlers {
+interface TouchHandlers {
   /** False for a stroke that friends must not see. */
   isStrokeRelayed: boolean;
   onStroke: (stroke: FinishedStroke) => void;

@@ -29,7 +29,7 @@ export interface SceneRequest extends SceneContent {
   touchSerial: number;
 }
 
-export interface SceneListener {
+interface SceneListener {
   /** `request` is null for the empty scene that follows `dispose`. */
   onScene(scene: Scene, retiredObjects: RetiredObjects, request: SceneRequest | null): void;
   onError(error: unknown): void;

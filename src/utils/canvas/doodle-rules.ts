@@ -7,7 +7,7 @@ import type { DoodleChange } from "./history";
 
 export type LockedFeature = "colors" | "emoji" | "stickers" | "ai";
 
-export const MAX_TEXT_LENGTH = 200;
+const MAX_TEXT_LENGTH = 200;
 
 const FEATURES_BY_TYPE = { emoji: "emoji", sticker: "stickers", ai: "ai" } as const;
 

@@ -16,7 +16,7 @@ export interface TouchInput {
   pointers: readonly Pointer[];
 }
 
-export interface LocalStroke extends Stroke {
+interface LocalStroke extends Stroke {
   serial: number;
 }
 
