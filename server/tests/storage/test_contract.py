@@ -23,7 +23,7 @@ def url_lifetime():
     return SIGNED_URL_LIFETIME
 
 
-@pytest.fixture(params=["disk", "s3"])
+@pytest.fixture(params=["disk", pytest.param("s3", marks=pytest.mark.s3)])
 async def storage(request, tmp_path, url_lifetime):
     if request.param == "s3":
         session, endpoint_url = request.getfixturevalue("s3_session"), request.getfixturevalue("s3_endpoint_url")

@@ -11,6 +11,8 @@ from tests.support.api import get_album, get_error, upload_photo
 from tests.support.images import create_jpeg
 from tests.support.tcp_proxy import TcpProxy
 
+pytestmark = pytest.mark.s3
+
 
 @pytest.fixture
 async def proxy(s3_endpoint_url):
