@@ -142,6 +142,21 @@ test("canvas of a link guest", async ({ createUser, openApp }) => {
   await captureScreen(page, "canvas-shared");
 });
 
+test("canvas whose photo is slow and then fails", async ({ createUser, openApp }) => {
+  const mia = await createUser({ name: "Mia" });
+  const album = await mia.createAlbum({ photoCount: 1 });
+  const page = await openApp(mia, { isSignedOut: true });
+  const download = Promise.withResolvers<void>();
+  await page.route(/\/photos\/.*\.jpg/, (route) => download.promise.then(() => route.abort()));
+  await getButton(page, "Continue with Google").click({ timeout: 120_000 });
+  await page.getByText(album.title).waitFor();
+  await openRoute(page, `/photos/${album.photos[0]!.id}`);
+  await captureScreen(page, "canvas-loading");
+  download.resolve();
+  await page.getByText("Couldn't load this photo").waitFor();
+  await captureScreen(page, "canvas-photo-error");
+});
+
 // Overriding a worker fixture starts another worker, so moving the clock purges no album of another test.
 const testWithOwnServer = test.extend({ server: [({ server }, provide) => provide(server), { scope: "worker" }] });
 
@@ -156,4 +171,6 @@ testWithOwnServer("canvas of an archived album", async ({ createUser, openApp, s
   await expect(page.getByText("This album is archived.")).toBeVisible();
   await expect(page.getByText("No doodles here yet")).toBeVisible();
   await captureScreen(page, "canvas-read-only");
+  await openRoute(page, `/albums/${album.id}`);
+  await captureScreen(page, "editor-read-only");
 });

@@ -12,7 +12,7 @@ export function CleanupBanner({ album }: { album: AlbumView }) {
       <Banner
         icon="lock"
         color="premium"
-        message="Read-only after 45 quiet days. Premium lets you edit again."
+        message="This album is archived. Premium lets you edit it again."
         action={{ label: "Unlock", onPress: () => router.push("/premium?feature=editing") }}
       />
     );

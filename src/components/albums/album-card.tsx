@@ -46,7 +46,7 @@ export function AlbumCard({ album }: { album: AlbumView }) {
                 <Badge color="warning" label={formatExpiry(album.expiresAt, now)} />
               </PressableScale>
             )}
-            {album.isReadOnly && <Badge color="premium" icon="lock" label="Read-only" />}
+            {album.isReadOnly && <Badge color="premium" icon="lock" label="Archived" />}
             {album.isPending && <Badge color="info" icon="cloudUpload" label="Not synced yet" />}
           </View>
         </View>

@@ -43,14 +43,14 @@ export function PenOptions({
   const nextWidth = PEN_WIDTHS.find(({ value }) => value > width) ?? PEN_WIDTHS[0];
 
   return (
-    <View className="flex-1 flex-row items-center justify-center px-1.5">
+    <View className="flex-1 flex-row items-center justify-center">
       <View role="radiogroup" aria-label="Pen colour" className="flex-row">
         {FREE_COLORS.map((option) => (
           <ColorSwatch key={option.value} color={option} value={color} onChange={setPenColor} />
         ))}
       </View>
       <PaletteSwatch color={isFreeColor(color) ? undefined : color} onOpen={isPremium ? onOpenPalette : undefined} />
-      <View className="mx-px h-6 w-px bg-border" />
+      <View className="h-6 w-px bg-border" />
       {hasRoomForAllWidths ? (
         <View role="radiogroup" aria-label="Pen width" className="max-w-33 flex-1 flex-row">
           {PEN_WIDTHS.map(({ value, name, dotSize }) => (

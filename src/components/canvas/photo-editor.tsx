@@ -62,7 +62,6 @@ export function PhotoEditor({ openPhoto, resources, tool, onToolChange, onStepPh
         <Screen>
           <Animated.View style={fadeStyle}>
             <CanvasHeader openPhoto={openPhoto} edits={editor.edits} />
-            {kind !== "draft" && <SyncBanner className="mx-4 mb-2" />}
           </Animated.View>
           <View className="flex-1 items-center justify-center overflow-hidden" testID="photo-area" onLayout={onLayout}>
             {error && <ErrorState title="Couldn't load this photo" message={getErrorMessage(error)} onRetry={retry} />}
@@ -77,6 +76,10 @@ export function PhotoEditor({ openPhoto, resources, tool, onToolChange, onStepPh
                 hasCropMarks={canCrop}
               />
             )}
+            {/* Above the photo, because a row of its own would move the photo under the finger when the signal drops. */}
+            <Animated.View className="absolute inset-x-4 top-0" style={[{ pointerEvents: "box-none" }, fadeStyle]}>
+              {kind !== "draft" && <SyncBanner className="rounded-2xl bg-background" />}
+            </Animated.View>
           </View>
           <Animated.View className="gap-1 pt-1" style={fadeStyle}>
             <CanvasControls

@@ -48,7 +48,7 @@ export function Banner({ icon, color, message, action, className }: BannerProps)
       {content}
     </PressableScale>
   ) : (
-    <View role="status" aria-live="polite" className={mergeClassNames(className)}>
+    <View role="status" aria-live="polite" className={mergeClassNames("pointer-events-none", className)}>
       {content}
     </View>
   );
