@@ -17,7 +17,6 @@ AUTH_TIMEOUT_SECONDS = 10
 router = APIRouter(tags=["realtime"])
 
 
-@router.websocket("/ws")
 async def serve_socket(websocket: WebSocket) -> None:
     realtime: Realtime = websocket.app.state.realtime
     context = realtime.context
@@ -32,6 +31,10 @@ async def serve_socket(websocket: WebSocket) -> None:
         return
     connection = Connection(realtime, websocket, actor, auth.last_sequence)
     await connection.serve(token_lifetime_seconds=(claims.expires_at - context.clock.now()).total_seconds())
+
+
+# A plain Starlette route, because FastAPI's dependency scopes would hold several KB for the life of each socket.
+router.add_websocket_route("/ws", serve_socket)
 
 
 async def _receive_auth(websocket: WebSocket) -> AuthMessage:

@@ -1,5 +1,3 @@
-from collections import deque
-
 from gridoodle.realtime.channel import Notification, NotificationKind
 
 LIVE_LIMIT_CHARACTERS = 256 * 1024
@@ -22,8 +20,9 @@ class SendQueue:
         self._is_catch_up_requested = True
         # The latest change that was announced without an event.
         self._required_sequence = 0
-        self._notifications: deque[Notification] = deque()
-        self._acks: deque[tuple[int, str]] = deque()
+        # Lists, because an empty deque takes 760 bytes of every idle connection.
+        self._notifications: list[Notification] = []
+        self._acks: list[tuple[int, str]] = []
         self._replies: list[str] = []
         self._character_count = 0
 
@@ -74,7 +73,7 @@ class SendQueue:
         """Remove and return the events that can be sent now."""
         events = [] if self.needs_catch_up else self._take_notifications()
         while self._acks and self._acks[0][0] <= self.cursor:
-            _, text = self._acks.popleft()
+            _, text = self._acks.pop(0)
             self._character_count -= len(text)
             events.append(text)
         return events + self.take_replies() if self._replies else events
@@ -82,7 +81,7 @@ class SendQueue:
     def _take_notifications(self) -> list[str]:
         events = []
         while self._notifications:
-            kind, _, sequence, photo_id, user_id, _, text = self._notifications.popleft()
+            kind, _, sequence, photo_id, user_id, _, text = self._notifications.pop(0)
             self._character_count -= len(text)
             is_visible = self._guest_photo_id in (None, photo_id)
             if kind == NotificationKind.CHANGE:

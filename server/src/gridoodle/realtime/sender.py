@@ -12,6 +12,7 @@ from gridoodle.realtime.snapshot import describe_shared_photo, get_known_user_id
 from gridoodle.realtime.sockets import send_events
 
 CATCH_UP_TIMEOUT_SECONDS = 30
+EMPTY_PRESENCE_TEXT = PresenceEvent(viewers=[]).model_dump_json()
 
 
 class Sender:
@@ -27,7 +28,7 @@ class Sender:
         self._actor = actor
         self._has_work = asyncio.Event()
         self._is_presence_stale = False
-        self._viewers: list[Viewer] = []
+        self._presence_text = EMPTY_PRESENCE_TEXT
         self._shared_photo_description: str | None = None
 
     def wake(self) -> None:
@@ -85,7 +86,8 @@ class Sender:
             Viewer(user_id=UUID(user_id), photo_id=UUID(photo_id) if photo_id else None)
             for user_id, photo_id in sorted(pairs)
         ]
-        if viewers == self._viewers:
+        text = PresenceEvent(viewers=viewers).model_dump_json()
+        if text == self._presence_text:
             return []
-        self._viewers = viewers
-        return [PresenceEvent(viewers=viewers).model_dump_json()]
+        self._presence_text = text
+        return [text]
