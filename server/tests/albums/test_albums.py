@@ -126,6 +126,10 @@ async def test_keep_restarts_the_cleanup_period(client, warned_album, mia):
     assert (response["expiresAt"], response["warningDueAt"]) == (None, "2027-04-10T12:00:00Z")
 
 
+async def test_empty_album_reports_the_warning_that_the_cleanup_job_will_send(client, album, mia):
+    assert (await get_album(client, mia, album))["warningDueAt"] == "2027-04-10T12:00:00Z"
+
+
 async def test_album_with_a_premium_member_does_not_expire(client, factory, warned_album):
     subscriber = await factory.create_user("Kai", is_premium=True)
 

@@ -11,6 +11,7 @@ from gridoodle.albums.invite_codes import create_invite_url
 from gridoodle.albums.models import Album, Membership
 from gridoodle.albums.schemas import AlbumResponse, AlbumState, Member, Role
 from gridoodle.context import AppContext
+from gridoodle.cooperative import iterate_cooperatively
 from gridoodle.photos.authors import select_authors
 from gridoodle.photos.cells import get_layout_size, is_grid_complete
 from gridoodle.photos.models import Photo
@@ -35,7 +36,7 @@ async def build_album_responses(
     session: AsyncSession, context: AppContext, albums: Sequence[Album]
 ) -> list[AlbumResponse]:
     contents = await load_album_contents(session, [album.id for album in albums])
-    return [describe_album(context, album, contents[album.id]) for album in albums]
+    return [await describe_album(context, album, contents[album.id]) async for album in iterate_cooperatively(albums)]
 
 
 async def load_album_contents(session: AsyncSession, album_ids: Sequence[UUID]) -> dict[UUID, AlbumContents]:
@@ -76,11 +77,11 @@ def describe_member(album: Album, membership: Membership, user: User) -> Member:
     )
 
 
-def describe_album(context: AppContext, album: Album, contents: AlbumContents) -> AlbumResponse:
+async def describe_album(context: AppContext, album: Album, contents: AlbumContents) -> AlbumResponse:
     now = context.clock.now()
     has_premium_member = any(user.is_premium(now) for _, user in contents.members)
     photo_count = len(contents.photos)
-    is_exempt = has_premium_member or album.originals_purged_at is not None or photo_count == 0
+    is_exempt = has_premium_member or album.originals_purged_at is not None
     return AlbumResponse(
         id=album.id,
         title=album.title,
@@ -97,5 +98,7 @@ def describe_album(context: AppContext, album: Album, contents: AlbumContents) -
         expires_at=None if has_premium_member else get_expiry_time(album),
         members=[describe_member(album, membership, user) for membership, user in contents.members],
         other_authors=[Person.from_user(user) for user in contents.other_authors.values()],
-        photos=[PhotoResponse.from_photo(photo, context.storage) for photo in contents.photos],
+        photos=[
+            PhotoResponse.from_photo(photo, context.storage) async for photo in iterate_cooperatively(contents.photos)
+        ],
     )

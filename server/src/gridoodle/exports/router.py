@@ -3,6 +3,7 @@ from typing import Annotated
 from fastapi import APIRouter, File
 
 from gridoodle.auth.dependencies import CurrentUser, CurrentUserId
+from gridoodle.cooperative import iterate_cooperatively
 from gridoodle.dependencies import AlbumId, Context, Session, Storage
 from gridoodle.exports import service
 from gridoodle.exports.schemas import CreateExportForm, ExportResponse
@@ -23,4 +24,4 @@ async def list_exports(
 ) -> list[ExportResponse]:
     """The 200 most recent exports by all members, newest first."""
     exports = await service.list_exports(session, album_id, user.id)
-    return [ExportResponse.from_export(export, storage) for export in exports]
+    return [ExportResponse.from_export(export, storage) async for export in iterate_cooperatively(exports)]

@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from gridoodle.albums.access import is_album_read_only
 from gridoodle.albums.models import Album, Membership
 from gridoodle.context import AppContext
+from gridoodle.cooperative import iterate_cooperatively
 from gridoodle.links.models import DoodleLink, LinkGuest
 from gridoodle.links.schemas import SharedPhoto
 from gridoodle.photos.access import is_photo_member
@@ -72,5 +73,5 @@ async def build_shared_photos(
             is_read_only=is_album_read_only(album, is_premium=is_premium),
             album_id=album.id if is_member else None,
         )
-        for photo, album, creator, color_index, is_member in rows.values()
+        async for photo, album, creator, color_index, is_member in iterate_cooperatively(rows.values())
     ]

@@ -6,6 +6,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from gridoodle.batches import equals_any
+from gridoodle.cooperative import iterate_cooperatively
 from gridoodle.doodles.schemas import DoodleItemResponse
 from gridoodle.moderation.models import Block
 from gridoodle.posters.models import Poster, PosterDoodle, PosterPhoto
@@ -34,29 +35,32 @@ async def build_poster_responses(
         photos_by_poster_id[photo.poster_id].append(photo)
     blocked_ids = select(Block.blocked_id).where(Block.blocker_id == user_id)
     doodles_by_poster_id = defaultdict(list)
-    for doodle in await session.scalars(
+    doodles = await session.scalars(
         select(PosterDoodle)
         .where(equals_any(PosterDoodle.poster_id, poster_ids), PosterDoodle.author_id.not_in(blocked_ids))
         .order_by(PosterDoodle.z)
-    ):
+    )
+    # Validation decodes the points of each stroke, and a hero can have 20,000.
+    async for doodle in iterate_cooperatively(doodles):
         doodles_by_poster_id[doodle.poster_id].append(DoodleItemResponse.model_validate(doodle))
     return [
-        build_poster_response(storage, poster, photos_by_poster_id[poster.id], doodles_by_poster_id[poster.id])
-        for poster in posters
+        await build_poster_response(storage, poster, photos_by_poster_id[poster.id], doodles_by_poster_id[poster.id])
+        async for poster in iterate_cooperatively(posters)
     ]
 
 
-def build_poster_response(
+async def build_poster_response(
     storage: ObjectStorage, poster: Poster, ranked_photos: Sequence[PosterPhoto], doodles: list[DoodleItemResponse]
 ) -> PosterResponse:
     hero, *other_photos = ranked_photos
+    shown_photos = (hero, *choose_stickers(other_photos))
     return PosterResponse(
         id=poster.id,
         week_start=poster.week_start,
         revision=poster.revision,
         hero_photo_id=hero.id,
         hero_doodles=doodles,
-        photos=[build_photo_response(storage, photo) for photo in (hero, *choose_stickers(other_photos))],
+        photos=[build_photo_response(storage, photo) async for photo in iterate_cooperatively(shown_photos)],
         day_counts=[sum(photo.day_index == index for photo in ranked_photos) for index in range(DAYS_PER_WEEK)],
         image=StoredImage.from_key(storage, poster.image_key) if poster.image_key else None,
     )

@@ -1,6 +1,7 @@
 from fastapi import APIRouter
 
 from gridoodle.auth.dependencies import CurrentUser
+from gridoodle.cooperative import iterate_cooperatively
 from gridoodle.dependencies import Session, Storage
 from gridoodle.storage.schemas import SignUrlsRequest, StoredImage
 from gridoodle.storage.service import filter_readable_keys
@@ -13,4 +14,5 @@ async def sign_media_urls(
     body: SignUrlsRequest, user: CurrentUser, session: Session, storage: Storage
 ) -> list[StoredImage]:
     """Sign new URLs. Keys that do not exist, or that the caller may not read, are left out."""
-    return [StoredImage.from_key(storage, key) for key in await filter_readable_keys(session, user.id, body.keys)]
+    keys = await filter_readable_keys(session, user.id, body.keys)
+    return [StoredImage.from_key(storage, key) async for key in iterate_cooperatively(keys)]
