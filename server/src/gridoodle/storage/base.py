@@ -35,4 +35,5 @@ class ObjectStorage(Protocol):
 
     def list_objects(self) -> AsyncIterator[StoredObject]: ...
 
-    def create_signed_url(self, key: str) -> str: ...
+    def create_signed_url(self, key: str) -> str:
+        """Makes no request, but costs CPU time: sign many keys through `iterate_cooperatively`."""

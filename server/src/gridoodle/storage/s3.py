@@ -1,22 +1,25 @@
 import asyncio
-import time
-from collections.abc import AsyncIterator, Iterator, Sequence
-from contextlib import contextmanager
+from collections.abc import AsyncIterator, Callable, Sequence
+from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
-from typing import TYPE_CHECKING
-from urllib.parse import urlsplit
+from functools import partial
+from typing import TYPE_CHECKING, TypeVar
 
 import boto3
 from botocore.config import Config
 from botocore.exceptions import BotoCoreError, ClientError
+from cachetools import TTLCache
 
 from gridoodle.storage.base import SIGNED_URL_LIFETIME, ObjectNotFoundError, StorageUnavailableError, StoredObject
-from gridoodle.storage.signing import create_url_signer
 
 if TYPE_CHECKING:
     from types_boto3_s3 import S3Client
 
 MAX_KEYS_PER_DELETE = 1000
+MAX_CONNECTION_COUNT = 32
+MAX_CACHED_URL_COUNT = 20_000
+# A signed URL is reused for this part of its lifetime, because boto3 needs about 0.5 ms to sign one.
+URL_REUSE_FRACTION = 1 / 6
 CLIENT_CONFIG = Config(
     signature_version="s3v4",
     request_checksum_calculation="when_required",
@@ -24,14 +27,17 @@ CLIENT_CONFIG = Config(
     connect_timeout=3,
     read_timeout=20,
     retries={"mode": "standard", "total_max_attempts": 2},
-    max_pool_connections=32,
+    max_pool_connections=MAX_CONNECTION_COUNT,
 )
+# Calls to an unresponsive store would otherwise fill the default executor, which sign-in needs.
+S3_EXECUTOR = ThreadPoolExecutor(MAX_CONNECTION_COUNT, thread_name_prefix="s3")
+
+Result = TypeVar("Result")
 
 
-@contextmanager
-def translate_errors() -> Iterator[None]:
+async def run_s3_call(call: Callable[[], Result]) -> Result:
     try:
-        yield
+        return await asyncio.get_running_loop().run_in_executor(S3_EXECUTOR, call)
     except (BotoCoreError, ClientError) as error:
         if isinstance(error, ClientError) and error.response["Error"]["Code"] == "NoSuchKey":
             raise ObjectNotFoundError("The object store has no object with this key") from error
@@ -57,40 +63,46 @@ class S3Storage:
         self._bucket = bucket
         self._url_lifetime = url_lifetime
         self._client: S3Client = session.client("s3", endpoint_url=endpoint_url, config=CLIENT_CONFIG)
-        public_client = session.client("s3", endpoint_url=public_endpoint_url or endpoint_url, config=CLIENT_CONFIG)
-        bucket_url = public_client.generate_presigned_url("head_bucket", {"Bucket": bucket})
-        self._bucket_url = urlsplit(bucket_url)._replace(query="")
+        self._public_client: S3Client = session.client(
+            "s3", endpoint_url=public_endpoint_url or endpoint_url, config=CLIENT_CONFIG
+        )
+        self._signed_urls: TTLCache[tuple[str | None, str], str] = TTLCache(
+            MAX_CACHED_URL_COUNT, ttl=url_lifetime.total_seconds() * URL_REUSE_FRACTION
+        )
 
     async def put_object(self, key: str, content: bytes, content_type: str) -> None:
-        with translate_errors():
-            await asyncio.to_thread(
-                self._client.put_object, Bucket=self._bucket, Key=key, Body=content, ContentType=content_type
-            )
+        await run_s3_call(
+            lambda: self._client.put_object(Bucket=self._bucket, Key=key, Body=content, ContentType=content_type)
+        )
 
     async def get_object(self, key: str) -> bytes:
-        with translate_errors():
-            response = await asyncio.to_thread(self._client.get_object, Bucket=self._bucket, Key=key)
-            return await asyncio.to_thread(response["Body"].read)
+        return await run_s3_call(lambda: self._client.get_object(Bucket=self._bucket, Key=key)["Body"].read())
 
     async def delete_objects(self, keys: Sequence[str]) -> None:
         for start in range(0, len(keys), MAX_KEYS_PER_DELETE):
-            with translate_errors():
-                response = await asyncio.to_thread(
+            batch = keys[start : start + MAX_KEYS_PER_DELETE]
+            response = await run_s3_call(
+                partial(
                     self._client.delete_objects,
                     Bucket=self._bucket,
-                    Delete={"Objects": [{"Key": key} for key in keys[start : start + MAX_KEYS_PER_DELETE]]},
+                    Delete={"Objects": [{"Key": key} for key in batch]},
                 )
+            )
             if failures := response.get("Errors"):
                 raise StorageUnavailableError(f"The object store failed to delete {len(failures)} objects")
 
     async def list_objects(self) -> AsyncIterator[StoredObject]:
         pages = iter(self._client.get_paginator("list_objects_v2").paginate(Bucket=self._bucket))
-        with translate_errors():
-            while page := await asyncio.to_thread(next, pages, None):
-                for item in page.get("Contents", []):
-                    yield StoredObject(item["Key"], item["LastModified"])
+        while page := await run_s3_call(lambda: next(pages, None)):
+            for item in page.get("Contents", []):
+                yield StoredObject(item["Key"], item["LastModified"])
 
     def create_signed_url(self, key: str) -> str:
-        credentials, region = self._credentials.get_frozen_credentials(), self._client.meta.region_name
-        signer = create_url_signer(self._bucket_url, credentials, region, self._url_lifetime, int(time.time()))
-        return signer.sign_url(key)
+        # A URL expires with the temporary credentials that signed it, so it is not reused once they are replaced.
+        cache_key = (self._credentials.access_key, key)
+        url = self._signed_urls.get(cache_key)
+        if url is None:
+            url = self._signed_urls[cache_key] = self._public_client.generate_presigned_url(
+                "get_object", {"Bucket": self._bucket, "Key": key}, int(self._url_lifetime.total_seconds())
+            )
+        return url
