@@ -48,6 +48,28 @@ async def test_concurrent_uploads_of_one_id_make_one_export(client, context, mia
     assert (len({response.json()["imageKey"] for response in responses}), await count_rows(context, Export)) == (1, 1)
 
 
+async def test_concurrent_uploads_of_one_id_leave_only_its_objects(client, storage, mia, album):
+    export_id = str(uuid4())
+
+    response, *_ = await asyncio.gather(*(upload_export(client, mia, album, id=export_id) for _ in range(5)))
+
+    assert await list_keys(storage) == {response.json()["imageKey"], response.json()["thumbnailKey"]}
+
+
+async def test_account_deleted_during_the_upload_leaves_no_object(client, storage, jun, album):
+    put_object = storage.put_object
+
+    async def delete_account_and_put(*arguments):
+        await client.delete("/me", headers=jun.headers)
+        await put_object(*arguments)
+
+    storage.put_object = delete_account_and_put
+
+    response = await upload_export(client, jun, album)
+
+    assert (response.status_code, await list_keys(storage)) == (404, set())
+
+
 async def test_id_of_another_members_export_is_a_conflict(client, mia, jun, album):
     export = (await upload_export(client, mia, album)).json()
 

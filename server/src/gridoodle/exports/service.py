@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from datetime import datetime, timedelta
 from functools import partial
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from sqlalchemy import Select, select
 from sqlalchemy.dialects.postgresql import insert
@@ -16,6 +16,7 @@ from gridoodle.exports.errors import ExportTooLargeError
 from gridoodle.exports.models import Export, ExportResolution
 from gridoodle.exports.schemas import CreateExportForm
 from gridoodle.photos.images import EncodedImage, normalize_original, normalize_preview, open_image, process_image
+from gridoodle.storage.uploads import store_images
 from gridoodle.users.models import User
 from gridoodle.users.service import get_signed_in_user
 
@@ -35,22 +36,18 @@ async def add_export(context: AppContext, user_id: UUID, form: CreateExportForm)
     ensure_resolution_allowed(user, form.resolution, context.clock.now())
 
     image, thumbnail = await process_image(partial(normalize_export, resolution=form.resolution), form.image.file)
-    # Not derived from the export's ID, so that a concurrent request with that ID cannot overwrite the objects.
-    key_prefix = f"exports/{uuid4()}"
-    keys = {"image_key": f"{key_prefix}/image.jpg", "thumbnail_key": f"{key_prefix}/thumbnail.jpg"}
-    await context.storage.put_object(keys["image_key"], image.content, "image/jpeg")
-    await context.storage.put_object(keys["thumbnail_key"], thumbnail.content, "image/jpeg")
-
-    statement = insert(Export).values(
-        **form.model_dump(exclude={"image"}, by_alias=False),
-        **keys,
-        created_by=user_id,
-        width=image.width,
-        height=image.height,
-        created_at=context.clock.now(),
-    )
-    async with context.session_factory.begin() as session:
+    images = {"image": image, "thumbnail": thumbnail}
+    async with store_images(context, f"exports/{form.id}", images) as keys, context.session_factory.begin() as session:
         await lock_member_album(session, form.album_id, user_id)
+        statement = insert(Export).values(
+            **form.model_dump(exclude={"image"}, by_alias=False),
+            created_by=user_id,
+            image_key=keys["image"],
+            thumbnail_key=keys["thumbnail"],
+            width=image.width,
+            height=image.height,
+            created_at=context.clock.now(),
+        )
         await session.execute(statement.on_conflict_do_nothing())
         return ensure_same_export(await session.get_one(Export, form.id), user_id, form)
 

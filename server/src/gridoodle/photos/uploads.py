@@ -4,8 +4,6 @@ An upload is checked twice: before decoding, to refuse it cheaply, and again und
 is final. No database connection is held in between, while images are processed and stored.
 """
 
-import secrets
-from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from uuid import UUID
@@ -17,14 +15,14 @@ from gridoodle.albums.changes import record_album_change, record_album_edit
 from gridoodle.albums.models import Album
 from gridoodle.context import AppContext
 from gridoodle.database import acquire_transaction_lock
-from gridoodle.errors import ApiError, IdConflictError
+from gridoodle.errors import IdConflictError
 from gridoodle.photos.access import lock_member_photo
 from gridoodle.photos.cells import choose_free_cell, list_grid_photos
 from gridoodle.photos.errors import ForeignPhotoError, OriginalsPurgedError
-from gridoodle.photos.images import EncodedImage, normalize_original, normalize_preview, process_image
+from gridoodle.photos.images import normalize_original, normalize_preview, process_image
 from gridoodle.photos.models import Photo
 from gridoodle.photos.schemas import AddPhotoForm, OriginalForm
-from gridoodle.storage.base import ObjectStorage
+from gridoodle.storage.uploads import store_images
 from gridoodle.users.service import get_signed_in_user
 
 # An earlier `addedAt` comes from a wrong clock and not from a phone that was offline.
@@ -51,35 +49,27 @@ async def add_photo(context: AppContext, user_id: UUID, form: AddPhotoForm) -> P
     images = {"thumbnail": previews.thumbnail, "preview": previews.preview}
     if form.original is not None:
         images["original"] = await process_image(normalize_original, form.original.file)
-    keys = {name: await store_image(context.storage, form.id, name, image) for name, image in images.items()}
 
-    try:
-        async with context.session_factory.begin() as session:
-            outcome = await find_duplicate_or_free_cell(session, user_id, form, added_at=added_at, now=now)
-            if isinstance(outcome, Photo):
-                photo = outcome
-            else:
-                photo = Photo(
-                    id=form.id,
-                    album_id=form.album_id,
-                    added_by=user_id,
-                    cell_index=outcome.index,
-                    source=form.source,
-                    thumbnail_key=keys["thumbnail"],
-                    preview_key=keys["preview"],
-                    original_key=keys.get("original") if outcome.album.originals_purged_at is None else None,
-                    width=previews.preview.width,
-                    height=previews.preview.height,
-                    added_at=added_at,
-                )
-                session.add(photo)
-                await record_album_edit(session, outcome.album, now)
-    except ApiError:
-        # After any other error the commit may have succeeded, so the objects are left to the daily sweep.
-        await context.storage.delete_objects(list(keys.values()))
-        raise
-    await delete_unused_objects(context.storage, list(keys.values()), photo)
-    return photo
+    async with store_images(context, f"photos/{form.id}", images) as keys, context.session_factory.begin() as session:
+        outcome = await find_duplicate_or_free_cell(session, user_id, form, added_at=added_at, now=now)
+        if isinstance(outcome, Photo):
+            return outcome
+        photo = Photo(
+            id=form.id,
+            album_id=form.album_id,
+            added_by=user_id,
+            cell_index=outcome.index,
+            source=form.source,
+            thumbnail_key=keys["thumbnail"],
+            preview_key=keys["preview"],
+            original_key=keys.get("original") if outcome.album.originals_purged_at is None else None,
+            width=previews.preview.width,
+            height=previews.preview.height,
+            added_at=added_at,
+        )
+        session.add(photo)
+        await record_album_edit(session, outcome.album, now)
+        return photo
 
 
 async def find_duplicate_or_free_cell(
@@ -104,20 +94,13 @@ async def add_original(context: AppContext, user_id: UUID, photo_id: UUID, form:
     if photo.original_key is not None:
         return photo
 
-    original = await process_image(normalize_original, form.original.file)
-    key = await store_image(context.storage, photo_id, "original", original)
-
-    try:
-        async with context.session_factory.begin() as session:
-            album, photo = await lock_photo_for_original(session, user_id, photo_id)
-            if photo.original_key is None:
-                photo.original_key = key
-                await record_album_change(session, album)
-    except ApiError:
-        await context.storage.delete_objects([key])
-        raise
-    await delete_unused_objects(context.storage, [key], photo)
-    return photo
+    images = {"original": await process_image(normalize_original, form.original.file)}
+    async with store_images(context, f"photos/{photo_id}", images) as keys, context.session_factory.begin() as session:
+        album, photo = await lock_photo_for_original(session, user_id, photo_id)
+        if photo.original_key is None:
+            photo.original_key = keys["original"]
+            await record_album_change(session, album)
+        return photo
 
 
 async def lock_photo_for_original(session: AsyncSession, user_id: UUID, photo_id: UUID) -> tuple[Album, Photo]:
@@ -129,15 +112,3 @@ async def lock_photo_for_original(session: AsyncSession, user_id: UUID, photo_id
     if album.originals_purged_at is not None:
         raise OriginalsPurgedError("The album's originals were removed, so it accepts no more")
     return album, photo
-
-
-async def store_image(storage: ObjectStorage, photo_id: UUID, name: str, image: EncodedImage) -> str:
-    # The random suffix keeps a second upload with the same photo ID from overwriting a stored object.
-    key = f"photos/{photo_id}/{name}-{secrets.token_hex(8)}.jpg"
-    await storage.put_object(key, image.content, "image/jpeg")
-    return key
-
-
-async def delete_unused_objects(storage: ObjectStorage, keys: Sequence[str], photo: Photo) -> None:
-    used_keys = {photo.thumbnail_key, photo.preview_key, photo.original_key}
-    await storage.delete_objects([key for key in keys if key not in used_keys])

@@ -1,6 +1,5 @@
 from collections.abc import Sequence
 from datetime import date, datetime
-from hashlib import sha256
 from typing import BinaryIO
 from uuid import UUID
 
@@ -9,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from gridoodle.albums.models import Album
 from gridoodle.context import AppContext
-from gridoodle.photos.images import normalize_original, open_image, process_image
+from gridoodle.photos.images import EncodedImage, normalize_original, open_image, process_image
 from gridoodle.photos.models import Photo
 from gridoodle.posters.errors import InvalidPosterSizeError, PosterNotFoundError, StalePosterRevisionError
 from gridoodle.posters.models import Poster, PosterPhoto
@@ -17,6 +16,7 @@ from gridoodle.posters.responses import build_poster_responses
 from gridoodle.posters.schemas import PosterPage, PosterResponse
 from gridoodle.posters.weeks import get_local_day
 from gridoodle.storage.base import ObjectStorage
+from gridoodle.storage.uploads import store_images
 from gridoodle.users.models import User
 
 PAGE_SIZE = 10
@@ -62,17 +62,18 @@ async def count_current_week_photos(session: AsyncSession, user: User, now: date
 async def save_poster_image(
     context: AppContext, poster_id: UUID, user_id: UUID, revision: int, file: BinaryIO
 ) -> PosterResponse:
-    """Store the phone's render of `revision`. No connection is held while the image is processed or stored."""
+    """Store the first render of `revision`. No connection is held while the image is processed or stored."""
     async with context.session_factory() as session:
         ensure_current_revision(await get_poster(session, poster_id, user_id), revision)
-    content = await process_image(normalize_poster_image, file)
-    # A retry writes the same object again, and a different render never reuses a key that phones have cached.
-    key = f"posters/{poster_id}/{sha256(content).hexdigest()}.jpg"
-    await context.storage.put_object(key, content, "image/jpeg")
-    async with context.session_factory.begin() as session:
+    images = {"image": await process_image(normalize_poster_image, file)}
+    async with (
+        store_images(context, f"posters/{poster_id}", images) as keys,
+        context.session_factory.begin() as session,
+    ):
         poster = await get_poster(session, poster_id, user_id, should_lock=True)
         ensure_current_revision(poster, revision)
-        poster.image_key = key
+        if poster.image_key is None:
+            poster.image_key = keys["image"]
         [response] = await build_poster_responses(session, context.storage, user_id, [poster])
         return response
 
@@ -82,11 +83,11 @@ def ensure_current_revision(poster: Poster, revision: int) -> None:
         raise StalePosterRevisionError(f"revision={revision} is not the poster's revision {poster.revision}")
 
 
-def normalize_poster_image(content: bytes) -> bytes:
+def normalize_poster_image(content: bytes) -> EncodedImage:
     with open_image(content) as image:
         if image.size != STORY_SIZE:
             raise InvalidPosterSizeError(f"The image's size is {image.size}, not {STORY_SIZE}")
-    return normalize_original(content).content
+    return normalize_original(content)
 
 
 def select_readable_poster_keys(user_id: UUID, keys: Sequence[str]) -> list[Select[str | None]]:
