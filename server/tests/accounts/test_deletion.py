@@ -4,8 +4,9 @@ from unittest.mock import AsyncMock
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import text
+from sqlalchemy import select, text
 
+from gridoodle.accounts.service import delete_user_data
 from gridoodle.ai.models import AiJob, AiJobState
 from gridoodle.albums.changes import lock_album
 from gridoodle.albums.models import Album
@@ -14,6 +15,8 @@ from gridoodle.database import Base
 from gridoodle.photos.models import Photo
 from gridoodle.posters.generation import generate_posters
 from gridoodle.storage.base import StorageUnavailableError
+from gridoodle.users.models import User
+from tests.support.api import get_error
 from tests.support.jobs import (
     add_push_token,
     add_stroke,
@@ -178,6 +181,35 @@ async def test_photo_added_while_the_deletion_waits_is_deleted_too(client, conte
     await deletion
 
     assert (await count_rows(context, Photo), await list_keys(context.storage)) == (0, set())
+
+
+async def test_refresh_during_the_deletion_is_refused_without_a_deadlock(client, context, clock, google, mia):
+    id_token = google.create_id_token(subject="mia", name="Mia")
+    refresh_token = (await client.post("/auth/google", json={"idToken": id_token})).json()["refreshToken"]
+
+    async with context.session_factory.begin() as session:
+        await session.execute(select(User).where(User.id == mia.id).with_for_update())
+        refresh = asyncio.create_task(client.post("/auth/refresh", json={"refreshToken": refresh_token}))
+        await wait_for_blocked_query(context)
+        await delete_user_data(session, mia.id, clock.now())
+
+    assert get_error(await refresh) == (401, "invalid_refresh_token")
+
+
+async def test_poster_job_during_the_deletion_finishes_without_the_users_doodles(
+    client, context, clock, factory, mia, jun, album
+):
+    photo = await factory.create_photo(album, jun)
+    for user in (mia, jun):
+        await add_stroke(factory, photo, user)
+    clock.advance(timedelta(days=7))
+
+    async with context.session_factory.begin() as session, asyncio.timeout(30):
+        await delete_user_data(session, mia.id, clock.now())
+        await generate_posters(context)
+
+    [poster] = await list_posters(client, jun)
+    assert [doodle["authorId"] for doodle in poster["heroDoodles"]] == [str(jun.id)]
 
 
 async def test_storage_outage_leaves_the_objects_to_the_sweep(client, context, clock, factory, mia, album, monkeypatch):

@@ -2,8 +2,10 @@ from uuid import uuid4
 
 import pytest
 
+from gridoodle.moderation.models import Report
 from gridoodle.moderation.service import list_latest_reports
 from tests.support.api import get_error
+from tests.support.jobs import count_rows
 
 
 async def list_blocked_names(client, user):
@@ -20,6 +22,13 @@ async def test_report_outlives_the_reported_account(client, factory, session_fac
     async with session_factory() as session:
         [report] = await list_latest_reports(session, limit=10)
     assert (report.album_id, report.reported_user_id, report.reason) == (album.id, jun.id, "Spam")
+
+
+async def test_repeated_report_is_stored_once(client, context, album, mia):
+    for reason in ("Spam", "Spam", "Abuse"):
+        await client.post("/reports", json={"albumId": str(album.id), "reason": reason}, headers=mia.headers)
+
+    assert await count_rows(context, Report) == 2
 
 
 @pytest.mark.parametrize("fields", [{"albumId": None}, {"reason": " "}, {"reason": "x" * 1001}, {"reason": "a\x00"}])

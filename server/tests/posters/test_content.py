@@ -117,6 +117,21 @@ async def test_hero_doodles_omit_blocked_authors(client, clock, factory, mia, ju
     assert [doodle["authorId"] for doodle in (await list_posters(client, mia))[0]["heroDoodles"]] == [str(mia.id)]
 
 
+@pytest.mark.parametrize(
+    ("methods", "expected_revision"), [(["PUT"], 2), (["PUT", "PUT"], 2), (["PUT", "DELETE"], 3), (["DELETE"], 1)]
+)
+async def test_each_change_of_a_block_on_an_author_starts_a_revision(
+    client, factory, mia, jun, shared_album, run_poster_job, methods, expected_revision
+):
+    await add_stroke(factory, await factory.create_photo(shared_album, mia), jun)
+    await run_poster_job()
+
+    for method in methods:
+        await client.request(method, f"/me/blocks/{jun.id}", headers=mia.headers)
+
+    assert (await list_posters(client, mia))[0]["revision"] == expected_revision
+
+
 async def test_revision_after_leaving_the_album_keeps_the_earlier_doodles_only(
     client, session_factory, factory, mia, jun, album, shared_album, run_poster_job
 ):

@@ -15,8 +15,8 @@ from gridoodle.exports.models import Export
 from gridoodle.links.models import DoodleLink, LinkGuest
 from gridoodle.photos.cells import compact_cells
 from gridoodle.photos.models import Photo
-from gridoodle.posters.models import Poster, PosterDoodle, PosterPhoto
-from gridoodle.posters.revisions import start_revisions
+from gridoodle.posters.models import Poster, PosterPhoto
+from gridoodle.posters.revisions import has_doodles_by, start_revisions
 from gridoodle.users.models import User
 
 
@@ -61,7 +61,7 @@ async def lock_affected_albums(session: AsyncSession, user_id: UUID) -> Sequence
 
 async def detach_posters(session: AsyncSession, user_id: UUID) -> list[str | None]:
     """Revise every poster that shows the user's doodles. Return the keys of those and of the user's own posters."""
-    shows_doodles = Poster.id.in_(select(PosterDoodle.poster_id).where(PosterDoodle.author_id == user_id))
+    shows_doodles = has_doodles_by(user_id)
     image_keys = await session.scalars(
         union(select(Poster.image_key).where(shows_doodles), select(Poster.image_key).where(Poster.user_id == user_id))
     )

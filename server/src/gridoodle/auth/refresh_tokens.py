@@ -15,6 +15,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from gridoodle.auth.models import RefreshToken
 from gridoodle.database import acquire_transaction_lock
+from gridoodle.users.models import User
 
 REFRESH_TOKEN_LIFETIME = timedelta(days=180)
 
@@ -50,7 +51,13 @@ def start_token_family(session: AsyncSession, user_id: UUID, now: datetime) -> I
 async def lock_token_family(session: AsyncSession, token: str) -> RefreshToken | None:
     """Return the row of `token` as it is once no other transaction is changing its family."""
     token_hash = hash_token(token)
-    family_id = await session.scalar(select(RefreshToken.family_id).where(RefreshToken.token_hash == token_hash))
+    family_id = await session.scalar(
+        select(RefreshToken.family_id)
+        .join(User)
+        .where(RefreshToken.token_hash == token_hash)
+        # Account deletion locks the user and then the tokens. The opposite order would deadlock with it.
+        .with_for_update(of=User, read=True, key_share=True)
+    )
     if family_id is None:
         return None
     await acquire_transaction_lock(session, f"refresh-token-family:{family_id}")

@@ -11,26 +11,28 @@ from gridoodle.errors import InvalidRequestError
 from gridoodle.moderation.models import Block, Report
 from gridoodle.moderation.schemas import ReportRequest
 from gridoodle.photos.access import get_accessible_photo
+from gridoodle.posters.models import Poster
+from gridoodle.posters.revisions import has_doodles_by, start_revisions
 from gridoodle.users.models import User
 
 
 async def create_report(session: AsyncSession, user: User, request: ReportRequest, now: datetime) -> None:
+    """A repeated report is stored once."""
     if request.photo_id is not None:
         album_id = (await get_accessible_photo(session, request.photo_id, user.id)).album_id
     elif request.album_id is not None:
         album_id = (await get_member_album(session, request.album_id, user.id)).id
     else:
         raise InvalidRequestError("A report needs albumId or photoId")
-    session.add(
-        Report(
-            reporter_id=user.id,
-            album_id=album_id,
-            photo_id=request.photo_id,
-            reported_user_id=request.reported_user_id,
-            reason=request.reason,
-            created_at=now,
-        )
-    )
+    values = {
+        "reporter_id": user.id,
+        "album_id": album_id,
+        "photo_id": request.photo_id,
+        "reported_user_id": request.reported_user_id,
+        "reason": request.reason,
+    }
+    if await session.scalar(select(Report.id).filter_by(**values).limit(1)) is None:
+        session.add(Report(**values, created_at=now))
 
 
 async def list_latest_reports(session: AsyncSession, limit: int) -> Sequence[Report]:
@@ -48,8 +50,16 @@ async def block_user(session: AsyncSession, user: User, blocked_id: UUID, now: d
         raise InvalidRequestError("userId must differ from the caller's ID")
     row = select(literal(user.id), User.id, literal(now)).where(User.id == blocked_id)
     statement = insert(Block).from_select([Block.blocker_id, Block.blocked_id, Block.created_at], row)
-    await session.execute(statement.on_conflict_do_nothing())
+    if await session.scalar(statement.on_conflict_do_nothing().returning(Block.blocked_id)):
+        await invalidate_poster_images(session, user, blocked_id)
 
 
 async def unblock_user(session: AsyncSession, user: User, blocked_id: UUID) -> None:
-    await session.execute(delete(Block).where(Block.blocker_id == user.id, Block.blocked_id == blocked_id))
+    statement = delete(Block).where(Block.blocker_id == user.id, Block.blocked_id == blocked_id)
+    if await session.scalar(statement.returning(Block.blocked_id)):
+        await invalidate_poster_images(session, user, blocked_id)
+
+
+async def invalidate_poster_images(session: AsyncSession, user: User, author_id: UUID) -> None:
+    """A rendered poster shows or omits the author's doodles according to the blocks at the time of rendering."""
+    await start_revisions(session, (Poster.user_id == user.id) & has_doodles_by(author_id))

@@ -12,6 +12,7 @@ from gridoodle.batches import equals_any
 from gridoodle.doodles.models import DoodleItem
 from gridoodle.photos.models import Photo
 from gridoodle.posters.models import Poster, PosterDoodle, PosterPhoto
+from gridoodle.users.models import User
 
 RANK_ORDER = (PosterPhoto.doodle_count.desc(), PosterPhoto.added_at.desc(), PosterPhoto.id.desc())
 BULK_OPTIONS = {"synchronize_session": False}
@@ -39,6 +40,10 @@ async def start_revisions(session: AsyncSession, condition: ColumnElement[bool],
     await session.execute(statement, execution_options=BULK_OPTIONS)
 
 
+def has_doodles_by(author_id: UUID) -> ColumnElement[bool]:
+    return Poster.id.in_(select(PosterDoodle.poster_id).where(PosterDoodle.author_id == author_id))
+
+
 async def copy_hero_doodles(session: AsyncSession, poster_ids: Collection[UUID]) -> None:
     is_revised = equals_any(Poster.id, poster_ids)
     is_hero_readable = (
@@ -54,7 +59,10 @@ async def copy_hero_doodles(session: AsyncSession, poster_ids: Collection[UUID])
     hero_doodles = (
         select(Poster.id, *columns)
         .join(DoodleItem, DoodleItem.photo_id == Poster.hero_photo_id)
+        .join(User, User.id == DoodleItem.author_id)
         .where(is_revised, is_hero_readable, DoodleItem.data.is_not(None))
+        # Skips an author whose account is being deleted. Waiting would deadlock, or violate the foreign key.
+        .with_for_update(of=User, read=True, key_share=True, skip_locked=True)
     )
     column_names = ["poster_id", *(column.key for column in columns)]
     await session.execute(insert(PosterDoodle).from_select(column_names, hero_doodles))
