@@ -1,4 +1,5 @@
 from dataclasses import replace
+from unittest.mock import Mock
 from urllib.parse import parse_qsl
 
 import httpx
@@ -53,6 +54,16 @@ async def test_exchange_sends_the_verifier_secret_and_fixed_redirect_uri(client,
         "client_id": "dev.apps.googleusercontent.com",
         "client_secret": "secret",
     }
+
+
+async def test_exchanges_share_one_http_client(client, monkeypatch):
+    create_client = Mock(wraps=httpx.AsyncClient)
+    monkeypatch.setattr(httpx, "AsyncClient", create_client)
+
+    for _ in range(2):
+        await exchange_code(client)
+
+    assert create_client.call_count == 1
 
 
 async def test_exchange_returns_only_the_id_token(client):

@@ -2,6 +2,7 @@
 
 import asyncio
 from dataclasses import dataclass
+from functools import cached_property
 from typing import Protocol
 
 import httpx
@@ -45,6 +46,11 @@ class GoogleOAuthClient:
     certificate_transport: transport.Request
     token_transport: httpx.AsyncBaseTransport | None = None
 
+    @cached_property
+    def http_client(self) -> httpx.AsyncClient:
+        """Shared, because a new client blocks the event loop for about 30 ms while it loads the CA certificates."""
+        return httpx.AsyncClient(transport=self.token_transport)
+
     async def exchange_code(self, *, code: str, code_verifier: str, redirect_uri: str) -> str:
         form = {
             "grant_type": "authorization_code",
@@ -55,8 +61,7 @@ class GoogleOAuthClient:
             "client_secret": self.client_secret,
         }
         try:
-            async with httpx.AsyncClient(transport=self.token_transport) as client:
-                response = await client.post(TOKEN_ENDPOINT, data=form)
+            response = await self.http_client.post(TOKEN_ENDPOINT, data=form)
         except httpx.TransportError as error:
             raise GoogleUnavailableError("Google's token endpoint is unreachable") from error
         if response.is_server_error:
