@@ -1,4 +1,5 @@
 import json
+from dataclasses import replace
 from datetime import timedelta
 
 import httpx
@@ -68,6 +69,21 @@ async def test_error_tickets_in_a_200_response_are_classified():
 )
 async def test_failed_request_gives_every_message_its_status(response, expected_status):
     assert await create_sender(response).send_messages([MESSAGE] * 2) == [DeliveryTicket(expected_status)] * 2
+
+
+async def test_token_of_another_project_fails_only_its_own_message():
+    def handle_request(request):
+        tokens = [message["to"] for message in json.loads(request.content)]
+        if len(set(tokens)) > 1:
+            return httpx.Response(400, json={"errors": [{"code": "PUSH_TOO_MANY_EXPERIENCE_IDS"}]})
+        ticket = {"status": "ok"} if tokens[0] == MESSAGE.token else create_error("InvalidCredentials")
+        return httpx.Response(200, json={"data": [ticket] * len(tokens)})
+
+    sender = ExpoPushSender(httpx.AsyncClient(transport=httpx.MockTransport(handle_request)), None)
+
+    tickets = await sender.send_messages([MESSAGE, replace(MESSAGE, token="ExponentPushToken[foreign]"), MESSAGE])
+
+    assert [ticket.status.name for ticket in tickets] == ["ACCEPTED", "REJECTED", "ACCEPTED"]
 
 
 async def test_receipts_omit_pending_messages():

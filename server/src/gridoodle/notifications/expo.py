@@ -11,6 +11,7 @@ from gridoodle.notifications.senders import DeliveryStatus, DeliveryTicket, Push
 
 EXPO_PUSH_URL = "https://exp.host/--/api/v2/push"
 REQUEST_TIMEOUT_SECONDS = 20
+MIXED_PROJECTS_ERROR_CODE = "PUSH_TOO_MANY_EXPERIENCE_IDS"
 STATUS_BY_ERROR: dict[str | None, DeliveryStatus] = {
     "DeviceNotRegistered": DeliveryStatus.DEVICE_NOT_REGISTERED,
     "MessageRateExceeded": DeliveryStatus.RETRYABLE,
@@ -49,6 +50,9 @@ class ExpoPushSender:
             content = await self._post_json("send", [serialize_message(message) for message in messages])
             tickets = TicketsResponse.model_validate_json(content).data
         except (httpx.HTTPError, ValidationError) as error:
+            if len(messages) > 1 and is_mixed_projects_error(error):
+                middle = len(messages) // 2
+                return await self.send_messages(messages[:middle]) + await self.send_messages(messages[middle:])
             status = classify_request_error(error)
             logger.warning("push_request_failed", error=describe_request_error(error), status=status.name)
             return [DeliveryTicket(status)] * len(messages)
@@ -87,6 +91,11 @@ def classify_result(result: ExpoResult) -> DeliveryStatus:
         return DeliveryStatus.ACCEPTED
     logger.warning("push_message_failed", error=result.details.error)
     return STATUS_BY_ERROR.get(result.details.error, DeliveryStatus.REJECTED)
+
+
+def is_mixed_projects_error(error: Exception) -> bool:
+    """Expo refuses a whole request if one token is from another project, and any user can register such a token."""
+    return isinstance(error, httpx.HTTPStatusError) and MIXED_PROJECTS_ERROR_CODE in error.response.text
 
 
 def classify_request_error(error: Exception) -> DeliveryStatus:
