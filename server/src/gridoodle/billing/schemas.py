@@ -1,9 +1,9 @@
 from datetime import datetime
-from typing import Literal
 
 from pydantic import Field
 
 from gridoodle.schemas import ApiModel
+from gridoodle.users.schemas import Tier
 
 
 class PurchaseRequest(ApiModel):
@@ -11,7 +11,7 @@ class PurchaseRequest(ApiModel):
 
 
 class BillingStatus(ApiModel):
-    tier: Literal["free", "premium"]
+    tier: Tier
     premium_until: datetime | None
     ai_uses_left: int
     ai_uses_reset_at: datetime | None

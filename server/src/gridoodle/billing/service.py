@@ -9,13 +9,14 @@ from gridoodle.billing.models import Purchase
 from gridoodle.billing.schemas import BillingStatus
 from gridoodle.billing.verifier import VerifiedPurchase
 from gridoodle.users.models import User
+from gridoodle.users.schemas import get_tier
 from gridoodle.users.service import get_user_by_email
 
 
 async def build_billing_status(session: AsyncSession, user: User, now: datetime) -> BillingStatus:
     quota = await get_ai_quota(session, user, now)
     return BillingStatus(
-        tier="premium" if user.is_premium(now) else "free",
+        tier=get_tier(user, now),
         premium_until=user.premium_until,
         ai_uses_left=quota.uses_left,
         ai_uses_reset_at=quota.resets_at,
