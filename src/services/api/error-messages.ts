@@ -11,6 +11,7 @@ const IMAGE_GONE = "This image is no longer available.";
 const MESSAGES: Record<string, string> = {
   network: "Can't reach Gridoodle. Check your connection and try again.",
   internal_error: SERVER_BUSY,
+  database_unavailable: SERVER_BUSY,
   storage_unavailable: SERVER_BUSY,
   temporarily_unavailable: SERVER_BUSY,
   invalid_request: "Gridoodle couldn't accept that. Check it and try again.",
