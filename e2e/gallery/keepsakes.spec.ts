@@ -123,6 +123,19 @@ test("export screen and past exports", async ({ server, openApp }) => {
   await captureScreen(page, "past-exports-offline");
 });
 
+test("past exports that are slow and then fail", async ({ createUser, openApp }) => {
+  const user = await createUser();
+  const album = await user.createAlbum({ photoCount: 2 });
+  const page = await openApp(user);
+  const request = Promise.withResolvers<void>();
+  await page.route("**/exports", (route) => request.promise.then(() => route.abort()));
+  await openRoute(page, `/albums/${album.id}/exports`);
+  await captureScreen(page, "past-exports-loading");
+  request.resolve();
+  await page.getByText("The exports didn't load").waitFor();
+  await captureScreen(page, "past-exports-error");
+});
+
 test("export screen with Premium, in progress and without photos", async ({ server, createUser, openApp }) => {
   const { owner, albumId } = await createFullAlbum(server, { photoCount: 9, isPremium: true });
   const page = await openApp(owner);

@@ -4,7 +4,7 @@ import { loadRenderResources, type RenderResources } from "@/rendering/resources
 
 import { useServices } from "./use-services";
 
-export function useRenderResourcesQuery(): UseQueryResult<RenderResources> {
+export function useRenderResources(): UseQueryResult<RenderResources> {
   const services = useServices();
   return useQuery({
     queryKey: ["renderResources"],
@@ -14,9 +14,4 @@ export function useRenderResourcesQuery(): UseQueryResult<RenderResources> {
     gcTime: Infinity,
     structuralSharing: false,
   });
-}
-
-/** Null until the fonts have loaded. */
-export function useRenderResources(): RenderResources | null {
-  return useRenderResourcesQuery().data ?? null;
 }

@@ -1,7 +1,7 @@
 import dayjs, { type ConfigType } from "dayjs";
 
 /** "Jan 8", "Jan 8 – 10" or "Dec 28 – Jan 3", in the phone's timezone. */
-export function formatDayRange(start: ConfigType, end: ConfigType): string {
+function formatDayRange(start: ConfigType, end: ConfigType): string {
   const [firstDay, lastDay] = [dayjs(start), dayjs(end)];
   if (firstDay.isSame(lastDay, "day")) {
     return firstDay.format("MMM D");

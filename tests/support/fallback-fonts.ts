@@ -15,7 +15,7 @@ async function readBytes(path: string): Promise<Uint8Array> {
 }
 
 /** CanvasKit cannot read the system fonts, which give a phone its emoji and other scripts. */
-export function readFallbackFonts(): Promise<Uint8Array[]> {
+function readFallbackFonts(): Promise<Uint8Array[]> {
   return Promise.all(FONT_PATHS.map((path) => readBytes(join(__dirname, "../../node_modules", path))));
 }
 

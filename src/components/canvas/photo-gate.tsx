@@ -9,7 +9,7 @@ import type { OpenPhoto } from "@/hooks/canvas/use-canvas-editor";
 import { navigateBack } from "@/hooks/navigate-back";
 import { usePhoto } from "@/hooks/use-photo";
 import { useAnnouncePresence } from "@/hooks/use-presence";
-import { useRenderResourcesQuery } from "@/hooks/use-render-resources";
+import { useRenderResources } from "@/hooks/use-render-resources";
 import type { RenderResources } from "@/rendering/resources";
 import { getErrorMessage } from "@/services/api/error-messages";
 
@@ -21,7 +21,7 @@ interface PhotoGateProps {
 /** Opens the photo, and shows the loading, error and unavailable states in place of `children`. */
 export function PhotoGate({ photoId, children }: PhotoGateProps) {
   const { photo, ...state } = usePhoto(photoId);
-  const { data: resources, error, refetch } = useRenderResourcesQuery();
+  const { data: resources, error, refetch } = useRenderResources();
   useAnnouncePresence(state.scope, photoId);
 
   if (photo && resources) {
