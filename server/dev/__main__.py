@@ -9,7 +9,6 @@ from contextlib import ExitStack, suppress
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
-import uvicorn
 import uvloop
 from asyncpg import PostgresError
 from sqlalchemy import make_url
@@ -23,7 +22,7 @@ from dev.seed.service import seed_once
 from dev.settings import DevSettings
 from gridoodle.logs import configure_logging
 from gridoodle.migrate import migrate_database
-from gridoodle.server import create_server_config
+from gridoodle.server import ApiServer, create_server_config
 from gridoodle.settings import exit_on_invalid_settings
 
 
@@ -52,7 +51,7 @@ async def seed_and_serve(settings: DevSettings, listener: socket.socket) -> None
     if settings.dev_seed:
         await seed_once(app.state.context, samples)
     print(f"Gridoodle API: {public_url}", flush=True)
-    await uvicorn.Server(create_server_config(app, host=settings.api_host, port=port)).serve([listener])
+    await ApiServer(create_server_config(app, host=settings.api_host, port=port)).serve([listener])
 
 
 def main() -> None:

@@ -10,7 +10,6 @@ from pathlib import Path
 from typing import Annotated, TypeVar
 
 import typer
-import uvicorn
 from prometheus_client import start_http_server
 from sqlalchemy.ext.asyncio import AsyncSession
 from structlog.processors import JSONRenderer
@@ -25,7 +24,7 @@ from gridoodle.moderation.schemas import ReportRecord
 from gridoodle.moderation.service import list_latest_reports
 from gridoodle.openapi import create_openapi_document
 from gridoodle.production import create_production_app
-from gridoodle.server import create_server_config
+from gridoodle.server import ApiServer, create_server_config
 from gridoodle.settings import DatabaseSettings, exit_on_invalid_settings
 from gridoodle.users.service import get_user_by_email
 
@@ -67,7 +66,7 @@ def serve_api(
     configure_logging(logging.INFO, JSONRenderer())
     if metrics_port is not None:
         start_http_server(metrics_port, metrics_host)
-    uvicorn.Server(create_server_config(app, host=host, port=port)).run()
+    ApiServer(create_server_config(app, host=host, port=port)).run()
 
 
 @cli.command("migrate")

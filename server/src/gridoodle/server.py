@@ -1,3 +1,6 @@
+import gc
+import socket
+
 import uvicorn
 from asgi_correlation_id import CorrelationIdMiddleware
 from fastapi import FastAPI
@@ -8,6 +11,13 @@ from gridoodle.realtime.messages import MAX_MESSAGE_BYTES
 SHUTDOWN_TIMEOUT_SECONDS = 10
 # Longer than a load balancer's usual 60 s, so that it never reuses a connection that this server is closing.
 KEEP_ALIVE_TIMEOUT_SECONDS = 75
+
+
+class ApiServer(uvicorn.Server):
+    async def startup(self, sockets: list[socket.socket] | None = None) -> None:
+        await super().startup(sockets)
+        # A full collection would otherwise traverse every imported module, and pause all sockets for over 100 ms.
+        gc.freeze()
 
 
 def create_server_config(app: FastAPI, *, host: str, port: int) -> uvicorn.Config:
