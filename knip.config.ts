@@ -17,6 +17,6 @@ export default {
         "canvaskit-wasm",
       ],
     },
-    dev: { ignoreDependencies: ["canvaskit-wasm"] },
+    dev: { entry: ["index{,.native}.tsx"], ignoreDependencies: ["canvaskit-wasm"] },
   },
 } satisfies KnipConfig;

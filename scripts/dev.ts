@@ -33,7 +33,9 @@ function startMetro(apiPort: string): void {
       : "For a phone, run: npm run dev -- --lan\n",
   );
   const env = { ...process.env, EXPO_PUBLIC_API_PORT: apiPort };
-  superviseChild(spawn("expo", ["start", "dev", options.lan ? "--lan" : "--localhost"], { env, stdio: "inherit" }));
+  // Only the root project depends on expo-dev-client, so without the flag the QR code would open Expo Go.
+  const expoArguments = ["start", "dev", "--dev-client", options.lan ? "--lan" : "--localhost"];
+  superviseChild(spawn("expo", expoArguments, { env, stdio: "inherit" }));
 }
 
 if (!existsSync(PYTHON_PATH)) {

@@ -1,3 +1,5 @@
+/** The dev entry of a development build. It is its own file because the browser preview cannot be bundled for a phone. */
+import { registerRootComponent } from "expo";
 import Constants from "expo-constants";
 
 import { createDeviceServices } from "@/services/device/services";
@@ -17,6 +19,4 @@ const services: Services = {
   createBilling: createFakeBilling(deviceServices.createUuid).createBilling,
 };
 
-export default function PhoneShell() {
-  return <DevRoot services={services} />;
-}
+registerRootComponent(() => <DevRoot services={services} />);
