@@ -15,35 +15,42 @@ interface SheetProps extends PropsWithChildren {
 }
 
 /** The content of a route under `(sheets)`. As tall as its content, up to the screen's height, and then it scrolls. */
-export function Sheet({ title, subtitle, footer, children }: SheetProps) {
+export function Sheet(props: SheetProps) {
   const { SheetFrame } = useServices().navigation;
+  return (
+    <SheetFrame>
+      <SheetContent {...props} />
+    </SheetFrame>
+  );
+}
+
+/** Reads the safe area inside the frame, which can change it. */
+function SheetContent({ title, subtitle, footer, children }: SheetProps) {
   const maxHeight = useWindowDimensions().height - useSafeAreaInsets().top - 48;
   const paddingBottom = useBottomPadding();
   return (
-    <SheetFrame>
-      <View className="gap-3 bg-card pt-7" style={{ maxHeight, paddingBottom }}>
-        <ScrollView
-          nestedScrollEnabled
-          keyboardShouldPersistTaps="handled"
-          className="shrink grow-0"
-          contentContainerClassName="gap-4 px-4"
-        >
-          {title && (
-            <View className="gap-1">
-              <AppText variant="heading" className="text-center">
-                {title}
+    <View className="gap-3 bg-card pt-7" style={{ maxHeight, paddingBottom }}>
+      <ScrollView
+        nestedScrollEnabled
+        keyboardShouldPersistTaps="handled"
+        className="shrink grow-0"
+        contentContainerClassName="gap-4 px-4"
+      >
+        {title && (
+          <View className="gap-1">
+            <AppText variant="heading" className="text-center">
+              {title}
+            </AppText>
+            {subtitle && (
+              <AppText variant="detail" className="text-center text-muted">
+                {subtitle}
               </AppText>
-              {subtitle && (
-                <AppText variant="detail" className="text-center text-muted">
-                  {subtitle}
-                </AppText>
-              )}
-            </View>
-          )}
-          {children}
-        </ScrollView>
-        {footer && <View className="gap-1 px-4">{footer}</View>}
-      </View>
-    </SheetFrame>
+            )}
+          </View>
+        )}
+        {children}
+      </ScrollView>
+      {footer && <View className="gap-1 px-4">{footer}</View>}
+    </View>
   );
 }
