@@ -1,12 +1,12 @@
 import { router } from "expo-router";
 
 import { Banner } from "@/components/ui/banner";
-import { useServices } from "@/hooks/use-services";
+import { useCurrentTime } from "@/hooks/use-current-time";
 import type { AlbumView } from "@/services/sync/types";
 import { formatExpiry } from "@/utils/album-text";
 
 export function CleanupBanner({ album }: { album: AlbumView }) {
-  const { getCurrentTime } = useServices();
+  const currentTime = useCurrentTime();
   if (album.isReadOnly) {
     return (
       <Banner
@@ -22,7 +22,7 @@ export function CleanupBanner({ album }: { album: AlbumView }) {
       <Banner
         icon="clock"
         color="warning"
-        message={formatExpiry(album.expiresAt, getCurrentTime())}
+        message={formatExpiry(album.expiresAt, currentTime)}
         action={{ label: "Keep it", onPress: () => router.push(`/expiry/${album.id}`) }}
       />
     )

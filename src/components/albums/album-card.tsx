@@ -5,7 +5,7 @@ import { AppText } from "@/components/ui/app-text";
 import { AvatarStack } from "@/components/ui/avatar";
 import { Badge } from "@/components/ui/badge";
 import { PressableScale } from "@/components/ui/pressable-scale";
-import { useServices } from "@/hooks/use-services";
+import { useCurrentTime } from "@/hooks/use-current-time";
 import type { AlbumView } from "@/services/sync/types";
 import { formatExpiry, formatTimeAgo } from "@/utils/album-text";
 import { MAX_PHOTO_COUNT } from "@/utils/grid-layout";
@@ -14,7 +14,7 @@ import { PhotoTile } from "./photo-tile";
 import { PlaceholderTile } from "./placeholder-tile";
 
 export function AlbumCard({ album }: { album: AlbumView }) {
-  const now = useServices().getCurrentTime();
+  const now = useCurrentTime();
   const stripPhotos = Array.from({ length: album.photoCount === 2 ? 2 : 3 }, (_, index) => album.photos[index]);
   const countText = `${album.photoCount}/${MAX_PHOTO_COUNT}`;
   const hasBadge = album.expiresAt !== null || album.isReadOnly || album.isPending;

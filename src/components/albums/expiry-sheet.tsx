@@ -4,16 +4,16 @@ import { Button } from "@/components/ui/button";
 import { ListGroup, ListRow } from "@/components/ui/list-group";
 import { Sheet } from "@/components/ui/sheet";
 import { useKeepAlbum } from "@/hooks/use-album-actions";
-import { useServices } from "@/hooks/use-services";
+import { useCurrentTime } from "@/hooks/use-current-time";
 import type { AlbumView } from "@/services/sync/types";
 import { formatExpiry } from "@/utils/album-text";
 
 export function ExpirySheet({ album }: { album: AlbumView }) {
-  const { getCurrentTime } = useServices();
+  const currentTime = useCurrentTime();
   const keepAlbum = useKeepAlbum(album.id);
   return (
     <Sheet
-      title={album.expiresAt ? formatExpiry(album.expiresAt, getCurrentTime()) : "This album is safe for now"}
+      title={album.expiresAt ? formatExpiry(album.expiresAt, currentTime) : "This album is safe for now"}
       subtitle="Free albums are archived after 45 quiet days."
       footer={
         <>

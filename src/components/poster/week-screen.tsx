@@ -7,8 +7,8 @@ import { EmptyState, ErrorState } from "@/components/ui/empty-state";
 import { IconButton } from "@/components/ui/icon-button";
 import { Screen } from "@/components/ui/screen";
 import { TabHeader } from "@/components/ui/tab-header";
+import { useCurrentTime } from "@/hooks/use-current-time";
 import { usePosters } from "@/hooks/use-posters";
-import { useServices } from "@/hooks/use-services";
 import { getErrorMessage } from "@/services/api/error-messages";
 import { getWeekDay } from "@/utils/date-range";
 import { formatCount } from "@/utils/text";
@@ -19,12 +19,12 @@ import { PosterFrame, PosterView } from "./poster-view";
 type Posters = ReturnType<typeof usePosters>;
 
 export function WeekScreen({ posterId }: { posterId: string | undefined }) {
-  const services = useServices();
+  const currentTime = useCurrentTime();
   const posters = usePosters(posterId);
   const { earlierPoster, laterPoster } = posters;
   return (
     <Screen>
-      <TabHeader title="This week" subtitle={formatSubtitle(posters, services.getCurrentTime())}>
+      <TabHeader title="This week" subtitle={formatSubtitle(posters, currentTime)}>
         {(earlierPoster ?? laterPoster) && (
           <>
             <IconButton
