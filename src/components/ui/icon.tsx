@@ -1,5 +1,5 @@
 import { SymbolView } from "expo-symbols";
-import { View } from "react-native";
+import { PixelRatio, Platform, View } from "react-native";
 
 import { colors, type ColorToken, getTint } from "@/utils/colors";
 import { type IconName, icons } from "@/utils/icons";
@@ -13,11 +13,14 @@ interface IconProps {
 /** Decorative: the control around an icon carries the label. */
 export function Icon({ name, size = 22, color = "foreground" }: IconProps) {
   const { sf, material } = icons[name];
+  // Android draws the symbol as text, which the system's font scale would enlarge beyond the icon's box.
+  const fontScale = Platform.OS === "android" ? PixelRatio.getFontScale() : 1;
   return (
     <SymbolView
       aria-hidden
       name={{ ios: sf, android: material, web: material }}
-      size={size}
+      size={size / fontScale}
+      style={{ width: size, height: size, alignItems: "center", justifyContent: "center" }}
       tintColor={colors[color]}
     />
   );
