@@ -17,9 +17,18 @@ export interface Shape {
   isBehindSubject?: boolean;
 }
 
+/** For invalid `pathData`, Skia's type declares null, but its native implementation throws. */
+function createSvgPath(pathData: string): SkPath {
+  try {
+    return Skia.Path.MakeFromSVGString(pathData) ?? Skia.Path.Make();
+  } catch {
+    return Skia.Path.Make();
+  }
+}
+
 /** The caller disposes of the path. Path data that Skia cannot parse gives an empty path. */
 export function parsePath(pathData: string, isEvenOdd = false): SkPath {
-  const path = Skia.Path.MakeFromSVGString(pathData) ?? Skia.Path.Make();
+  const path = createSvgPath(pathData);
   if (!isEvenOdd) {
     return path;
   }
