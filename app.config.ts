@@ -75,6 +75,8 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
         "expo-splash-screen",
         { image: `${assetDirectory}/logo.png`, imageWidth: 240, backgroundColor: BACKGROUND_COLOR },
       ],
+      // The interface is in English. A right-to-left layout would also mirror the grid, the crops and the dial.
+      ["expo-localization", { supportsRTL: false }],
       ["expo-secure-store", { faceIDPermission: false }],
       ["expo-camera", { cameraPermission: CAMERA_PURPOSE, microphonePermission: false, recordAudioAndroid: false }],
       [

@@ -33,3 +33,8 @@ test("Android requests no microphone, video, audio or location permission", () =
     "WRITE_EXTERNAL_STORAGE",
   ]);
 });
+
+test("the layout stays left to right on a phone with a right-to-left language", () => {
+  expect(android.manifest.manifest.application[0].$["android:supportsRtl"]).toBe("false");
+  expect(ios.infoPlist.ExpoLocalization_supportsRTL).toBe(false);
+});

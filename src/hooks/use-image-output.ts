@@ -62,7 +62,8 @@ export function useImageOutput(): ImageOutput {
 }
 
 async function requestSavePermission({ permissions, feedback }: Services): Promise<boolean> {
-  if ((await permissions.requestAccess("savePhotos")) === "granted") {
+  // Limited access to the library also allows saving.
+  if ((await permissions.requestAccess("savePhotos")) !== "denied") {
     return true;
   }
   const shouldOpenSettings = await feedback.askConfirmation({

@@ -39,6 +39,10 @@ export function useNotificationRouting(): void {
       notifications.subscribeToOpen((url) => {
         // Only routes inside the app: `navigate` would hand any other URL to the browser.
         if (/^\/\w/.test(url)) {
+          // iOS would present the route as a modal above an open sheet.
+          if (router.canDismiss()) {
+            router.dismissAll();
+          }
           router.navigate(url as Href);
         }
       }),

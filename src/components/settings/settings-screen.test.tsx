@@ -47,6 +47,16 @@ test("a tapped notification opens its route", async () => {
   expect(await screen.findByRole("heading", { name: "Lisbon" })).toBeOnTheScreen();
 });
 
+test("a tapped notification closes the open sheet", async () => {
+  const phone = await createPhone();
+  const album = await phone.createAlbum({ title: "Lisbon" });
+  await renderApp(phone, "/blocked");
+  await screen.findByText("Nobody is blocked");
+  phone.services.notifications.openNotification(`/albums/${album.id}`);
+  await screen.findByRole("heading", { name: "Lisbon" });
+  expect(screen.queryByText("Nobody is blocked", { includeHiddenElements: true })).toBeNull();
+});
+
 test("signing out warns about unsent changes", async () => {
   const phone = await createPhone();
   phone.network.setOnline(false);

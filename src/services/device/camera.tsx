@@ -1,7 +1,7 @@
 import { CameraView } from "expo-camera";
 import { launchImageLibraryAsync, UIImagePickerPreferredAssetRepresentationMode } from "expo-image-picker";
 import { useImperativeHandle, useRef } from "react";
-import { StyleSheet } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 
 import type { Camera, PhotoPicker, ViewfinderProps } from "@/services/interfaces/camera";
 
@@ -36,6 +36,12 @@ function Viewfinder({ ref, facing, flash, onReady, onError, onCodeScanned }: Vie
 
 export const deviceCamera: Camera = { Viewfinder };
 
+/**
+ * On iOS the picker resolves during its dismissal animation and reports no end. UIKit can ignore the dismissal of the
+ * sheet below it until then.
+ */
+const PICKER_DISMISSAL_MILLISECONDS = Platform.OS === "ios" ? 500 : 0;
+
 export const devicePhotoPicker: PhotoPicker = {
   async pickPhotos(selectionLimit) {
     const { assets } = await launchImageLibraryAsync({
@@ -47,6 +53,7 @@ export const devicePhotoPicker: PhotoPicker = {
       // The image converter encodes each photo once, so the picker must not transcode it first.
       preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Current,
     });
+    await new Promise((resolve) => setTimeout(resolve, PICKER_DISMISSAL_MILLISECONDS));
     return assets?.map((asset) => asset.uri) ?? [];
   },
 };

@@ -1,6 +1,7 @@
 import { Camera } from "expo-camera";
 import { MediaLibrary } from "expo-media-library";
 import * as Notifications from "expo-notifications";
+import { Platform } from "react-native";
 
 import { devicePermissions } from "./permissions";
 
@@ -11,8 +12,12 @@ jest.mock("expo-media-library", () => ({ MediaLibrary: { getPermissions: jest.fn
 jest.mock("expo-notifications", () => ({
   AndroidImportance: {},
   setNotificationChannelAsync: jest.fn(),
+  getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
 }));
+
+beforeEach(() => jest.clearAllMocks());
+afterEach(() => jest.restoreAllMocks());
 
 test.each([
   [{ granted: true, canAskAgain: true, accessPrivileges: "all" }, "granted"],
@@ -33,6 +38,19 @@ test("saving asks for write-only access to photos", async () => {
   MediaLibrary.requestPermissions.mockResolvedValue({ granted: true });
   await devicePermissions.requestAccess("savePhotos");
   expect(MediaLibrary.requestPermissions).toHaveBeenCalledWith(true, ["photo"]);
+});
+
+test("saving on Android 11 is granted without a prompt", async () => {
+  jest.replaceProperty(Platform, "OS", "android");
+  jest.spyOn(Platform, "Version", "get").mockReturnValue(30);
+  MediaLibrary.requestPermissions.mockResolvedValue({ granted: false });
+  expect(await devicePermissions.requestAccess("savePhotos")).toBe("granted");
+});
+
+test("the notification channel exists where the system grants without a prompt", async () => {
+  Notifications.getPermissionsAsync.mockResolvedValue({ granted: true });
+  await devicePermissions.getStatus("notifications");
+  expect(Notifications.setNotificationChannelAsync).toHaveBeenCalledWith("default", { name: "Posters and reminders" });
 });
 
 test("the notification channel exists before the prompt", async () => {

@@ -1,7 +1,7 @@
 import { Camera } from "expo-camera";
 import { MediaLibrary } from "expo-media-library";
 import * as Notifications from "expo-notifications";
-import { Linking } from "react-native";
+import { Linking, Platform } from "react-native";
 
 import type { PermissionKind, Permissions, PermissionStatus } from "@/services/interfaces/permissions";
 
@@ -11,6 +11,22 @@ interface PermissionResponse {
   accessPrivileges?: "all" | "limited" | "none";
 }
 
+const ANDROID_11_API_LEVEL = 30;
+
+/** From Android 11, saving needs no permission. On 11 and 12 the module would still ask to read the whole library. */
+function getImplicitSaveGrant(): PermissionResponse | null {
+  const isGranted = Platform.OS === "android" && Platform.Version >= ANDROID_11_API_LEVEL;
+  return isGranted ? { granted: true, canAskAgain: true } : null;
+}
+
+/** Android 13 shows no prompt until a channel exists, and older versions grant without a request. No effect on iOS. */
+async function createNotificationChannel(): Promise<void> {
+  await Notifications.setNotificationChannelAsync("default", {
+    name: "Posters and reminders",
+    importance: Notifications.AndroidImportance.DEFAULT,
+  });
+}
+
 const MODULES: Record<PermissionKind, Record<"get" | "request", () => Promise<PermissionResponse>>> = {
   camera: { get: () => Camera.getCameraPermissionsAsync(), request: () => Camera.requestCameraPermissionsAsync() },
   photos: {
@@ -18,19 +34,12 @@ const MODULES: Record<PermissionKind, Record<"get" | "request", () => Promise<Pe
     request: () => MediaLibrary.requestPermissions(false, ["photo"]),
   },
   savePhotos: {
-    get: () => MediaLibrary.getPermissions(true, ["photo"]),
-    request: () => MediaLibrary.requestPermissions(true, ["photo"]),
+    get: async () => getImplicitSaveGrant() ?? MediaLibrary.getPermissions(true, ["photo"]),
+    request: async () => getImplicitSaveGrant() ?? MediaLibrary.requestPermissions(true, ["photo"]),
   },
   notifications: {
-    get: () => Notifications.getPermissionsAsync(),
-    async request() {
-      // Android shows no prompt until a channel exists. On iOS this call does nothing.
-      await Notifications.setNotificationChannelAsync("default", {
-        name: "Posters and reminders",
-        importance: Notifications.AndroidImportance.DEFAULT,
-      });
-      return Notifications.requestPermissionsAsync();
-    },
+    get: () => createNotificationChannel().then(() => Notifications.getPermissionsAsync()),
+    request: () => createNotificationChannel().then(() => Notifications.requestPermissionsAsync()),
   },
 };
 
