@@ -3,6 +3,7 @@ import os
 
 import httpx
 import pytest
+import structlog
 
 from dev.database import DEFAULT_DATABASE_URL, create_database_if_missing, create_temporary_database_url, drop_database
 from dev.disk_storage import DiskStorage
@@ -21,6 +22,9 @@ from tests.support.live_server import serve_app
 from tests.vision.fake_detector import FakeDetector
 
 PUBLIC_URL = "https://gridoodle.test"
+
+# The default renderer formats every local variable of a traceback, which blocks the event loop for seconds.
+structlog.configure(processors=[structlog.processors.format_exc_info, structlog.dev.ConsoleRenderer(colors=False)])
 
 
 @pytest.fixture(scope="session")
