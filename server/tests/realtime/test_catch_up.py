@@ -2,7 +2,7 @@ import asyncio
 
 from gridoodle.doodles.schemas import DoodlesResponse
 from gridoodle.doodles.service import delete_author_items
-from tests.support.doodles import build_add, build_delete, build_stroke
+from tests.support.doodles import build_add, build_ai_doodle, build_delete, build_stroke
 
 
 async def test_a_reconnecting_client_gets_only_what_it_missed(mia_socket, sockets, jun, album, photo):
@@ -106,13 +106,29 @@ async def test_more_than_500_missed_items_force_a_reload(mia_socket, sockets, ju
     assert (catch_up["isReset"], len(catch_up["items"])) == (False, 500)
 
 
+async def test_more_than_1_mb_of_missed_items_forces_a_reload(sockets, factory, jun):
+    subscriber = await factory.create_user("Kai", is_premium=True)
+    album = await factory.create_album(subscriber, members=[jun])
+    photo = await factory.create_photo(album, subscriber)
+    subscriber_socket = await sockets.connect(subscriber, album)
+    doodle_of_240_kb = build_ai_doodle("M0 0" + "l1 1" * 15_000, shape_count=4)
+    for _ in range(5):
+        await subscriber_socket.add_item(build_add(photo, doodle_of_240_kb))
+
+    [reset] = (await sockets.connect(jun, album, last_sequence=0)).events
+    [catch_up] = (await sockets.connect(jun, album, last_sequence=1)).events
+
+    assert (reset["isReset"], reset["items"]) == (True, [])
+    assert (catch_up["isReset"], len(catch_up["items"])) == (False, 4)
+
+
 async def test_a_client_that_connects_during_writes_gets_each_item_once(mia_socket, sockets, jun, album, photo):
-    async def draw():
+    async def add_items():
         return [await mia_socket.add_item(build_add(photo)) for _ in range(40)]
 
-    drawing = asyncio.create_task(draw())
+    writer_task = asyncio.create_task(add_items())
     late_sockets = [await sockets.connect(jun, album) for _ in range(5)]
-    item_ids = await drawing
+    item_ids = await writer_task
 
     for socket in late_sockets:
         await socket.wait_for_item(item_ids[-1])

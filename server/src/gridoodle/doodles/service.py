@@ -5,9 +5,14 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from gridoodle.albums.changes import record_album_change
 from gridoodle.albums.models import Album
+from gridoodle.cooperative import iterate_cooperatively
 from gridoodle.doodles.models import DoodleItem
 from gridoodle.doodles.schemas import DoodleItemResponse
 from gridoodle.photos.models import Photo
+
+# Beyond these, the compressed HTTP response is the cheaper way to catch up. A socket holds its event in memory.
+MAX_CATCH_UP_ITEM_COUNT = 500
+MAX_CATCH_UP_BYTES = 1024 * 1024
 
 
 def _select_items(album_id: UUID, photo_id: UUID | None) -> Select[UUID, UUID, UUID, int, object]:
@@ -38,12 +43,22 @@ async def load_doodles_json(session: AsyncSession, *, album_id: UUID, photo_id: 
 
 
 async def list_changed_items(
-    session: AsyncSession, *, album_id: UUID, photo_id: UUID | None, after_sequence: int, limit: int
+    session: AsyncSession, *, album_id: UUID, photo_id: UUID | None, after_sequence: int
 ) -> list[DoodleItemResponse] | None:
-    """Return the items and tombstones that changed after `after_sequence`, or None if they exceed `limit`."""
+    """Return the items and tombstones that changed after `after_sequence`, or None if they exceed a catch-up limit.
+
+    Needs a repeatable-read transaction, so that the items that are returned are those that were measured.
+    """
     statement = _select_items(album_id, photo_id).where(DoodleItem.sequence > after_sequence)
-    rows = (await session.execute(statement.order_by(DoodleItem.sequence).limit(limit + 1))).mappings().all()
-    return None if len(rows) > limit else [DoodleItemResponse.model_validate(dict(row)) for row in rows]
+    statement = statement.order_by(DoodleItem.sequence).limit(MAX_CATCH_UP_ITEM_COUNT + 1)
+    sizes = statement.with_only_columns(func.coalesce(func.octet_length(cast(DoodleItem.data, Text)), 0))
+    byte_counts = (await session.scalars(sizes)).all()
+    if not byte_counts:
+        return []
+    if len(byte_counts) > MAX_CATCH_UP_ITEM_COUNT or sum(byte_counts) > MAX_CATCH_UP_BYTES:
+        return None
+    rows = (await session.execute(statement)).mappings()
+    return [DoodleItemResponse.model_validate(dict(row)) async for row in iterate_cooperatively(rows)]
 
 
 def select_photo_authors(photo_ids: Select[UUID]) -> Select[UUID, UUID]:

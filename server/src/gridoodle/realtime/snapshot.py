@@ -13,9 +13,6 @@ from gridoodle.photos.errors import PhotoNotFoundError
 from gridoodle.realtime.messages import SyncEvent
 from gridoodle.users.models import User
 
-# Beyond this, the compressed HTTP response is the cheaper way to catch up.
-MAX_CATCH_UP_ITEM_COUNT = 500
-
 
 async def get_guest_actor(context: AppContext, *, user_id: UUID, photo_id: UUID) -> Actor:
     async with context.session_factory() as session:
@@ -39,11 +36,7 @@ async def load_sync_event(context: AppContext, actor: Actor, cursor: int) -> Syn
                 raise PhotoNotFoundError(actor.guest_photo_id)
             sequence = shared_photo.sequence
         items = await list_changed_items(
-            session,
-            album_id=actor.album_id,
-            photo_id=actor.guest_photo_id,
-            after_sequence=cursor,
-            limit=MAX_CATCH_UP_ITEM_COUNT,
+            session, album_id=actor.album_id, photo_id=actor.guest_photo_id, after_sequence=cursor
         )
     is_reset = items is None or cursor > sequence
     return SyncEvent(sequence=sequence, is_reset=is_reset, album=album, shared_photo=shared_photo, items=items or [])
