@@ -155,9 +155,9 @@ async def call_route(client, route, resources, headers):
 def test_every_http_route_is_listed():
     routes = iter_route_contexts(create_api_router().routes)
 
-    assert {f"{method} {route.path}" for route in routes for method in route.methods or ()} == PUBLIC_ROUTES | set(
-        CASES
-    )
+    route_names = {f"{method} {route.path}" for route in routes for method in route.methods or ()}
+
+    assert route_names == PUBLIC_ROUTES | set(CASES)
 
 
 async def test_every_other_route_needs_an_access_token(client, resources):

@@ -36,13 +36,13 @@ async def photo(factory, user):
 
 @pytest.fixture
 def add_jobs(factory, clock, user, photo):
-    async def add(count, state, **columns):
+    async def insert_jobs(count, state, **columns):
         defaults = {"user_id": user.id, "photo_id": photo.id, "trace_points": POINTS, "created_at": clock.now()}
         jobs = [AiJob(id=uuid4(), state=state, **defaults | columns) for _ in range(count)]
         await factory.add_rows(*jobs)
         return jobs
 
-    return add
+    return insert_jobs
 
 
 async def post_job(client, user, photo, job_id=None, points=POINTS):

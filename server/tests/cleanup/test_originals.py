@@ -170,7 +170,7 @@ async def test_edit_that_commits_while_the_purge_waits_keeps_the_originals(
     assert (await factory.reload(photo)).original_key in await list_keys(context.storage)
 
 
-async def test_purge_that_dies_halfway_is_finished_by_the_next_run(
+async def test_purge_that_fails_midway_is_finished_by_the_next_run(
     context, storage, factory, mia, album, photo, run_on_days, monkeypatch
 ):
     photos = [photo, await factory.create_photo(await factory.create_album(mia), mia)]

@@ -7,6 +7,7 @@ from PIL import Image
 
 from gridoodle.exports.models import Export
 from gridoodle.users.models import User
+from tests.support.api import get_error
 from tests.support.images import create_jpeg, decode_image, encode_image
 from tests.support.jobs import count_rows, list_keys, update_row, upload_export
 
@@ -75,14 +76,12 @@ async def test_id_of_another_members_export_is_a_conflict(client, mia, jun, albu
 
     response = await upload_export(client, jun, album, id=export["id"])
 
-    assert (response.status_code, response.json()["code"]) == (409, "id_conflict")
+    assert get_error(response) == (409, "id_conflict")
 
 
-async def test_non_member_can_neither_add_nor_list_exports(client, factory, album):
-    stranger = await factory.create_user("Sam")
-
-    upload_response = await upload_export(client, stranger, album)
-    list_response = await client.get(f"/albums/{album.id}/exports", headers=stranger.headers)
+async def test_non_member_can_neither_add_nor_list_exports(client, album, sam):
+    upload_response = await upload_export(client, sam, album)
+    list_response = await client.get(f"/albums/{album.id}/exports", headers=sam.headers)
 
     assert (upload_response.status_code, list_response.status_code) == (404, 404)
 

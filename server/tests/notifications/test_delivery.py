@@ -31,7 +31,7 @@ def sender(backends, monkeypatch):
 
 
 @pytest.fixture
-def notify(session_factory, clock):
+def queue_notifications(session_factory, clock):
     async def queue_for(user, count=1):
         drafts = [NotificationDraft(user.id, "Title", "Body", "/week")] * count
         async with session_factory.begin() as session:
@@ -61,22 +61,24 @@ async def register_token(client, user, token):
     return await client.put("/me/push-tokens", json={"token": token}, headers=user.headers)
 
 
-async def test_push_goes_to_every_device_once(client, context, mia, sender, notify):
+async def test_push_goes_to_every_device_once(client, context, mia, sender, queue_notifications):
     for _ in range(2):
         await register_token(client, mia, "ExponentPushToken[tablet]")
-    await notify(mia)
+    await queue_notifications(mia)
 
     await asyncio.gather(*(send_pushes(context) for _ in range(3)))
 
     assert sorted(message.token for message in sender.messages) == [TOKEN, "ExponentPushToken[tablet]"]
 
 
-async def test_token_moves_to_the_account_that_registered_it_last(client, context, factory, mia, sender, notify):
+async def test_token_moves_to_the_account_that_registered_it_last(
+    client, context, factory, mia, sender, queue_notifications
+):
     jun = await factory.create_user("Jun")
-    await notify(mia, count=3)
+    await queue_notifications(mia, count=3)
 
     await register_token(client, jun, TOKEN)
-    await notify(jun)
+    await queue_notifications(jun)
     await send_pushes(context)
 
     assert len(sender.messages) == 1
@@ -103,23 +105,25 @@ async def test_token_of_another_account_cannot_be_deleted(context, session_facto
     assert await count_rows(context, PushToken) == 1
 
 
-async def test_sign_out_during_the_push_request_is_harmless(context, session_factory, mia, sender, notify):
+async def test_sign_out_during_the_push_request_is_harmless(context, session_factory, mia, sender, queue_notifications):
     async def sign_out(messages):
         async with session_factory.begin() as session:
             await delete_push_token(session, mia.id, TOKEN)
         return [DeliveryTicket(DeliveryStatus.ACCEPTED, "receipt")]
 
     sender.send_messages.side_effect = sign_out
-    await notify(mia)
+    await queue_notifications(mia)
 
     await send_pushes(context)
 
     assert (sender.send_messages.call_count, await count_rows(context, PushToken)) == (1, 0)
 
 
-async def test_notification_toggle_stops_pushes_and_not_mail(client, context, backends, mia, sender, notify):
+async def test_notification_toggle_stops_pushes_and_not_mail(
+    client, context, backends, mia, sender, queue_notifications
+):
     await client.patch("/me", json={"areNotificationsEnabled": False}, headers=mia.headers)
-    await notify(mia)
+    await queue_notifications(mia)
 
     await send_pushes(context)
     await send_mails(context)
@@ -127,45 +131,45 @@ async def test_notification_toggle_stops_pushes_and_not_mail(client, context, ba
     assert (len(sender.messages), len(backends.mail_sender.messages)) == (0, 1)
 
 
-async def test_user_without_an_address_gets_no_mail(context, backends, mia, notify):
+async def test_user_without_an_address_gets_no_mail(context, backends, mia, queue_notifications):
     await update_row(context, User, mia.id, email=None)
-    await notify(mia)
+    await queue_notifications(mia)
 
     await send_mails(context)
 
     assert backends.mail_sender.messages == []
 
 
-async def test_requests_hold_at_most_100_messages(context, mia, sender, notify):
-    await notify(mia, count=250)
+async def test_requests_hold_at_most_100_messages(context, mia, sender, queue_notifications):
+    await queue_notifications(mia, count=250)
 
     await send_pushes(context)
 
     assert [len(call.args[0]) for call in sender.send_messages.call_args_list] == [100, 100, 50]
 
 
-async def test_retryable_failure_is_retried_with_backoff(mia, sender, notify, count_attempts):
+async def test_retryable_failure_is_retried_with_backoff(mia, sender, queue_notifications, count_attempts):
     sender.send_messages.return_value = [DeliveryTicket(DeliveryStatus.RETRYABLE)]
-    await notify(mia)
+    await queue_notifications(mia)
 
     assert await count_attempts(0, 1, 1, 3, 1) == [1, 1, 2, 2, 3]
 
 
-async def test_rejected_push_is_never_retried(mia, sender, notify, count_attempts):
+async def test_rejected_push_is_never_retried(mia, sender, queue_notifications, count_attempts):
     sender.send_messages.return_value = [DeliveryTicket(DeliveryStatus.REJECTED)]
-    await notify(mia)
+    await queue_notifications(mia)
 
     assert await count_attempts(0, 60) == [1, 1]
 
 
-async def test_push_that_could_not_be_sent_for_three_days_is_dropped(mia, notify, count_attempts):
-    await notify(mia)
+async def test_push_that_could_not_be_sent_for_three_days_is_dropped(mia, queue_notifications, count_attempts):
+    await queue_notifications(mia)
 
     assert await count_attempts(3 * 24 * 60) == [0]
 
 
-async def test_crash_while_sending_does_not_lose_the_push(context, mia, sender, notify, count_attempts):
-    await notify(mia)
+async def test_crash_while_sending_does_not_lose_the_push(context, mia, sender, queue_notifications, count_attempts):
+    await queue_notifications(mia)
     sender.send_messages.side_effect = ConnectionError
     with pytest.raises(ConnectionError):
         await send_pushes(context)
@@ -176,9 +180,9 @@ async def test_crash_while_sending_does_not_lose_the_push(context, mia, sender, 
     assert len(sender.messages) == 1
 
 
-async def test_unregistered_device_in_a_ticket_drops_the_token(context, mia, sender, notify):
+async def test_unregistered_device_in_a_ticket_drops_the_token(context, mia, sender, queue_notifications):
     sender.send_messages.return_value = [DeliveryTicket(DeliveryStatus.DEVICE_NOT_REGISTERED)]
-    await notify(mia)
+    await queue_notifications(mia)
 
     await send_pushes(context)
 
@@ -186,10 +190,10 @@ async def test_unregistered_device_in_a_ticket_drops_the_token(context, mia, sen
 
 
 async def test_unregistered_device_in_a_receipt_drops_the_token_after_15_minutes(
-    context, mia, sender, notify, count_attempts
+    context, mia, sender, queue_notifications, count_attempts
 ):
     sender.get_receipts.side_effect = lambda ids: dict.fromkeys(ids, DeliveryStatus.DEVICE_NOT_REGISTERED)
-    await notify(mia)
+    await queue_notifications(mia)
 
     await count_attempts(0, 14)
     assert await count_rows(context, PushToken) == 1
@@ -197,16 +201,16 @@ async def test_unregistered_device_in_a_receipt_drops_the_token_after_15_minutes
     assert await count_rows(context, PushToken) == 0
 
 
-async def test_rate_limit_in_a_receipt_sends_the_push_again(mia, sender, notify, count_attempts):
+async def test_rate_limit_in_a_receipt_sends_the_push_again(mia, sender, queue_notifications, count_attempts):
     sender.get_receipts.side_effect = lambda ids: dict.fromkeys(ids, DeliveryStatus.RETRYABLE)
-    await notify(mia)
+    await queue_notifications(mia)
 
     assert await count_attempts(0, 15, 15) == [1, 1, 2]
 
 
-async def test_missing_receipt_is_requested_for_one_day(mia, sender, notify, count_attempts):
+async def test_missing_receipt_is_requested_for_one_day(mia, sender, queue_notifications, count_attempts):
     sender.get_receipts.return_value = {}
-    await notify(mia)
+    await queue_notifications(mia)
 
     await count_attempts(0, 15, 15, 24 * 60, 60)
 

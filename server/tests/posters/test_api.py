@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 
 from gridoodle.cleanup.objects import sweep_objects
+from tests.support.api import get_error
 from tests.support.images import create_jpeg
 from tests.support.jobs import list_keys, list_posters, upload_poster_image
 
@@ -81,14 +82,14 @@ async def test_image_for_an_old_revision_gets_409(client, factory, mia, album, p
 
     response = await upload_poster_image(client, mia, poster)
 
-    assert (response.status_code, response.json()["code"]) == (409, "stale_poster_revision")
+    assert get_error(response) == (409, "stale_poster_revision")
     assert (await list_posters(client, mia))[0]["image"] is None
 
 
 async def test_image_that_is_not_story_sized_is_refused(client, mia, poster):
     response = await upload_poster_image(client, mia, poster, create_jpeg(1920, 1080))
 
-    assert (response.status_code, response.json()["code"]) == (422, "invalid_poster_size")
+    assert get_error(response) == (422, "invalid_poster_size")
 
 
 async def test_only_the_posters_user_can_sign_its_image_key(client, factory, mia, poster):

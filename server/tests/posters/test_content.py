@@ -149,7 +149,7 @@ async def test_revision_after_leaving_the_album_keeps_the_earlier_doodles_only(
     assert (poster["revision"], [doodle["id"] for doodle in poster["heroDoodles"]]) == (2, [str(stroke.id)])
 
 
-async def test_poster_still_renders_after_its_album_is_deleted_for_good(
+async def test_poster_still_renders_after_its_album_is_permanently_deleted(
     client, context, clock, factory, mia, jun, shared_album, run_poster_job
 ):
     await add_stroke(factory, await factory.create_photo(shared_album, mia), jun)

@@ -10,21 +10,6 @@ async def sockets(live_server):
 
 
 @pytest.fixture
-async def mia(factory):
-    return await factory.create_user("Mia")
-
-
-@pytest.fixture
-async def jun(factory):
-    return await factory.create_user("Jun")
-
-
-@pytest.fixture
-async def album(factory, mia, jun):
-    return await factory.create_album(mia, members=[jun])
-
-
-@pytest.fixture
 async def photo(factory, album, mia):
     return await factory.create_photo(album, mia)
 

@@ -31,13 +31,13 @@ async def second_server(migrated_database_url, tmp_path_factory):
 async def test_two_processes_deliver_concurrent_writes_in_one_order(first_server, second_server, album, photo):
     sockets = [await first_server.connect("mia", album), await second_server.connect("jun", album)]
 
-    async def draw(socket):
+    async def exchange_items(socket):
         for _ in range(100):
             await socket.add_item(build_add(photo))
         while len(socket.get_items()) < 200:
             await socket.receive_next()
 
-    await asyncio.gather(*map(draw, sockets))
+    await asyncio.gather(*map(exchange_items, sockets))
 
     first_events, second_events = (socket.get_events("doodle.add") for socket in sockets)
     assert [event["sequence"] for event in first_events] == list(range(1, 201))

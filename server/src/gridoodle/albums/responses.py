@@ -36,7 +36,7 @@ async def build_album_responses(
     session: AsyncSession, context: AppContext, albums: Sequence[Album]
 ) -> list[AlbumResponse]:
     contents = await load_album_contents(session, [album.id for album in albums])
-    return [await describe_album(context, album, contents[album.id]) async for album in iterate_cooperatively(albums)]
+    return [await serialize_album(context, album, contents[album.id]) async for album in iterate_cooperatively(albums)]
 
 
 async def load_album_contents(session: AsyncSession, album_ids: Sequence[UUID]) -> dict[UUID, AlbumContents]:
@@ -69,7 +69,7 @@ def get_album_state(album: Album, photo_count: int) -> AlbumState:
     return AlbumState.COMPLETE if is_grid_complete(photo_count) else AlbumState.ACTIVE
 
 
-def describe_member(album: Album, membership: Membership, user: User) -> Member:
+def serialize_member(album: Album, membership: Membership, user: User) -> Member:
     return Member(
         **dict(Person.from_user(user, membership.color_index)),
         role=Role.OWNER if user.id == album.owner_id else Role.PARTICIPANT,
@@ -77,7 +77,7 @@ def describe_member(album: Album, membership: Membership, user: User) -> Member:
     )
 
 
-async def describe_album(context: AppContext, album: Album, contents: AlbumContents) -> AlbumResponse:
+async def serialize_album(context: AppContext, album: Album, contents: AlbumContents) -> AlbumResponse:
     now = context.clock.now()
     has_premium_member = any(user.is_premium(now) for _, user in contents.members)
     photo_count = len(contents.photos)
@@ -96,7 +96,7 @@ async def describe_album(context: AppContext, album: Album, contents: AlbumConte
         created_at=album.created_at,
         warning_due_at=None if is_exempt else album.last_edit_at + WARNING_AGE,
         expires_at=None if has_premium_member else get_expiry_time(album),
-        members=[describe_member(album, membership, user) for membership, user in contents.members],
+        members=[serialize_member(album, membership, user) for membership, user in contents.members],
         other_authors=[Person.from_user(user) for user in contents.other_authors.values()],
         photos=[
             PhotoResponse.from_photo(photo, context.storage) async for photo in iterate_cooperatively(contents.photos)

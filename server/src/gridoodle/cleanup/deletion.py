@@ -1,4 +1,4 @@
-"""Deletes for good what users have removed. Each function that deletes rows returns the object keys they held."""
+"""Permanently deletes what users have removed. Each function that deletes rows returns the object keys they held."""
 
 from collections.abc import Sequence
 from datetime import timedelta

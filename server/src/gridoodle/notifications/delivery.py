@@ -35,11 +35,11 @@ SendBatch = Callable[[AppContext, Sequence[Delivery]], Awaitable[list[DeliveryTi
 
 
 async def send_pushes(context: AppContext) -> None:
-    await send_due(context, Notification.push_token.is_not(None), MAX_PUSH_BATCH_SIZE, send_push_batch)
+    await send_due_notifications(context, Notification.push_token.is_not(None), MAX_PUSH_BATCH_SIZE, send_push_batch)
 
 
 async def send_mails(context: AppContext) -> None:
-    await send_due(context, Notification.push_token.is_(None), MAIL_BATCH_SIZE, send_mail_batch)
+    await send_due_notifications(context, Notification.push_token.is_(None), MAIL_BATCH_SIZE, send_mail_batch)
 
 
 async def send_push_batch(context: AppContext, deliveries: Sequence[Delivery]) -> list[DeliveryTicket]:
@@ -55,7 +55,9 @@ async def send_mail_batch(context: AppContext, deliveries: Sequence[Delivery]) -
     return [DeliveryTicket(status) for status in statuses]
 
 
-async def send_due(context: AppContext, channel: ColumnElement[bool], batch_size: int, send_batch: SendBatch) -> None:
+async def send_due_notifications(
+    context: AppContext, channel: ColumnElement[bool], batch_size: int, send_batch: SendBatch
+) -> None:
     is_due = and_(channel, Notification.due_at <= context.clock.now(), Notification.sent_at.is_(None))
     async for ids in stream_id_batches(context.session_factory, select(Notification.id).where(is_due), batch_size):
         deliveries = await claim_deliveries(context, and_(equals_any(Notification.id, ids), is_due))

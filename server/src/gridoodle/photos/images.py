@@ -44,7 +44,7 @@ class PreviewImages:
 
 
 async def process_image(normalize: Callable[[bytes], Result], source: bytes | BinaryIO) -> Result:
-    """Run `normalize` in a worker thread. A file is read only when its turn comes, so waiting costs no memory."""
+    """Run `normalize` in a worker thread. A file is read only in that thread, so a queued one costs no memory."""
 
     def read_and_normalize() -> Result:
         return normalize(source if isinstance(source, bytes) else source.read())

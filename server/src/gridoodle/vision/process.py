@@ -11,7 +11,7 @@ RUN_TIMEOUT_SECONDS = 15
 # A new worker process imports the whole application, which can take longer than any single call.
 STARTUP_TIMEOUT_SECONDS = 120
 
-# Calls take turns, so that AI jobs and cut-outs share one worker process and occupy at most one core.
+# Serializes calls, so that AI jobs and cut-outs share one worker process and occupy at most one core.
 _worker_lock = anyio.Lock()
 
 
