@@ -6,7 +6,7 @@ import ts from "typescript";
 
 /** Calls whose function arguments, or whose options' `on...` callbacks, the Babel plugin turns into worklets. */
 const WORKLET_CALL_PATTERN =
-  /^(useAnimated\w+|useDerivedValue|useFrameCallback|use\w+Gesture|with(Timing|Spring|Decay|Repeat)|scheduleOnUI|runOnUI\w*)$/;
+  /^(useAnimated\w+|useDerivedValue|useFrameCallback|use(Tap|Pan|Pinch|Rotation|Fling|LongPress|Native|Manual|Hover)Gesture|with(Timing|Spring|Decay|Repeat)|scheduleOnUI|runOnUI\w*)$/;
 const WORKLET_SAFE_PATH_PATTERN =
   /\/node_modules\/(typescript\/lib|react-native-(reanimated|worklets|gesture-handler)|@shopify\/react-native-skia)\//;
 
@@ -75,9 +75,30 @@ function isCapturedTooEarly(node: ts.Identifier, checker: ts.TypeChecker): boole
   return ts.findAncestor(worklet?.parent, isFunctionNode) === ts.findAncestor(declaration.parent, isFunctionNode);
 }
 
+/** React Compiler moves a callback that uses no variable of its component or hook to an ordinary top-level function. */
+function isOutlinedByCompiler(node: ts.Node, checker: ts.TypeChecker): boolean {
+  const owner = ts.findAncestor(node, (ancestor) => ts.isSourceFile(ancestor.parent));
+  const isCompiled = owner && ts.isFunctionDeclaration(owner) && /^(use)?[A-Z]/.test(owner.name?.text ?? "");
+  if (!isCompiled || !ts.isArrowFunction(node) || isWorklet(node)) {
+    return false;
+  }
+  const isInside = (child: ts.Node, parent: ts.Node) =>
+    ts.findAncestor(child.parent, (ancestor) => ancestor === parent) !== undefined;
+  const usesOwnerVariable = (child: ts.Node): boolean => {
+    const declaration = (checker.getShorthandAssignmentValueSymbol(child) ?? checker.getSymbolAtLocation(child))
+      ?.valueDeclaration;
+    const isCaptured = declaration !== undefined && isInside(declaration, owner) && !isInside(declaration, node);
+    return isCaptured || (child.forEachChild(usesOwnerVariable) ?? false);
+  };
+  return !usesOwnerVariable(node.body);
+}
+
 function describeViolation(node: ts.Node, checker: ts.TypeChecker): string | null {
   if (ts.isIdentifier(node) && isCapturedTooEarly(node, checker)) {
     return `a worklet captures ${node.text} before its declaration`;
+  }
+  if (isOutlinedByCompiler(node, checker)) {
+    return "React Compiler moves this callback out of its worklet; call a top-level worklet instead";
   }
   const declaration = findCalledDeclaration(node, checker);
   return declaration && !isWorkletSafe(declaration)

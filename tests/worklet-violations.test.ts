@@ -41,3 +41,19 @@ test("a worklet that is declared below its caller is reported", () => {
     checkSource(`function run() { "worklet"; return half(1); } function half(x) { "worklet"; return x / 2; }`),
   ).toEqual(["a worklet captures half before its declaration"]);
 });
+
+test("the callbacks of the app's own gesture hook are not worklets", () => {
+  expect(checkSource(`function half(x) { return x / 2; } useDialGesture({ onSettle: () => half(1) });`)).toEqual([]);
+});
+
+test("a callback that React Compiler would move out of a hook's worklet is reported", () => {
+  expect(checkSource(`function useHalves() { return useDerivedValue(() => [1].map((x) => x / 2)); }`)).toEqual([
+    "React Compiler moves this callback out of its worklet; call a top-level worklet instead",
+  ]);
+});
+
+test("a callback that uses a variable of its hook stays in the worklet", () => {
+  expect(checkSource(`function useParts(count) { return useDerivedValue(() => [1].map((x) => x / count)); }`)).toEqual(
+    [],
+  );
+});
