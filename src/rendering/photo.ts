@@ -31,7 +31,7 @@ export async function drawPhoto(
     height: photo.height * scale,
   };
   const roundedRect = { rect, rx: cornerRadius, ry: cornerRadius };
-  drawWithImagePaint(await readImage(photo), bounds, (paint) => canvas.drawRRect(roundedRect, paint));
+  drawWithImagePaint(await readImage(photo, bounds), bounds, (paint) => canvas.drawRRect(roundedRect, paint));
 
   canvas.save();
   canvas.clipRRect(roundedRect, ClipOp.Intersect, true);

@@ -105,8 +105,9 @@ async function drawSticker(
   { canvas, readImage }: SceneContext,
   { photo, outline, transform }: { photo: ScenePhoto; outline: Polygon; transform: StickerTransform },
 ): Promise<void> {
-  const content = await readImage(photo);
   const { scale } = transform;
+  const bounds = { x: 0, y: 0, width: photo.width * scale, height: photo.height * scale };
+  const content = await readImage(photo, bounds);
   const path = Skia.Path.Polygon(
     outline.map(({ x, y }) => ({ x: x * scale, y: y * scale })),
     true,
@@ -121,7 +122,6 @@ async function drawSticker(
 
     enterPlacement(canvas, transform);
     paintPath(canvas, path, "white", borderStrokeWidth);
-    const bounds = { x: 0, y: 0, width: photo.width * scale, height: photo.height * scale };
     drawWithImagePaint(content, bounds, (paint) => canvas.drawPath(path, paint));
     canvas.restore();
   } finally {

@@ -6,8 +6,9 @@ import { fitSize, type Size } from "@/utils/grid-layout";
 
 import type { RenderResources } from "./resources";
 
-const JPEG_QUALITY = 92;
+export const JPEG_QUALITY = 92;
 
+/** The size is that of `preview`. */
 export interface ScenePhoto extends Size {
   id: string;
   cropOffset: number;
@@ -20,8 +21,8 @@ export interface ScenePhoto extends Size {
 export interface SceneContext {
   canvas: SkCanvas;
   resources: RenderResources;
-  /** Resolves with the JPEG file of `photo`, in the resolution that this render uses. */
-  readImage: (photo: ScenePhoto) => Promise<Uint8Array>;
+  /** Resolves with a JPEG file of `photo`. `drawnSize` is that of the uncropped photo, in the scene's units. */
+  readImage: (photo: ScenePhoto, drawnSize: Size) => Promise<Uint8Array>;
   /** Lets the app handle input. Rejects when the render has been cancelled. */
   yieldToEventLoop: () => Promise<void>;
 }
@@ -39,8 +40,11 @@ export interface RenderControls {
   onProgress?: (fraction: number) => void;
 }
 
-interface RenderOptions extends RenderControls, Pick<SceneContext, "resources" | "readImage"> {
+interface RenderOptions extends RenderControls {
   longEdge: number;
+  resources: RenderResources;
+  /** `drawnLongEdge` is that of the uncropped photo, in pixels of the result. */
+  readImage: (photo: ScenePhoto, drawnLongEdge: number) => Promise<Uint8Array>;
 }
 
 /**
@@ -68,9 +72,11 @@ export async function renderScene(scene: Scene, options: RenderOptions): Promise
     signal?.throwIfAborted();
   }
 
-  async function readImage(photo: ScenePhoto): Promise<Uint8Array> {
+  async function readImage(photo: ScenePhoto, drawnSize: Size): Promise<Uint8Array> {
     onProgress?.(stepIndex++ / stepCount);
-    const content = await options.readImage(photo);
+    const pixelScale = size.width / scene.size.width;
+    const drawnLongEdge = Math.round(Math.max(drawnSize.width, drawnSize.height) * pixelScale);
+    const content = await options.readImage(photo, drawnLongEdge);
     await yieldToEventLoop();
     return content;
   }

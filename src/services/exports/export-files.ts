@@ -8,9 +8,10 @@ import type { ImageReference } from "@/services/images/types";
 import type { FilePath } from "@/services/interfaces/files";
 import type { Services } from "@/services/interfaces/services";
 import { createFingerprint, createPhotoFingerprint } from "@/services/rendered-images/fingerprint";
-import { ImageReader } from "@/services/rendered-images/image-reader";
+import { ImageReader, isPreviewSufficient } from "@/services/rendered-images/image-reader";
 import { writeRenderedFile } from "@/services/rendered-images/rendered-files";
 
+import { downsampleLargeImage } from "./downsample-image";
 import type { Keepsake } from "./keepsake";
 
 export const EXPORT_LONG_EDGES: Record<ExportResolution, number> = { standard: 2048, high: 4096 };
@@ -25,7 +26,7 @@ const MAX_EXPORT_COUNT = 6;
 const MAX_FULL_RESOLUTION_PIXEL_COUNT = 25_000_000;
 
 interface ExportContext {
-  services: Pick<Services, "files" | "readAsset" | "readFallbackFonts">;
+  services: Pick<Services, "files" | "imageConverter" | "createUuid" | "readAsset" | "readFallbackFonts">;
   account: Pick<Account, "images" | "cacheDirectory"> & { sync: Pick<Account["sync"], "uploadExport"> };
 }
 
@@ -77,7 +78,12 @@ export async function createExportFile(
     ...controls,
     longEdge: EXPORT_LONG_EDGES[resolution],
     resources: await loadRenderResources(services),
-    readImage: reader.readImage,
+    async readImage(photo, drawnLongEdge) {
+      const content = await reader.readImage(photo, drawnLongEdge);
+      return isPreviewSufficient(photo, drawnLongEdge)
+        ? content
+        : downsampleLargeImage(context, content, drawnLongEdge);
+    },
   });
   if (albumId !== null) {
     await account.sync.uploadExport({ albumId, format: keepsake.format, resolution, bytes });
@@ -106,7 +112,7 @@ export async function createFullResolutionFile(
     ...controls,
     longEdge: Math.floor(Math.max(size.width, size.height) * scale),
     resources: await loadRenderResources(context.services),
-    readImage: async () => originalContent,
+    readImage: (_photo, drawnLongEdge) => downsampleLargeImage(context, originalContent, drawnLongEdge),
   });
   return { path: await writeExportFile(context, name, content) };
 }

@@ -7,7 +7,15 @@ const QUALITIES = ["original", "preview", "thumbnail"] as const;
 
 export type ImageQuality = (typeof QUALITIES)[number];
 
-/** Reads each photo in `quality`, or in the best lower quality on the phone when the download fails. */
+/** True when the preview has at least `drawnLongEdge` pixels, so that the original would add no detail. */
+export function isPreviewSufficient(photo: ScenePhoto, drawnLongEdge: number): boolean {
+  return drawnLongEdge <= Math.max(photo.width, photo.height);
+}
+
+/**
+ * Reads each photo in `quality`, or in the best lower quality on the phone when the download fails. An original is read
+ * only where it adds detail.
+ */
 export class ImageReader {
   /** True once a photo was read in a lower quality than it has on the server. */
   hasUsedFallback = false;
@@ -17,8 +25,10 @@ export class ImageReader {
     private readonly quality: ImageQuality,
   ) {}
 
-  readonly readImage = async (photo: ScenePhoto): Promise<Uint8Array> => {
-    const [preferredImage = photo.thumbnail, ...smallerImages] = QUALITIES.slice(QUALITIES.indexOf(this.quality))
+  readonly readImage = async (photo: ScenePhoto, drawnLongEdge = Infinity): Promise<Uint8Array> => {
+    const bestQuality =
+      this.quality === "original" && isPreviewSufficient(photo, drawnLongEdge) ? "preview" : this.quality;
+    const [preferredImage = photo.thumbnail, ...smallerImages] = QUALITIES.slice(QUALITIES.indexOf(bestQuality))
       .map((quality) => photo[quality])
       .filter((image) => image !== null);
     // After one failed download the rest would each wait for the same timeout.
