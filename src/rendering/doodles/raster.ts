@@ -1,4 +1,4 @@
-import { ClipOp, type SkImage, Skia, type SkSurface } from "@shopify/react-native-skia";
+import { ClipOp, FilterMode, MipmapMode, type SkImage, Skia, type SkSurface } from "@shopify/react-native-skia";
 
 import type { DoodleData } from "@/services/api/types";
 import { areRectsIntersecting, expandRect, getBoundingRect, getCorners } from "@/utils/doodle-geometry";
@@ -14,7 +14,17 @@ export interface RasterTile {
   region: Rect;
 }
 
+/** The pixels of the first items alone. */
+interface Checkpoint {
+  image: SkImage;
+  items: readonly DoodleData[];
+}
+
 const TIME_SLICE_MS = 12;
+/** A checkpoint takes as much memory as a tile, so only this many items added at once are worth one. */
+const MIN_CHECKPOINT_BATCH_SIZE = 200;
+/** The newest items stay out of a checkpoint, because they are the ones that an undo removes. */
+const RECENT_ITEM_COUNT = 50;
 
 /** Pauses after every time slice, so that thousands of items do not block touches and network events. */
 async function forEachInSlices<Item>(items: readonly Item[], visit: (item: Item) => void): Promise<void> {
@@ -41,6 +51,7 @@ export class DoodleRaster {
   private readonly surface: SkSurface;
   private items: readonly DoodleData[] = [];
   private tile: RasterTile | null = null;
+  private checkpoint: Checkpoint | null = null;
 
   /** `pixelScale` is in pixels for each length unit. */
   constructor(bounds: DoodleBounds, region: Rect, pixelScale: number) {
@@ -63,7 +74,7 @@ export class DoodleRaster {
       return this.tile;
     }
     if (removedItems.length === 0) {
-      await this.drawItems(addedItems, this.region);
+      await this.appendItems(items, addedItems);
     } else {
       const suffixLength = countCommonPrefix([...removedItems].reverse(), [...addedItems].reverse());
       const changedItems = [removedItems, addedItems].flatMap((list) => list.slice(0, list.length - suffixLength));
@@ -75,7 +86,28 @@ export class DoodleRaster {
   }
 
   dispose(): void {
+    this.checkpoint?.image.dispose();
     this.surface.dispose();
+  }
+
+  private async appendItems(items: readonly DoodleData[], addedItems: readonly DoodleData[]): Promise<void> {
+    await this.drawItems(addedItems.slice(0, -RECENT_ITEM_COUNT), this.region);
+    if (addedItems.length >= MIN_CHECKPOINT_BATCH_SIZE) {
+      this.checkpoint?.image.dispose();
+      this.checkpoint = { image: this.surface.makeImageSnapshot(), items: items.slice(0, -RECENT_ITEM_COUNT) };
+    }
+    await this.drawItems(addedItems.slice(-RECENT_ITEM_COUNT), this.region);
+  }
+
+  /** Draws the checkpoint if `items` still start with its items, and returns those that remain to be drawn. */
+  private drawCheckpoint(items: readonly DoodleData[]): readonly DoodleData[] {
+    if (!this.checkpoint?.items.every((data, index) => data === items[index])) {
+      return items;
+    }
+    const { image } = this.checkpoint;
+    const source = { x: 0, y: 0, width: image.width(), height: image.height() };
+    this.surface.getCanvas().drawImageRectOptions(image, source, this.region, FilterMode.Nearest, MipmapMode.None);
+    return items.slice(this.checkpoint.items.length);
   }
 
   private async repaintArea(items: readonly DoodleData[], changedItems: readonly DoodleData[]): Promise<void> {
@@ -87,7 +119,7 @@ export class DoodleRaster {
     // Without antialiasing, the clip follows pixel edges and leaves no seam.
     canvas.clipRect(area, ClipOp.Intersect, false);
     canvas.clear(Skia.Color("transparent"));
-    await this.drawItems(items, expandRect(area, pixelMargin));
+    await this.drawItems(this.drawCheckpoint(items), expandRect(area, pixelMargin));
     canvas.restore();
   }
 

@@ -1,0 +1,68 @@
+import { AlphaType, Skia } from "@shopify/react-native-skia";
+import { createStrokeData } from "@tests/support/doodle-data";
+import { fontSource } from "@tests/support/fallback-fonts";
+
+import { loadRenderResources } from "@/rendering/resources";
+
+import { DoodleBounds } from "./bounds";
+import { DoodleRaster } from "./raster";
+
+const SPACE = { width: 4096, height: 4096 };
+const REGION = { x: 130, y: 70, width: 3900, height: 3900 };
+
+/** 300 lines whose bounds all overlap. Neighbours differ in colour. */
+const items = Array.from({ length: 300 }, (_, index) =>
+  createStrokeData(
+    [
+      [200 + index * 12, 200],
+      [3900 - index * 12, 3900],
+    ],
+    ["#FF0000", "#00FF00", "#0000FF"][index % 3],
+  ),
+);
+
+const crossingLine = createStrokeData(
+  [
+    [300, 1200],
+    [3800, 2900],
+  ],
+  "#FFFFFF",
+);
+
+async function createRaster() {
+  return new DoodleRaster(new DoodleBounds(SPACE, await loadRenderResources(fontSource)), REGION, 0.031);
+}
+
+async function renderPixels(raster: DoodleRaster, dataList) {
+  const { image } = await raster.renderItems(dataList);
+  return Array.from(image.readPixels(0, 0, { ...image.getImageInfo(), alphaType: AlphaType.Premul })!);
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test("an undo among 300 overlapping strokes draws only the 49 recent ones", async () => {
+  const raster = await createRaster();
+  await raster.renderItems(items);
+  const createPathBuilder = jest.spyOn(Skia.PathBuilder, "Make");
+
+  await raster.renderItems(items.slice(0, -1));
+
+  expect(createPathBuilder).toHaveBeenCalledTimes(49);
+});
+
+test.each([
+  ["the last", 299],
+  ["the first after the checkpoint", 250],
+  ["the last in the checkpoint", 249],
+  ["the first", 0],
+])("removing %s of 300 strokes gives the pixels of a fresh render", async (_name, removedIndex) => {
+  const remainingItems = items.toSpliced(removedIndex, 1);
+  const raster = await createRaster();
+  await raster.renderItems(items.with(removedIndex, crossingLine));
+
+  const pixels = await renderPixels(raster, remainingItems);
+
+  const expectedPixels = await renderPixels(await createRaster(), remainingItems);
+  // Skia antialiases an edge slightly differently under a clip.
+  expect(pixels.filter((value, index) => Math.abs(value - expectedPixels[index]) > 64)).toEqual([]);
+});
