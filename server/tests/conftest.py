@@ -19,6 +19,7 @@ from gridoodle.settings import Settings
 from tests.support.clock import FrozenClock
 from tests.support.factory import Factory
 from tests.support.live_server import serve_app
+from tests.support.sockets import SocketFactory
 from tests.vision.fake_detector import FakeDetector
 
 PUBLIC_URL = "https://gridoodle.test"
@@ -133,6 +134,12 @@ async def client(app):
 async def live_server(app):
     async with serve_app(app) as server:
         yield server
+
+
+@pytest.fixture
+async def sockets(live_server):
+    async with SocketFactory(live_server.websocket_url) as sockets:
+        yield sockets
 
 
 @pytest.fixture

@@ -6,7 +6,7 @@ import pytest
 
 from gridoodle import cooperative
 from gridoodle.posters.generation import generate_posters
-from tests.support.jobs import upload_export
+from tests.support.api import upload_export
 
 
 @pytest.fixture

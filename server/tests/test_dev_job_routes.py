@@ -2,7 +2,7 @@ import pytest
 
 from dev.clock import AdjustableClock
 from dev.job_routes import create_job_router
-from tests.support.jobs import add_push_token, list_posters
+from tests.support.api import list_posters
 
 
 @pytest.fixture
@@ -20,7 +20,7 @@ def app(app, clock, backends):
 
 async def test_jump_to_sunday_makes_and_announces_the_poster(client, factory):
     mia = await factory.create_user("Mia", timezone="Europe/Paris")
-    await add_push_token(factory, mia)
+    await factory.create_push_token(mia)
     await factory.create_photo(await factory.create_album(mia), mia)
 
     response = await client.post("/dev/clock/sunday", json={"timezone": "Europe/Paris"})

@@ -7,7 +7,6 @@ from apscheduler.triggers.interval import IntervalTrigger
 from gridoodle import scheduler
 from gridoodle.context import create_context
 from gridoodle.scheduler import Job, run_all_jobs, run_job, run_scheduler
-from tests.support.jobs import add_push_token
 
 
 @pytest.fixture
@@ -60,7 +59,7 @@ async def test_scheduler_runs_a_job_again_after_it_fails(context, monkeypatch):
 
 async def test_one_pass_of_all_jobs_delivers_what_it_finds_due(context, clock, backends, factory):
     mia = await factory.create_user("Mia")
-    await add_push_token(factory, mia)
+    await factory.create_push_token(mia)
     album = await factory.create_album(mia, last_edit_at=clock.now() - timedelta(days=38))
     await factory.create_photo(album, mia, added_at=clock.now() - timedelta(days=7))
 

@@ -16,29 +16,13 @@ from gridoodle.photos.models import Photo
 from gridoodle.posters.generation import generate_posters
 from gridoodle.storage.base import StorageUnavailableError
 from gridoodle.users.models import User
-from tests.support.api import get_error
-from tests.support.jobs import (
-    add_push_token,
-    add_stroke,
-    count_rows,
-    list_keys,
-    list_posters,
-    upload_export,
-    upload_poster_image,
-    wait_for_blocked_query,
-)
-from tests.support.sockets import SocketFactory
+from tests.support.api import get_error, list_object_keys, list_posters, upload_export, upload_poster_image
+from tests.support.database import count_rows, wait_for_blocked_query
 
 
 @pytest.fixture
 async def mia(factory):
     return await factory.create_user("Mia", google_subject="mia")
-
-
-@pytest.fixture
-async def sockets(live_server):
-    async with SocketFactory(live_server.websocket_url) as sockets:
-        yield sockets
 
 
 async def delete_account(client, user):
@@ -71,9 +55,9 @@ async def test_only_tombstones_remain_of_the_account(client, context, clock, fac
     await factory.create_photo(private_album, mia)
     await factory.create_photo(await factory.create_album(mia, deleted_at=clock.now()), mia, removed_at=clock.now())
     await factory.create_link(other_photo, mia, guests=[await factory.create_user("Sam")])
-    await add_stroke(factory, own_photo, jun)
-    await add_stroke(factory, other_photo, mia)
-    await add_push_token(factory, mia)
+    await factory.create_doodle(own_photo, jun)
+    await factory.create_doodle(other_photo, mia)
+    await factory.create_push_token(mia)
     await factory.add_rows(
         AiJob(id=uuid4(), user_id=mia.id, trace_points="", state=AiJobState.DONE, created_at=clock.now())
     )
@@ -88,7 +72,7 @@ async def test_only_tombstones_remain_of_the_account(client, context, clock, fac
 
     assert await find_tables_that_mention(context, mia.id) == ["doodle_items"]
     assert await count_rows(context, Album) == 1
-    assert await list_keys(context.storage) == {
+    assert await list_object_keys(context.storage) == {
         other_photo.thumbnail_key,
         other_photo.preview_key,
         other_photo.original_key,
@@ -97,7 +81,7 @@ async def test_only_tombstones_remain_of_the_account(client, context, clock, fac
 
 async def test_doodles_leave_other_peoples_photos(client, factory, mia, jun, album):
     photo = await factory.create_photo(album, jun)
-    strokes = [await add_stroke(factory, photo, user) for user in (mia, jun)]
+    strokes = [await factory.create_doodle(photo, user) for user in (mia, jun)]
 
     await delete_account(client, mia)
 
@@ -108,7 +92,7 @@ async def test_doodles_leave_other_peoples_photos(client, factory, mia, jun, alb
 async def test_doodles_leave_other_peoples_posters(client, context, clock, factory, mia, jun, album):
     photo = await factory.create_photo(album, jun)
     for user in (mia, jun):
-        await add_stroke(factory, photo, user)
+        await factory.create_doodle(photo, user)
     clock.advance(timedelta(days=7))
     await generate_posters(context)
 
@@ -133,7 +117,7 @@ async def test_photos_leave_an_album_that_the_user_has_left(client, context, fac
 
     await delete_account(client, mia)
 
-    assert (await count_rows(context, Photo), await list_keys(context.storage)) == (0, set())
+    assert (await count_rows(context, Photo), await list_object_keys(context.storage)) == (0, set())
 
 
 async def test_member_and_guest_sockets_close(client, factory, sockets, mia, jun, album):
@@ -180,7 +164,7 @@ async def test_photo_added_while_the_deletion_waits_is_deleted_too(client, conte
 
     await deletion
 
-    assert (await count_rows(context, Photo), await list_keys(context.storage)) == (0, set())
+    assert (await count_rows(context, Photo), await list_object_keys(context.storage)) == (0, set())
 
 
 async def test_refresh_during_the_deletion_is_refused_without_a_deadlock(client, context, clock, google, mia):
@@ -201,7 +185,7 @@ async def test_poster_job_during_the_deletion_finishes_without_the_users_doodles
 ):
     photo = await factory.create_photo(album, jun)
     for user in (mia, jun):
-        await add_stroke(factory, photo, user)
+        await factory.create_doodle(photo, user)
     clock.advance(timedelta(days=7))
 
     async with context.session_factory.begin() as session, asyncio.timeout(30):
@@ -221,4 +205,4 @@ async def test_storage_outage_leaves_the_objects_to_the_sweep(client, context, c
 
     await sweep_objects(context)
 
-    assert await list_keys(context.storage) == set()
+    assert await list_object_keys(context.storage) == set()

@@ -13,7 +13,7 @@ from gridoodle.ai.worker import AiJobWorker
 from gridoodle.doodles.points import encode_points
 from gridoodle.photos.models import Photo
 from tests.support.api import get_error
-from tests.support.jobs import count_rows
+from tests.support.database import count_rows
 from tests.vision.fake_detector import FakeDetector
 
 POINTS = encode_points([(500, 2000), (3500, 1500)])

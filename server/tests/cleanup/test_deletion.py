@@ -15,15 +15,8 @@ from gridoodle.doodles.models import DoodleItem
 from gridoodle.notifications.models import Notification
 from gridoodle.photos.models import Photo
 from gridoodle.posters.generation import generate_posters
-from tests.support.jobs import (
-    add_stroke,
-    count_rows,
-    list_keys,
-    list_posters,
-    update_row,
-    upload_export,
-    upload_poster_image,
-)
+from tests.support.api import list_object_keys, list_posters, upload_export, upload_poster_image
+from tests.support.database import count_rows, update_row
 
 DAY = timedelta(days=1)
 
@@ -31,12 +24,12 @@ DAY = timedelta(days=1)
 async def test_removed_photo_is_deleted_with_its_doodles_after_30_days(context, clock, storage, factory, mia, album):
     expired = await factory.create_photo(album, mia, removed_at=clock.now() - 30 * DAY)
     recent = await factory.create_photo(album, mia, removed_at=clock.now() - 29 * DAY)
-    await add_stroke(factory, expired, mia)
+    await factory.create_doodle(expired, mia)
 
     await purge_removed_content(context)
 
     assert (await count_rows(context, Photo), await count_rows(context, DoodleItem)) == (1, 0)
-    assert await list_keys(storage) == {recent.thumbnail_key, recent.preview_key, recent.original_key}
+    assert await list_object_keys(storage) == {recent.thumbnail_key, recent.preview_key, recent.original_key}
 
 
 async def test_deleted_album_is_deleted_with_its_objects_after_30_days(client, context, clock, factory, mia, album):
@@ -48,7 +41,7 @@ async def test_deleted_album_is_deleted_with_its_objects_after_30_days(client, c
     for duration in (29 * DAY, DAY):
         clock.advance(duration)
         await purge_removed_content(context)
-        counts.append((await count_rows(context, Album), len(await list_keys(context.storage))))
+        counts.append((await count_rows(context, Album), len(await list_object_keys(context.storage))))
 
     assert counts == [(1, 5), (0, 0)]
 
@@ -63,7 +56,7 @@ async def test_sweep_deletes_unreferenced_objects_older_than_24_hours(context, c
 
     await sweep_objects(context)
 
-    assert await list_keys(storage) == {"photos/recent.jpg"}
+    assert await list_object_keys(storage) == {"photos/recent.jpg"}
 
 
 async def test_sweep_keeps_photos_exports_and_posters(client, context, clock, storage, factory, mia, album):
@@ -76,7 +69,7 @@ async def test_sweep_keeps_photos_exports_and_posters(client, context, clock, st
 
     await sweep_objects(context)
 
-    assert len(await list_keys(storage)) == 6
+    assert len(await list_object_keys(storage)) == 6
 
 
 def test_sweep_knows_every_column_that_holds_an_object_key():

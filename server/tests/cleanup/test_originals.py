@@ -15,16 +15,16 @@ from gridoodle.notifications.models import Notification
 from gridoodle.notifications.senders import DeliveryStatus
 from gridoodle.storage.base import StorageUnavailableError
 from gridoodle.users.models import User
-from tests.support.jobs import add_push_token, count_rows, list_keys, update_row, upload_export, wait_for_blocked_query
+from tests.support.api import list_object_keys, upload_export
+from tests.support.database import count_rows, update_row, wait_for_blocked_query
 
 DAY = timedelta(days=1)
 
 
 @pytest.fixture
-async def mia(factory):
-    user = await factory.create_user("Mia")
-    await add_push_token(factory, user)
-    return user
+async def mia(factory, mia):
+    await factory.create_push_token(mia)
+    return mia
 
 
 @pytest.fixture
@@ -70,7 +70,7 @@ async def test_acceptance_check_9_purge_at_45_days(client, storage, mia, album, 
     body = (await client.get(f"/albums/{album.id}", headers=mia.headers)).json()
     [export] = (await client.get(f"/albums/{album.id}/exports", headers=mia.headers)).json()
     assert (body["state"], body["photos"][0]["originalUrl"]) == ("originalsPurged", None)
-    assert photo.original_key not in await list_keys(storage)
+    assert photo.original_key not in await list_object_keys(storage)
     assert (await client.get(export["imageUrl"])).status_code == 200
     assert (await client.get(body["photos"][0]["previewUrl"])).status_code == 200
 
@@ -167,7 +167,7 @@ async def test_edit_that_commits_while_the_purge_waits_keeps_the_originals(
         await record_album_edit(session, locked_album, clock.now())
 
     assert await purge == ["active"]
-    assert (await factory.reload(photo)).original_key in await list_keys(context.storage)
+    assert (await factory.reload(photo)).original_key in await list_object_keys(context.storage)
 
 
 async def test_purge_that_fails_midway_is_finished_by_the_next_run(
@@ -185,7 +185,7 @@ async def test_purge_that_fails_midway_is_finished_by_the_next_run(
     await run_on_days(45)
     await sweep_objects(context)
 
-    assert await list_keys(storage) == {key for row in photos for key in (row.preview_key, row.thumbnail_key)}
+    assert await list_object_keys(storage) == {key for row in photos for key in (row.preview_key, row.thumbnail_key)}
 
 
 async def test_warning_and_purge_each_advance_the_sequence(factory, album, run_on_days):

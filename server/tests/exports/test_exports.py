@@ -7,9 +7,9 @@ from PIL import Image
 
 from gridoodle.exports.models import Export
 from gridoodle.users.models import User
-from tests.support.api import get_error
+from tests.support.api import get_error, list_object_keys, upload_export
+from tests.support.database import count_rows, update_row
 from tests.support.images import create_jpeg, decode_image, encode_image
-from tests.support.jobs import count_rows, list_keys, update_row, upload_export
 
 
 async def test_export_is_stored_at_full_size_with_a_thumbnail(client, mia, album):
@@ -38,7 +38,7 @@ async def test_resent_export_returns_the_first_and_stores_nothing(client, storag
 
     second = (await upload_export(client, mia, album, id=first["id"])).json()
 
-    assert (second, len(await list_keys(storage))) == (first, 2)
+    assert (second, len(await list_object_keys(storage))) == (first, 2)
 
 
 async def test_concurrent_uploads_of_one_id_make_one_export(client, context, mia, album):
@@ -54,7 +54,7 @@ async def test_concurrent_uploads_of_one_id_leave_only_its_objects(client, stora
 
     response, *_ = await asyncio.gather(*(upload_export(client, mia, album, id=export_id) for _ in range(5)))
 
-    assert await list_keys(storage) == {response.json()["imageKey"], response.json()["thumbnailKey"]}
+    assert await list_object_keys(storage) == {response.json()["imageKey"], response.json()["thumbnailKey"]}
 
 
 async def test_account_deleted_during_the_upload_leaves_no_object(client, storage, jun, album):
@@ -68,7 +68,7 @@ async def test_account_deleted_during_the_upload_leaves_no_object(client, storag
 
     response = await upload_export(client, jun, album)
 
-    assert (response.status_code, await list_keys(storage)) == (404, set())
+    assert (response.status_code, await list_object_keys(storage)) == (404, set())
 
 
 async def test_id_of_another_members_export_is_a_conflict(client, mia, jun, album):
@@ -116,7 +116,7 @@ async def test_bad_image_is_refused_and_changes_nothing(client, context, mia, al
     response = await upload_export(client, mia, album, content)
 
     assert response.status_code == expected_status
-    assert (await count_rows(context, Export), await list_keys(context.storage)) == (0, set())
+    assert (await count_rows(context, Export), await list_object_keys(context.storage)) == (0, set())
 
 
 async def test_purged_album_can_still_be_exported(client, clock, factory, mia):

@@ -5,7 +5,7 @@ import pytest
 from gridoodle.moderation.models import Report
 from gridoodle.moderation.service import list_latest_reports
 from tests.support.api import get_error
-from tests.support.jobs import count_rows
+from tests.support.database import count_rows
 
 
 async def list_blocked_names(client, user):

@@ -10,17 +10,16 @@ from gridoodle.notifications.queue import NotificationDraft, queue_mails, queue_
 from gridoodle.notifications.senders import DeliveryStatus, DeliveryTicket
 from gridoodle.notifications.service import delete_push_token
 from gridoodle.users.models import User
-from tests.support.jobs import add_push_token, count_rows, update_row
+from tests.support.database import count_rows, update_row
 
 TOKEN = "ExponentPushToken[phone]"
 MINUTE = timedelta(minutes=1)
 
 
 @pytest.fixture
-async def mia(factory):
-    user = await factory.create_user("Mia")
-    await add_push_token(factory, user, TOKEN)
-    return user
+async def mia(factory, mia):
+    await factory.create_push_token(mia, TOKEN)
+    return mia
 
 
 @pytest.fixture

@@ -76,7 +76,7 @@ async def test_concurrent_uploads_with_one_id_store_one_photo(client, storage, a
 
     [photo] = (await get_album(client, mia, album))["photos"]
     assert [response.json() for response in responses] == [photo] * 5
-    assert await list_object_keys(storage) == [photo["previewKey"], photo["thumbnailKey"]]
+    assert await list_object_keys(storage) == {photo["previewKey"], photo["thumbnailKey"]}
 
 
 async def test_id_of_another_members_photo_is_refused(client, factory, album, mia, jun):
@@ -108,7 +108,7 @@ async def test_resent_upload_does_not_revive_a_removed_photo(client, factory, cl
 async def test_invalid_upload_leaves_no_photo_and_no_object(client, storage, album, mia, arguments, expected_error):
     assert get_error(await upload_photo(client, mia, album, **arguments)) == expected_error
     assert (await get_album(client, mia, album))["photoCount"] == 0
-    assert await list_object_keys(storage) == []
+    assert await list_object_keys(storage) == set()
 
 
 async def test_storage_outage_leaves_no_photo(client, storage, album, mia):
@@ -131,7 +131,7 @@ async def test_member_removed_during_an_upload_adds_nothing(client, storage, alb
     storage.put_object = remove_member_and_put
 
     assert get_error(await upload_photo(client, jun, album)) == (404, "album_not_found")
-    assert await list_object_keys(storage) == []
+    assert await list_object_keys(storage) == set()
 
 
 @pytest.mark.parametrize(

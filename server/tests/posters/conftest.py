@@ -4,14 +4,12 @@ import pytest
 
 from gridoodle.notifications.delivery import send_pushes
 from gridoodle.posters.generation import generate_posters
-from tests.support.jobs import add_push_token
 
 
 @pytest.fixture
-async def mia(factory):
-    user = await factory.create_user("Mia")
-    await add_push_token(factory, user)
-    return user
+async def mia(factory, mia):
+    await factory.create_push_token(mia)
+    return mia
 
 
 @pytest.fixture

@@ -3,9 +3,8 @@ from datetime import timedelta
 import pytest
 
 from gridoodle.cleanup.objects import sweep_objects
-from tests.support.api import get_error
+from tests.support.api import get_error, list_object_keys, list_posters, upload_poster_image
 from tests.support.images import create_jpeg
-from tests.support.jobs import list_keys, list_posters, upload_poster_image
 
 
 @pytest.fixture
@@ -54,7 +53,7 @@ async def test_repeated_image_upload_stores_one_object(client, storage, mia, pos
     responses = [await upload_poster_image(client, mia, poster) for _ in range(2)]
 
     assert responses[0].json() == responses[1].json()
-    assert len([key for key in await list_keys(storage) if key.startswith("posters/")]) == 1
+    assert len([key for key in await list_object_keys(storage) if key.startswith("posters/")]) == 1
 
 
 async def test_equal_image_uploaded_while_the_sweep_deletes_the_old_one_survives(
@@ -73,7 +72,7 @@ async def test_equal_image_uploaded_while_the_sweep_deletes_the_old_one_survives
 
     await sweep_objects(context)
 
-    assert (await list_posters(client, mia))[0]["image"]["key"] in await list_keys(storage)
+    assert (await list_posters(client, mia))[0]["image"]["key"] in await list_object_keys(storage)
 
 
 async def test_image_for_an_old_revision_gets_409(client, factory, mia, album, poster, run_poster_job):

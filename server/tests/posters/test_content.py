@@ -8,7 +8,8 @@ from gridoodle.cleanup.deletion import purge_removed_content
 from gridoodle.cleanup.objects import sweep_objects
 from gridoodle.moderation.models import Block
 from gridoodle.photos.models import Photo
-from tests.support.jobs import add_stroke, list_keys, list_posters, update_row, upload_poster_image
+from tests.support.api import list_object_keys, list_posters, upload_poster_image
+from tests.support.database import update_row
 
 
 @pytest.fixture
@@ -67,7 +68,7 @@ async def test_late_photo_revises_the_poster_without_a_second_notification(
 
 async def test_removing_the_hero_promotes_the_next_photo(client, context, clock, factory, mia, album, run_poster_job):
     hero, runner_up = [await factory.create_photo(album, mia) for _ in range(2)]
-    *_, stroke = [await add_stroke(factory, photo, mia) for photo in (hero, hero, runner_up)]
+    *_, stroke = [await factory.create_doodle(photo, mia) for photo in (hero, hero, runner_up)]
     await run_poster_job()
     await update_row(context, Photo, hero.id, removed_at=clock.now())
 
@@ -95,9 +96,9 @@ async def test_removing_the_only_photo_hides_the_poster_until_it_is_restored(
 
 async def test_doodles_drawn_after_the_poster_are_not_in_it(client, factory, mia, album, run_poster_job):
     photo = await factory.create_photo(album, mia)
-    stroke = await add_stroke(factory, photo, mia)
+    stroke = await factory.create_doodle(photo, mia)
     await run_poster_job()
-    await add_stroke(factory, photo, mia)
+    await factory.create_doodle(photo, mia)
 
     await run_poster_job()
 
@@ -109,7 +110,7 @@ async def test_doodles_drawn_after_the_poster_are_not_in_it(client, factory, mia
 async def test_hero_doodles_omit_blocked_authors(client, clock, factory, mia, jun, shared_album, run_poster_job):
     photo = await factory.create_photo(shared_album, mia)
     for author in (jun, mia):
-        await add_stroke(factory, photo, author)
+        await factory.create_doodle(photo, author)
     await factory.add_rows(Block(blocker_id=mia.id, blocked_id=jun.id, created_at=clock.now()))
 
     await run_poster_job()
@@ -123,7 +124,7 @@ async def test_hero_doodles_omit_blocked_authors(client, clock, factory, mia, ju
 async def test_each_change_of_a_block_on_an_author_starts_a_revision(
     client, factory, mia, jun, shared_album, run_poster_job, methods, expected_revision
 ):
-    await add_stroke(factory, await factory.create_photo(shared_album, mia), jun)
+    await factory.create_doodle(await factory.create_photo(shared_album, mia), jun)
     await run_poster_job()
 
     for method in methods:
@@ -136,11 +137,11 @@ async def test_revision_after_leaving_the_album_keeps_the_earlier_doodles_only(
     client, session_factory, factory, mia, jun, album, shared_album, run_poster_job
 ):
     photo = await factory.create_photo(shared_album, mia)
-    stroke = await add_stroke(factory, photo, jun)
+    stroke = await factory.create_doodle(photo, jun)
     await run_poster_job()
     async with session_factory.begin() as session:
         await session.execute(delete(Membership).filter_by(album_id=shared_album.id, user_id=mia.id))
-    await add_stroke(factory, photo, jun)
+    await factory.create_doodle(photo, jun)
     await factory.create_photo(album, mia)
 
     await run_poster_job()
@@ -152,7 +153,7 @@ async def test_revision_after_leaving_the_album_keeps_the_earlier_doodles_only(
 async def test_poster_still_renders_after_its_album_is_permanently_deleted(
     client, context, clock, factory, mia, jun, shared_album, run_poster_job
 ):
-    await add_stroke(factory, await factory.create_photo(shared_album, mia), jun)
+    await factory.create_doodle(await factory.create_photo(shared_album, mia), jun)
     await run_poster_job()
     await update_row(context, Album, shared_album.id, deleted_at=clock.now())
     clock.advance(timedelta(days=31))
@@ -163,7 +164,7 @@ async def test_poster_still_renders_after_its_album_is_permanently_deleted(
     [poster] = await list_posters(client, mia)
     [photo] = poster["photos"]
     assert (await factory.reload(shared_album), len(poster["heroDoodles"])) == (None, 1)
-    assert await list_keys(context.storage) == {photo["previewKey"], photo["thumbnailKey"]}
+    assert await list_object_keys(context.storage) == {photo["previewKey"], photo["thumbnailKey"]}
     assert (await client.get(photo["previewUrl"])).status_code == 200
 
 
@@ -174,7 +175,7 @@ async def test_reusing_a_deleted_photos_id_does_not_change_the_poster(
     await run_poster_job()
     await update_row(context, Album, shared_album.id, deleted_at=clock.now() - timedelta(days=30))
     await purge_removed_content(context)
-    await add_stroke(factory, await factory.create_photo(await factory.create_album(jun), jun, id=photo.id), jun)
+    await factory.create_doodle(await factory.create_photo(await factory.create_album(jun), jun, id=photo.id), jun)
     await update_row(context, Photo, photo.id, removed_at=clock.now())
     await factory.create_photo(album, mia)
 

@@ -8,7 +8,7 @@ from gridoodle.posters import cutouts
 from gridoodle.posters.cutouts import compute_cutouts
 from gridoodle.posters.models import PosterPhoto
 from gridoodle.vision.schemas import Cutout
-from tests.support.jobs import list_posters
+from tests.support.api import list_posters
 
 SUBJECT = {"kind": "subject", "outline": [[0, 0], [4096, 0], [0, 4096]]}
 FALLBACK_KINDS = {"scissor", "stamp", "torn"}

@@ -11,8 +11,9 @@ from gridoodle.posters.generation import generate_posters
 from gridoodle.posters.models import Poster
 from gridoodle.posters.weeks import get_local_day
 from gridoodle.users.models import User
+from tests.support.api import list_posters, upload_poster_image
+from tests.support.database import count_rows, update_row
 from tests.support.images import decode_image
-from tests.support.jobs import add_stroke, count_rows, list_posters, update_row, upload_poster_image
 
 parse_time = datetime.fromisoformat
 
@@ -23,7 +24,7 @@ async def test_acceptance_check_10_sunday_makes_a_poster_with_the_most_doodled_p
     """acceptance check 10: Sunday 19:00 makes a poster with the most-doodled photo as the polaroid"""
     photos = [await factory.create_photo(album, mia) for _ in range(3)]
     for index in (0, 1, 1):
-        await add_stroke(factory, photos[index], mia)
+        await factory.create_doodle(photos[index], mia)
 
     await run_poster_job()
 

@@ -1,13 +1,5 @@
 import pytest
 
-from tests.support.sockets import SocketFactory
-
-
-@pytest.fixture
-async def sockets(live_server):
-    async with SocketFactory(live_server.websocket_url) as sockets:
-        yield sockets
-
 
 @pytest.fixture
 async def photo(factory, album, mia):

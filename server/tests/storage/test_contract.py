@@ -28,7 +28,7 @@ async def storage(request, tmp_path, url_lifetime):
     if request.param == "s3":
         session, endpoint_url = request.getfixturevalue("s3_session"), request.getfixturevalue("s3_endpoint_url")
         storage = S3Storage(session, "photos", endpoint_url=endpoint_url, url_lifetime=url_lifetime)
-        await storage.delete_objects(await list_object_keys(storage))
+        await storage.delete_objects(list(await list_object_keys(storage)))
         yield storage
     else:
         app = FastAPI()
@@ -70,7 +70,7 @@ async def test_delete_accepts_missing_keys_and_more_than_1000(storage):
 
     await storage.delete_objects([*(f"photos/missing-{index}.jpg" for index in range(1000)), KEY])
 
-    assert await list_object_keys(storage) == ["photos/kept.jpg"]
+    assert await list_object_keys(storage) == {"photos/kept.jpg"}
 
 
 async def test_signed_url_serves_the_content_with_its_type(storage):

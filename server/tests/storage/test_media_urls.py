@@ -1,8 +1,6 @@
 from datetime import timedelta
-from uuid import uuid4
 
 from tests.support.api import get_album
-from tests.support.images import create_jpeg
 
 
 async def sign_urls(client, user, keys):
@@ -37,10 +35,3 @@ async def test_guest_gets_only_the_shared_photo_without_its_original(client, fac
     urls = await sign_urls(client, sam, get_keys(shared_photo) + get_keys(other_photo))
 
     assert set(urls) == {shared_photo.thumbnail_key, shared_photo.preview_key}
-
-
-async def test_export_is_signed_for_members_only(client, album, mia, jun, sam):
-    form = {"id": str(uuid4()), "albumId": str(album.id), "format": "collage", "resolution": "standard"}
-    export = (await client.post("/exports", data=form, files={"image": create_jpeg()}, headers=mia.headers)).json()
-
-    assert [len(await sign_urls(client, user, [export["imageKey"]])) for user in (jun, sam)] == [1, 0]

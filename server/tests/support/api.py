@@ -28,5 +28,25 @@ async def join_album(client, user, invite_code):
     return await client.post("/albums/join", json={"inviteCode": invite_code}, headers=user.headers)
 
 
+async def upload_export(client, user, album, content=None, **fields):
+    defaults = {"id": str(uuid4()), "albumId": str(album.id), "format": "collage", "resolution": "standard"}
+    files = {"image": content or create_jpeg()}
+    return await client.post("/exports", data=defaults | fields, files=files, headers=user.headers)
+
+
+async def list_posters(client, user):
+    response = await client.get("/posters", headers=user.headers)
+    return response.raise_for_status().json()["items"]
+
+
+async def upload_poster_image(client, user, poster, content=None):
+    return await client.put(
+        f"/posters/{poster['id']}/image",
+        data={"revision": poster["revision"]},
+        files={"image": content or create_jpeg(1080, 1920)},
+        headers=user.headers,
+    )
+
+
 async def list_object_keys(storage):
-    return [stored_object.key async for stored_object in storage.list_objects()]
+    return {stored_object.key async for stored_object in storage.list_objects()}

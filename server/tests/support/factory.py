@@ -11,8 +11,10 @@ from gridoodle.auth.tokens import create_access_token
 from gridoodle.context import AppContext
 from gridoodle.doodles.models import DoodleItem
 from gridoodle.links.models import DoodleLink, LinkGuest
+from gridoodle.notifications.models import PushToken
 from gridoodle.photos.models import Photo, PhotoSource
 from gridoodle.users.models import User
+from tests.support.database import count_rows, update_row
 from tests.support.doodles import build_stroke
 from tests.support.images import create_jpeg, decode_image
 
@@ -102,10 +104,15 @@ class Factory:
 
     async def create_doodle(self, photo, author):
         author_columns = {"author_id": author.id, "updated_by": author.id}
-        columns = {"data": build_stroke(), "z": 0, "sequence": 0, "created_at": self.context.clock.now()}
+        z = await count_rows(self.context, DoodleItem) + 1
+        columns = {"data": build_stroke(), "z": z, "sequence": 0, "created_at": self.context.clock.now()}
         item = DoodleItem(id=uuid4(), album_id=photo.album_id, photo_id=photo.id, **author_columns, **columns)
         await self.add_rows(item)
+        await update_row(self.context, Photo, photo.id, doodle_count=Photo.doodle_count + 1)
         return item
+
+    async def create_push_token(self, user, token="ExponentPushToken[phone]"):
+        await self.add_rows(PushToken(token=token, user_id=user.id, registered_at=self.context.clock.now()))
 
     async def create_link(self, photo, creator, *, guests=()):
         now = self.context.clock.now()
