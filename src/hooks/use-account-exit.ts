@@ -3,13 +3,11 @@ import { formatCount } from "@/utils/text";
 
 import { useAccount } from "./use-account";
 import { useConfirmedAction } from "./use-action";
-import { usePushToken } from "./use-notifications";
 import { useSession } from "./use-session";
 import { useSyncStatus } from "./use-sync-status";
 
 export function useSignOut() {
   const { signOut } = useSession();
-  const pushToken = usePushToken() ?? undefined;
   const { pendingCount, refusedOperations } = useSyncStatus();
   const unsentCount = pendingCount + refusedOperations.length;
 
@@ -23,7 +21,7 @@ export function useSignOut() {
       confirmLabel: "Sign out",
       isDestructive: unsentCount > 0,
     }),
-    () => signOut({ pushToken }),
+    signOut,
   );
 }
 

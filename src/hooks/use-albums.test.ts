@@ -1,12 +1,14 @@
 import { randomUUID } from "node:crypto";
 
-import { waitFor } from "@testing-library/react-native";
+import { act, waitFor } from "@testing-library/react-native";
 import { createSignedInPhone } from "@tests/support/phone";
-import { renderAccountHook } from "@tests/support/render";
+import { renderAccountHook, renderScreen } from "@tests/support/render";
 import { setUpTestServer } from "@tests/support/server";
 import { createSharedAlbum } from "@tests/support/shared-album";
+import { router, Stack } from "expo-router";
+import { createElement } from "react";
 
-import { useAlbum, useAlbums } from "./use-albums";
+import { useAlbum, useAlbums, useListPolling } from "./use-albums";
 import { useAlbumDoodles } from "./use-doodles";
 import { useImageUri } from "./use-image-uri";
 
@@ -21,6 +23,24 @@ test("a list that never loaded is an error offline and loads on reconnect", asyn
   phone.network.setOnline(true);
 
   await waitFor(() => expect(result.current).toMatchObject({ status: "ready", albums: [] }));
+});
+
+test("going back to the list shows a friend's change", async () => {
+  const { owner, friend, album } = await createSharedAlbum(server, 0);
+  function ListScreen() {
+    useAlbums();
+    useListPolling();
+    return null;
+  }
+  await renderScreen(friend, { _layout: () => createElement(Stack), index: ListScreen });
+  await waitFor(() => expect(friend.account.queryClient.isFetching()).toBe(0));
+  await act(() => router.push("/other"));
+  await owner.sync.renameAlbum(album.id, "Sintra");
+  await owner.waitUntilDrained();
+
+  await act(() => router.back());
+
+  await waitFor(() => expect(friend.sync.getAlbum(album.id).title).toBe("Sintra"));
 });
 
 test("an album of which the user is not a member is unavailable", async () => {
@@ -64,6 +84,18 @@ test("an image that failed to download offline appears after reconnecting", asyn
   expect(result.current).toBeNull();
 
   friend.network.setOnline(true);
+
+  await waitFor(() => expect(result.current).toMatch(/^blob:/));
+});
+
+test("an image whose download and its repetition fail appears without a reconnect", async () => {
+  const { friend, album } = await createSharedAlbum(server);
+  const { thumbnail } = album.photos[0];
+  let failureCount = 0;
+  friend.network.interceptRequest = async ({ path }, send) =>
+    path.includes(thumbnail.key) && failureCount++ < 2 ? new Response("", { status: 503 }) : send();
+
+  const { result } = await renderAccountHook(friend, () => useImageUri(thumbnail));
 
   await waitFor(() => expect(result.current).toMatch(/^blob:/));
 });

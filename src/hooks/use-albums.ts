@@ -1,7 +1,9 @@
 import { useQuery } from "@tanstack/react-query";
-import { useEffect, useState } from "react";
+import { useFocusEffect } from "expo-router";
+import { useCallback, useEffect } from "react";
 
 import { persistedQueryOptions } from "@/services/account/query-client";
+import { ignoreFailure, runInBackground } from "@/services/background-task";
 import { isAlbumRemoval } from "@/services/sync/operations";
 import { getAlbumScope } from "@/services/sync/scope";
 import type { SyncState } from "@/services/sync/state";
@@ -10,12 +12,13 @@ import type { AlbumView, SharedPhotoView } from "@/services/sync/types";
 import { useAccount, useSyncValue } from "./use-account";
 import { useOpenScope } from "./use-scope";
 
+const LIST_QUERY_KEY = "list";
+const POLL_INTERVAL_MS = 30_000;
+
 export interface ListState {
   /** `ready` as soon as the phone has anything to show, even if the last refresh failed. */
   status: "loading" | "ready" | "error";
   error: Error | null;
-  /** True only during a call of `refresh`, so that a background refresh shows no spinner. */
-  isRefreshing: boolean;
   refresh(): Promise<void>;
 }
 
@@ -26,13 +29,38 @@ export interface AlbumState {
 }
 
 export function useAlbums(): ListState & { albums: AlbumView[] } {
-  const albums = useSyncValue((sync) => sync.getAlbums());
-  return { albums, ...useListRefresh("refreshAlbums", albums.length) };
+  const { sync } = useAccount();
+  const albums = useSyncValue(() => sync.getAlbums());
+  const list = useListRefresh("refreshRecentAlbums", albums.length);
+
+  /** A refresh that the user asks for also covers the albums that are long idle. */
+  async function refresh(): Promise<void> {
+    await Promise.all([list.refresh(), ignoreFailure(sync.refreshAlbums())]);
+  }
+
+  return { ...list, albums, refresh };
 }
 
 export function useSharedPhotos(): ListState & { sharedPhotos: SharedPhotoView[] } {
   const sharedPhotos = useSyncValue((sync) => sync.getSharedPhotos());
   return { sharedPhotos, ...useListRefresh("refreshSharedPhotos", sharedPhotos.length) };
+}
+
+/** The lists have no socket, so their screen refreshes them when it gains focus and polls while it has it. */
+export function useListPolling(): void {
+  const { sync, queryClient } = useAccount();
+  useFocusEffect(
+    useCallback(() => {
+      function refreshLists(): void {
+        if (!sync.getState().isOffline) {
+          runInBackground(queryClient.refetchQueries({ queryKey: [LIST_QUERY_KEY] }, { cancelRefetch: false }));
+        }
+      }
+      refreshLists();
+      const timer = setInterval(refreshLists, POLL_INTERVAL_MS);
+      return () => clearInterval(timer);
+    }, [sync, queryClient]),
+  );
 }
 
 export function useAlbum(albumId: string): AlbumState {
@@ -62,22 +90,19 @@ function getAbsenceStatus({ connectionStatuses, outbox, isOffline }: SyncState, 
 }
 
 /** The rows live in the sync client. The query only tracks the request, and remembers that one has succeeded. */
-function useListRefresh(method: "refreshAlbums" | "refreshSharedPhotos", itemCount: number): ListState {
+function useListRefresh(method: "refreshRecentAlbums" | "refreshSharedPhotos", itemCount: number): ListState {
   const { sync } = useAccount();
-  const [isRefreshing, setIsRefreshing] = useState(false);
   const { data, error, refetch } = useQuery({
     ...persistedQueryOptions,
-    queryKey: [method],
+    queryKey: [LIST_QUERY_KEY, method],
     queryFn: () => sync[method]().then(() => true),
   });
 
   async function refresh(): Promise<void> {
-    setIsRefreshing(true);
     sync.retryNow();
     await refetch({ cancelRefetch: false });
-    setIsRefreshing(false);
   }
 
   const statusWithoutData = error ? "error" : "loading";
-  return { status: data || itemCount > 0 ? "ready" : statusWithoutData, error, isRefreshing, refresh };
+  return { status: data || itemCount > 0 ? "ready" : statusWithoutData, error, refresh };
 }

@@ -2,7 +2,6 @@ import { useQuery } from "@tanstack/react-query";
 import { type Href, router } from "expo-router";
 import { useEffect } from "react";
 
-import { registerPushToken } from "@/services/api/generated";
 import { runInBackground } from "@/services/background-task";
 import type { LocalNotification } from "@/services/interfaces/notifications";
 import { getCleanupReminders } from "@/utils/cleanup-reminders";
@@ -13,8 +12,8 @@ import { usePermission } from "./use-permission";
 import { useServices } from "./use-services";
 
 /** Registers this phone with the server once notifications are allowed. Null while no token is registered. */
-export function usePushToken(): string | null {
-  const { api } = useAccount();
+function usePushToken(): string | null {
+  const account = useAccount();
   const { notifications } = useServices();
   const { data } = useQuery({
     queryKey: ["pushToken"],
@@ -23,7 +22,7 @@ export function usePushToken(): string | null {
     async queryFn() {
       const token = await notifications.getPushToken();
       if (token) {
-        await registerPushToken({ client: api, body: { token } });
+        await account.registerPushToken(token);
       }
       return token;
     },

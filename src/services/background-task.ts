@@ -10,3 +10,9 @@ export function runInBackground(task: Promise<unknown>): void {
     }
   });
 }
+
+/** Resolves when `task` ends, for optional work whose failure must not fail its caller. */
+export async function ignoreFailure(task: Promise<unknown>): Promise<void> {
+  runInBackground(task);
+  await Promise.allSettled([task]);
+}

@@ -17,6 +17,8 @@ export interface TestNetwork extends Network {
   sentMessages: ClientMessage[];
   /** Replace it to delay, fail or answer a request, or to lose the response after `send`. */
   interceptRequest(request: RecordedRequest, send: () => Promise<Response>): Promise<Response>;
+  /** Requests whose path matches wait until the returned function is called. */
+  holdRequests(pathPattern: RegExp): () => void;
   /** Asked for each incoming message. Once it returns true, that socket still sends but receives nothing. */
   shouldDropMessages(): boolean;
   /** Airplane mode: the app is told, sockets close and requests fail. */
@@ -45,6 +47,11 @@ export function createTestNetwork(): TestNetwork {
     sentMessages: [],
     shouldDropMessages: () => false,
     interceptRequest: (_request, send) => send(),
+    holdRequests(pathPattern) {
+      const { promise, resolve } = Promise.withResolvers<void>();
+      network.interceptRequest = ({ path }, send) => (pathPattern.test(path) ? promise.then(send) : send());
+      return resolve;
+    },
     async fetch(input, init) {
       const request = new Request(input, init);
       const { method, url } = request;

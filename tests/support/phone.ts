@@ -4,6 +4,7 @@ import { randomUUID } from "node:crypto";
 import type { Account } from "@/services/account/account";
 import { createSessionStore, type SessionStore } from "@/services/account/session-store";
 import { getAlbumDoodles } from "@/services/api/generated";
+import type { FileEntry } from "@/services/interfaces/files";
 import { getAlbumScope } from "@/services/sync/scope";
 import type { SyncClient } from "@/services/sync/sync-client";
 import type { AlbumView, DoodleView } from "@/services/sync/types";
@@ -63,7 +64,7 @@ export class TestPhone {
 
   /** Kills the app. Its databases, files and credentials stay. */
   quit(): void {
-    this.session.getState().account?.close();
+    this.session.getState().close();
     this.services.databases.killConnections();
   }
 
@@ -104,6 +105,10 @@ export class TestPhone {
 
   getItemIds(photoId: string): string[] {
     return this.getItems(photoId).map(({ id }) => id);
+  }
+
+  listPendingFiles(): Promise<FileEntry[]> {
+    return this.services.files.listFiles(`${this.account.fileDirectory}/pending`);
   }
 
   async fetchServerItemIds(albumId: string): Promise<string[]> {

@@ -7,7 +7,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import { Screen } from "@/components/ui/screen";
 import { Skeleton } from "@/components/ui/skeleton";
 import { TabHeader } from "@/components/ui/tab-header";
-import { useAlbums, useSharedPhotos } from "@/hooks/use-albums";
+import { useAlbums, useListPolling, useSharedPhotos } from "@/hooks/use-albums";
 import { useSyncStatus } from "@/hooks/use-sync-status";
 import { getErrorMessage } from "@/services/api/error-messages";
 
@@ -19,6 +19,7 @@ export function AlbumsScreen() {
   const { albums, status, error, refresh } = useAlbums();
   const { sharedPhotos, refresh: refreshSharedPhotos } = useSharedPhotos();
   const { isOffline } = useSyncStatus();
+  useListPolling();
   const sharedPhotoStrip = sharedPhotos.length > 0 ? <SharedPhotoStrip sharedPhotos={sharedPhotos} /> : null;
 
   function renderContent() {

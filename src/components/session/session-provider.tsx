@@ -16,7 +16,7 @@ export function SessionProvider({ children }: PropsWithChildren): ReactNode {
   useEffect(() => {
     const restoration = store.getState().restoreSession();
     runInBackground(restoration);
-    return () => runInBackground(restoration.then(() => store.getState().account?.close()));
+    return () => runInBackground(restoration.then(() => store.getState().close()));
   }, [store]);
 
   return (

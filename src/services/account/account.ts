@@ -3,7 +3,8 @@ import pLimit from "p-limit";
 
 import { type AuthenticatedApi, createAuthenticatedApi } from "@/services/api/client";
 import { getErrorCode } from "@/services/api/errors";
-import { getMe, updateMe, type UpdateUserRequest } from "@/services/api/generated";
+import { getMe, registerPushToken, updateMe, type UpdateUserRequest } from "@/services/api/generated";
+import { listExportsQueryKey } from "@/services/api/generated/@tanstack/react-query.gen";
 import type { User } from "@/services/api/types";
 import type { Session } from "@/services/auth/session";
 import { runInBackground } from "@/services/background-task";
@@ -20,6 +21,8 @@ import { createViews } from "@/services/sync/views";
 
 import { openQueryClient } from "./query-client";
 
+const PUSH_TOKEN_KEY = "pushToken";
+
 /** Everything that belongs to one signed-in user. Each account has its own database, directories and query cache. */
 export interface Account extends AuthenticatedApi {
   userId: string;
@@ -33,6 +36,9 @@ export interface Account extends AuthenticatedApi {
   /** Sends the phone's timezone and stores the current user, including the tier. */
   refreshUser(): Promise<void>;
   updateUser(fields: UpdateUserRequest): Promise<void>;
+  registerPushToken(token: string): Promise<void>;
+  /** The last token given to `registerPushToken`, also in an earlier launch. Needs no network. */
+  getPushToken(): Promise<string | null>;
   close(): void;
   eraseData(): Promise<void>;
 }
@@ -56,11 +62,15 @@ export async function openAccount(services: Services, session: Session): Promise
     uploadFile,
     tokens: session,
     store,
+    keyValues,
     views: createViews(store, () => services.getCurrentTime()),
     connectivity,
     images,
     pendingFiles: new PendingFiles(services, `${fileDirectory}/pending`),
-    onExportUploaded: () => runInBackground(queryClient.invalidateQueries()),
+    onExportUploaded: (albumId) =>
+      runInBackground(
+        queryClient.invalidateQueries({ queryKey: listExportsQueryKey({ client: api, path: { albumId } }) }),
+      ),
   });
 
   // One request at a time, so that an older response never replaces a newer tier or setting.
@@ -110,6 +120,11 @@ export async function openAccount(services: Services, session: Session): Promise
     cacheDirectory,
     refreshUser,
     updateUser,
+    async registerPushToken(token) {
+      await keyValues.setValue(PUSH_TOKEN_KEY, token);
+      await registerPushToken({ client: api, body: { token } });
+    },
+    getPushToken: () => keyValues.getValue<string>(PUSH_TOKEN_KEY),
     close() {
       sync.close();
       queryClient.clear();

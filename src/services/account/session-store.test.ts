@@ -10,6 +10,10 @@ import { persistedQueryOptions } from "./query-client";
 
 const server = setUpExclusiveTestServer();
 
+const PUSH_TOKEN = "ExponentPushToken[session-test]";
+
+const getLastLogoutBody = (phone) =>
+  phone.network.requests.findLast(({ path }) => path === "/auth/logout").request.json();
 const getStatus = (phone) => phone.session.getState().status;
 const getRefreshToken = (phone) => JSON.parse(phone.services.secureStore.items.get("session")).refreshToken;
 const countRefreshes = (phone) => phone.network.requests.filter(({ path }) => path === "/auth/refresh").length;
@@ -124,9 +128,39 @@ test("sign-out revokes the refresh token", async () => {
 
   await phone.session.getState().signOut();
 
-  expect(phone.services.secureStore.items.size).toBe(0);
+  expect(phone.services.secureStore.items.has("session")).toBe(false);
   const request = { client: createApiClient(phone.services), body };
   await waitUntil(() => expect(refreshSession(request)).rejects.toMatchObject({ status: 401 }));
+});
+
+test("an offline sign-out revokes both tokens when a later launch has a connection", async () => {
+  const phone = await createSignedInPhone(server);
+  await phone.account.registerPushToken(PUSH_TOKEN);
+  const refreshToken = getRefreshToken(phone);
+  phone.network.setOnline(false);
+  await phone.restart();
+  await phone.session.getState().signOut();
+  await phone.restart();
+
+  phone.network.setOnline(true);
+
+  await waitUntil(() => expect(phone.services.secureStore.items.size).toBe(0));
+  expect(await getLastLogoutBody(phone)).toEqual({ refreshToken, pushToken: PUSH_TOKEN });
+});
+
+test("a late logout leaves the push token of a user who has signed in again", async () => {
+  const phone = await createSignedInPhone(server);
+  await phone.account.registerPushToken(PUSH_TOKEN);
+  const refreshToken = getRefreshToken(phone);
+  phone.network.interceptRequest = async ({ path }, send) =>
+    path === "/auth/logout" ? new Response("", { status: 503 }) : send();
+  await phone.session.getState().signOut();
+  await phone.session.getState().signIn();
+
+  phone.network.interceptRequest = (_request, send) => send();
+
+  await waitUntil(() => expect([...phone.services.secureStore.items.keys()]).toEqual(["session"]));
+  expect(await getLastLogoutBody(phone)).toEqual({ refreshToken, pushToken: null });
 });
 
 test("another account on the same phone sees no album, operation, value or query of the first", async () => {

@@ -16,6 +16,7 @@ const MESSAGES: Record<string, string> = {
   temporarily_unavailable: SERVER_BUSY,
   invalid_request: "Gridoodle couldn't accept that. Check it and try again.",
   id_conflict: "This was already saved somewhere else.",
+  local_write_failed: "This change isn't saved on your phone yet. Free up some space, and don't close Gridoodle.",
 
   sign_in_failed: SIGN_IN_FAILED,
   google_unavailable: SIGN_IN_FAILED,

@@ -1,6 +1,6 @@
 import { type AccessTokenSource, createApiClient } from "@/services/api/client";
 import { AppError, getErrorCode } from "@/services/api/errors";
-import { logout, refreshSession, signInWithGoogle } from "@/services/api/generated";
+import { refreshSession, signInWithGoogle } from "@/services/api/generated";
 import type { Credentials, User } from "@/services/api/types";
 import type { Services } from "@/services/interfaces/services";
 
@@ -52,6 +52,10 @@ export class Session implements AccessTokenSource {
     return this.credentials.accessToken;
   }
 
+  getRefreshToken(): string {
+    return this.credentials.refreshToken;
+  }
+
   /** Concurrent callers share one request. */
   async refreshAccessToken(rejectedToken: string): Promise<string> {
     if (this.getAccessToken() !== rejectedToken) {
@@ -66,11 +70,6 @@ export class Session implements AccessTokenSource {
   async deleteCredentials(): Promise<void> {
     this.isEnded = true;
     await this.services.secureStore.removeItem(STORAGE_KEY);
-  }
-
-  async revokeTokens(pushToken?: string): Promise<void> {
-    const { refreshToken } = this.credentials;
-    await logout({ client: createApiClient(this.services), body: { refreshToken, pushToken } });
   }
 
   private async requestRefresh(): Promise<string> {

@@ -4,7 +4,7 @@ import { AppError } from "@/services/api/errors";
 import { signMediaUrls } from "@/services/api/generated";
 import type { Client } from "@/services/api/generated/client";
 import type { StoredImage } from "@/services/api/types";
-import { runInBackground } from "@/services/background-task";
+import { ignoreFailure, runInBackground } from "@/services/background-task";
 import type { Database } from "@/services/database/database";
 import type { FilePath } from "@/services/interfaces/files";
 import type { Services } from "@/services/interfaces/services";
@@ -68,15 +68,26 @@ export class ImageCache {
   }
 
   async saveImage(key: string, content: Uint8Array): Promise<void> {
+    const { files } = this.options.services;
     const path = this.getPath({ key });
-    await this.options.services.files.writeFile(path, content);
-    await this.recordUse(path);
+    try {
+      await files.writeFile(path, content);
+    } catch (error) {
+      // A truncated file would count as cached.
+      await files.deletePath(path);
+      throw error;
+    }
+    this.recordUse(path);
     await this.evictFiles();
   }
 
-  /** Copies an uploaded file into the cache. References to `pendingImage` stay valid after its file is deleted. */
+  /**
+   * Copies an uploaded file into the cache. References to `pendingImage` stay valid after its file is deleted.
+   * A failed copy does not reject, because that would repeat the upload, and the image can be downloaded.
+   */
   async adoptImage(pendingImage: PendingImage, storedImage: StoredImage): Promise<void> {
-    await this.saveImage(storedImage.key, await this.options.services.files.readFile(pendingImage.path));
+    const { files } = this.options.services;
+    await ignoreFailure(files.readFile(pendingImage.path).then((content) => this.saveImage(storedImage.key, content)));
     this.uploadedImages.set(pendingImage.key, storedImage);
   }
 
@@ -94,10 +105,10 @@ export class ImageCache {
     if (!isCached) {
       await this.limitDownloads(() => this.downloadImage(image, path));
     }
-    await this.recordUse(path);
+    this.recordUse(path);
     // Eviction lists the whole directory, so a burst of downloads does it once, at its end.
-    if (!isCached && this.limitDownloads.pendingCount === 0) {
-      await this.evictFiles();
+    if (!isCached && this.limitDownloads.activeCount === 0) {
+      await ignoreFailure(this.evictFiles());
     }
     return path;
   }
@@ -127,12 +138,12 @@ export class ImageCache {
     }
   }
 
-  private recordUse(path: FilePath): Promise<void> {
+  /** Does not wait for SQLite, so that an image never waits behind a large sync transaction. */
+  private recordUse(path: FilePath): void {
     const { database, services } = this.options;
     this.verifiedPaths.add(path);
-    return database.runTransaction([
-      { sql: "REPLACE INTO image_uses VALUES (?, ?)", parameters: [path, services.getCurrentTime()] },
-    ]);
+    const statement = { sql: "REPLACE INTO image_uses VALUES (?, ?)", parameters: [path, services.getCurrentTime()] };
+    runInBackground(database.runTransaction([statement]));
   }
 
   private async evictFiles(): Promise<void> {

@@ -6,7 +6,7 @@ import type { Album, ExportFormat, ExportResolution } from "@/services/api/types
 
 import { putCurrentAlbums } from "./changes";
 import type { SyncContext } from "./context";
-import { getPendingImages, isHeldPhoto } from "./operations";
+import { getHeldPhotoIds, getPendingImages } from "./operations";
 import { enqueueOperations } from "./outbox";
 import type { JoinResult } from "./types";
 
@@ -36,6 +36,15 @@ export function createAlbumActions(context: SyncContext): AlbumActions {
   const { services, store, views, pendingFiles } = context;
   const saveAlbum = (album: Album) => store.commit((state) => [putCurrentAlbums(state, [album])]);
 
+  /** A leave that is still queued would be sent after the join, and undo it. */
+  function cancelQueuedLeave(inviteCode: string): Promise<void> {
+    const { outbox, albums } = store.getState();
+    const entries = outbox.filter(
+      (entry) => entry.kind === "leaveAlbum" && albums.get(entry.albumId)?.inviteCode === inviteCode,
+    );
+    return enqueueOperations(context, [], entries);
+  }
+
   return {
     saveAlbum,
     async createAlbum(title) {
@@ -44,6 +53,7 @@ export function createAlbumActions(context: SyncContext): AlbumActions {
       return albumId;
     },
     async joinAlbum(inviteCode) {
+      await cancelQueuedLeave(inviteCode);
       if (!store.getState().isOffline) {
         try {
           const { data } = await joinAlbum({ client: context.api, body: { inviteCode } });
@@ -65,7 +75,7 @@ export function createAlbumActions(context: SyncContext): AlbumActions {
     async deleteAlbum(albumId) {
       const { outbox } = store.getState();
       // A refused photo never reached the album, and the user can still move it to another one.
-      const heldPhotoIds = new Set(outbox.filter(isHeldPhoto).map(({ photoId }) => photoId));
+      const heldPhotoIds = getHeldPhotoIds(outbox);
       const obsoleteEntries = outbox.filter(
         (entry) => entry.albumId === albumId && !("photoId" in entry && heldPhotoIds.has(entry.photoId)),
       );

@@ -123,18 +123,21 @@ export function editOutbox(removedIds: readonly number[], entries: readonly Outb
   };
 }
 
-/** Sets `refusalCode` on those of `entryIds` that are still in the outbox. */
-export function refuseEntries(entryIds: readonly number[], refusalCode: string): Change {
+/** Sets `fields` on those of `entryIds` that are still in the outbox. */
+export function updateEntries(
+  entryIds: readonly number[],
+  fields: { refusalCode: string } | { isRemoved: boolean },
+): Change {
   const entryIdSet = new Set(entryIds);
   return {
     statements: [
       {
-        sql: "UPDATE outbox SET json = json_set(json, '$.refusalCode', ?) WHERE id IN (SELECT value FROM json_each(?))",
-        parameters: [refusalCode, JSON.stringify(entryIds)],
+        sql: "UPDATE outbox SET json = json_patch(json, ?) WHERE id IN (SELECT value FROM json_each(?))",
+        parameters: [JSON.stringify(fields), JSON.stringify(entryIds)],
       },
     ],
     apply: ({ outbox }) => ({
-      outbox: outbox.map((entry) => (entryIdSet.has(entry.id) ? { ...entry, refusalCode } : entry)),
+      outbox: outbox.map((entry) => (entryIdSet.has(entry.id) ? { ...entry, ...fields } : entry)),
     }),
   };
 }

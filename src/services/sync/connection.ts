@@ -4,7 +4,7 @@ import type { Album, ServerEvent, StrokeEvent, Viewer } from "@/services/api/typ
 import { runInBackground } from "@/services/background-task";
 
 import { Backoff } from "./backoff";
-import { dropScope, keepDoodlesOfPhotos, putDoodles, refuseEntries, setCursor } from "./changes";
+import { dropScope, keepDoodlesOfPhotos, putDoodles, setCursor, updateEntries } from "./changes";
 import type { SyncContext } from "./context";
 import { getEventChanges, toDoodleMessage } from "./events";
 import type { DoodleKind, OutboxEntry } from "./operations";
@@ -81,7 +81,7 @@ export class Connection {
 
   private async keepConnected(): Promise<void> {
     const { store } = this.context;
-    await store.loadDoodles(this.scope);
+    await this.loadStoredDoodles();
     while (true) {
       await store.waitForState((state) => this.isClosed || this.canConnect(state));
       if (this.isClosed) {
@@ -92,6 +92,18 @@ export class Connection {
       const canReconnectAtOnce = await attempt.catch(() => false);
       if (!canReconnectAtOnce && !this.isClosed) {
         this.setStatus("failed");
+        await this.backoff.waitForRetry();
+      }
+    }
+  }
+
+  private async loadStoredDoodles(): Promise<void> {
+    while (!this.isClosed) {
+      const attempt = this.context.store.loadDoodles(this.scope);
+      runInBackground(attempt);
+      try {
+        return await attempt;
+      } catch {
         await this.backoff.waitForRetry();
       }
     }
@@ -234,8 +246,8 @@ export class Connection {
     const { store } = this.context;
     await store.commit(() => {
       const entryIds = this.getReadyEntries().map(({ id }) => id);
-      const code = parseScope(this.scope).isAlbum ? "album_not_found" : "photo_not_found";
-      return [...dropScope(this.scope), refuseEntries(entryIds, code)];
+      const refusalCode = parseScope(this.scope).isAlbum ? "album_not_found" : "photo_not_found";
+      return [...dropScope(this.scope), updateEntries(entryIds, { refusalCode })];
     });
     this.setStatus("unavailable");
   }

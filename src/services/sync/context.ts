@@ -1,4 +1,5 @@
 import type { AccessTokenSource, AuthenticatedApi } from "@/services/api/client";
+import type { KeyValues } from "@/services/database/key-values";
 import type { ImageCache } from "@/services/images/image-cache";
 import type { PendingFiles } from "@/services/images/pending-files";
 import type { Services } from "@/services/interfaces/services";
@@ -12,9 +13,10 @@ export interface SyncContext extends AuthenticatedApi {
   services: Services;
   tokens: AccessTokenSource;
   store: LocalStore;
+  keyValues: KeyValues;
   views: Views;
   connectivity: Connectivity;
   images: ImageCache;
   pendingFiles: PendingFiles;
-  onExportUploaded(): void;
+  onExportUploaded(albumId: string): void;
 }

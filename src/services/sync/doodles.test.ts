@@ -208,6 +208,18 @@ test("presence is announced again after a reconnect", async () => {
   await waitUntil(() => expect(getViewers()).toEqual([{ userId: friend.account.userId, photoId }]));
 });
 
+test("a photo announced before the first sync is not replaced by the grid under it", async () => {
+  const { owner, friend, album, photoIds } = await createSharedAlbum(server);
+  const scope = getAlbumScope(album.id);
+  friend.sync.openScope(scope, photoIds[0]);
+
+  await friend.openAlbum(album.id);
+  await owner.openAlbum(album.id);
+
+  const expectedViewers = [{ userId: friend.account.userId, photoId: photoIds[0] }];
+  await waitUntil(() => expect(owner.sync.getState().viewers.get(scope)).toEqual(expectedViewers));
+});
+
 test("a live stroke reaches a subscriber without changing the state", async () => {
   const { owner, friend, album, photoId } = await createOpenAlbum();
   const scope = getAlbumScope(album.id);

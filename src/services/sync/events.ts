@@ -8,8 +8,8 @@ import {
   putCurrentAlbums,
   putDoodles,
   putSharedPhoto,
-  refuseEntries,
   setCursor,
+  updateEntries,
 } from "./changes";
 import type { Change } from "./local-store";
 import type { DoodleKind, OutboxEntry } from "./operations";
@@ -74,9 +74,9 @@ export function getEventChanges(
   if (acknowledgedIds.length > 0) {
     changes.push(editOutbox(acknowledgedIds));
   }
-  for (const [code, group] of groupBy(refusals, (refusal) => refusal.code)) {
+  for (const [refusalCode, group] of groupBy(refusals, ({ code }) => code)) {
     const entryIds = group.map(({ operationId }) => operationId);
-    changes.push(refuseEntries(entryIds, code));
+    changes.push(updateEntries(entryIds, { refusalCode }));
   }
   return changes;
 }

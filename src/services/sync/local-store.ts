@@ -1,6 +1,7 @@
 import pLimit from "p-limit";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
+import { AppError } from "@/services/api/errors";
 import type { Album, Person, SharedPhoto, User } from "@/services/api/types";
 import { type Database, getJsonRows, type SqlStatement } from "@/services/database/database";
 
@@ -30,8 +31,8 @@ export interface Change {
 export interface LocalStore extends StoreApi<SyncState> {
   /** For confirmed state: one transaction, then memory. `getChanges` sees every earlier commit. */
   commit(getChanges: (state: SyncState) => Change[]): Promise<void>;
-  /** For the outbox: memory at once, then one transaction. */
-  commitOptimistically(change: Change): Promise<void>;
+  /** For the outbox: memory at once, then one transaction. If that fails, every later transaction repeats it first. */
+  commitOptimistically(changes: Change[]): Promise<void>;
   loadDoodles(scope: Scope): Promise<void>;
   unloadDoodles(scope: Scope): Promise<void>;
   createEntryId(): number;
@@ -59,18 +60,34 @@ export async function openLocalStore(database: Database, user: User): Promise<Lo
   }));
   const runInOrder = pLimit(1);
   let lastEntryId = outbox.at(-1)?.id ?? 0;
+  let unsavedStatements: SqlStatement[] = [];
+
+  async function writeStatements(statements: SqlStatement[]): Promise<void> {
+    await database.runTransaction([...unsavedStatements, ...statements]);
+    unsavedStatements = [];
+  }
+
+  function applyChanges(changes: Change[]): void {
+    store.setState((state) => changes.reduce((next, change) => ({ ...next, ...change.apply(next) }), state));
+  }
 
   return {
     ...store,
     commit: (getChanges) =>
       runInOrder(async () => {
         const changes = getChanges(store.getState());
-        await database.runTransaction(changes.flatMap((change) => change.statements));
-        store.setState((state) => changes.reduce((next, change) => ({ ...next, ...change.apply(next) }), state));
+        await writeStatements(changes.flatMap((change) => change.statements));
+        applyChanges(changes);
       }),
-    commitOptimistically(change) {
-      const write = runInOrder(() => database.runTransaction(change.statements));
-      store.setState(change.apply);
+    commitOptimistically(changes) {
+      const statements = changes.flatMap((change) => change.statements);
+      const write = runInOrder(() =>
+        writeStatements(statements).catch((cause: unknown) => {
+          unsavedStatements.push(...statements);
+          throw new AppError("local_write_failed", "The outbox transaction failed", { cause });
+        }),
+      );
+      applyChanges(changes);
       return write;
     },
     loadDoodles: (scope) =>

@@ -24,7 +24,13 @@ interface Payloads {
   renameAlbum: AlbumTarget & { title: string };
   deleteAlbum: AlbumTarget;
   leaveAlbum: AlbumTarget;
-  addPhoto: PhotoTarget & Omit<PendingPhotoFiles, "original"> & { source: PhotoSource; cellIndex?: number };
+  addPhoto: PhotoTarget &
+    Omit<PendingPhotoFiles, "original"> & {
+      source: PhotoSource;
+      cellIndex?: number;
+      /** The user removed the photo before its upload was confirmed. It is sent only after Undo. */
+      isRemoved?: boolean;
+    };
   uploadOriginal: PhotoTarget & { original: PendingImage };
   setCropOffset: PhotoTarget & { cropOffset: number };
   swapPhotos: AlbumTarget & { photoId: string; cellIndex: number; otherPhotoId: string; otherCellIndex: number };
@@ -86,7 +92,26 @@ export function getPendingImages(operation: Operation): PendingImage[] {
   }
 }
 
-/** A draft or a refused photo. It stays on the phone with everything that depends on it until the user decides. */
+export function isRemovedPhoto(entry: OutboxEntry): entry is OutboxEntry<"addPhoto"> & { isRemoved: true } {
+  return entry.kind === "addPhoto" && entry.isRemoved === true;
+}
+
+/** A draft, refused or removed photo. It stays on the phone with everything that depends on it until the user decides. */
 export function isHeldPhoto(entry: OutboxEntry): entry is OutboxEntry<"addPhoto"> {
-  return entry.kind === "addPhoto" && (entry.albumId === null || entry.refusalCode !== null);
+  return entry.kind === "addPhoto" && (entry.albumId === null || entry.refusalCode !== null || isRemovedPhoto(entry));
+}
+
+/** A removal is never held, because an upload whose response was lost may have put the photo on the server. */
+export function isHeldWithPhoto(entry: OutboxEntry, heldPhotoIds: ReadonlySet<string>): boolean {
+  return entry.kind !== "removePhoto" && getPhotoIds(entry).some((photoId) => heldPhotoIds.has(photoId));
+}
+
+export function getHeldPhotoIds(entries: readonly OutboxEntry[]): Set<string> {
+  return new Set(entries.filter(isHeldPhoto).map(({ photoId }) => photoId));
+}
+
+/** The entries that will be sent without a decision by the user. */
+export function getPendingEntries(entries: readonly OutboxEntry[]): OutboxEntry[] {
+  const heldPhotoIds = getHeldPhotoIds(entries);
+  return entries.filter((entry) => entry.refusalCode === null && !isHeldWithPhoto(entry, heldPhotoIds));
 }

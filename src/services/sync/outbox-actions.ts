@@ -43,7 +43,7 @@ export function createOutboxActions(context: SyncContext): OutboxActions {
         const albumId = photoAlbumId ?? views.findPhoto(entry.photoId)?.album?.id ?? entry.albumId;
         return { ...entry, albumId, refusalCode: null };
       });
-      return store.commitOptimistically(editOutbox(getEntryIds(entries), retriedEntries));
+      return store.commitOptimistically([editOutbox(getEntryIds(entries), retriedEntries)]);
     },
     discardOperation: (id) => discardEntries(context, getRefusedEntries(id)),
     retryNow: () => connectivity.resumeWork(),

@@ -1,11 +1,9 @@
-import type { Album } from "@/services/api/types";
-
 import {
   type DoodleKind,
   getDoodleScope,
+  getPendingEntries,
   getPhotoIds,
   isDoodleEntry,
-  isHeldPhoto,
   type OutboxEntry,
   type RequestKind,
 } from "./operations";
@@ -13,7 +11,6 @@ import type { Scope } from "./scope";
 import { groupBy } from "./state";
 
 export interface OutboxPlan {
-  /** Every entry that will be sent without a decision by the user. */
   pendingEntries: OutboxEntry[];
   /** The next HTTP request of each lane. A lane sends one request at a time, and lanes do not wait for each other. */
   requestsByLane: Map<string, OutboxEntry<RequestKind>>;
@@ -22,15 +19,8 @@ export interface OutboxPlan {
 }
 
 /** Decides what can be sent now. An entry waits only for the earlier entries that it depends on. */
-export function planOutbox(outbox: readonly OutboxEntry[], albums: ReadonlyMap<string, Album>): OutboxPlan {
-  const heldPhotoIds = new Set(outbox.filter(isHeldPhoto).map(({ photoId }) => photoId));
-  const pendingEntries = outbox.filter(
-    (entry) =>
-      entry.refusalCode === null &&
-      !getPhotoIds(entry).some((photoId) => heldPhotoIds.has(photoId)) &&
-      !isOriginalOfAbsentPhoto(entry, outbox, albums),
-  );
-
+export function planOutbox(outbox: readonly OutboxEntry[]): OutboxPlan {
+  const pendingEntries = getPendingEntries(outbox);
   const albumIdsWithPreviews = new Set(pendingEntries.filter(({ kind }) => kind === "addPhoto").map((e) => e.albumId));
   const earlier = new EarlierEntries();
   const occupiedLanes = new Set<string>();
@@ -53,22 +43,6 @@ export function planOutbox(outbox: readonly OutboxEntry[], albums: ReadonlyMap<s
     }
   }
   return { pendingEntries, requestsByLane, doodlesByScope: groupBy(doodleEntries, getDoodleScope) };
-}
-
-/** The original of a removed photo cannot be uploaded, but Undo may bring the photo back. */
-export function isOriginalOfAbsentPhoto(
-  entry: OutboxEntry,
-  outbox: readonly OutboxEntry[],
-  albums: ReadonlyMap<string, Album>,
-): boolean {
-  if (entry.kind !== "uploadOriginal" || entry.albumId === null) {
-    return false;
-  }
-  const { albumId, photoId } = entry;
-  return (
-    !albums.get(albumId)?.photos.some(({ id }) => id === photoId) &&
-    !outbox.some((other) => (other.kind === "addPhoto" || other.kind === "restorePhoto") && other.photoId === photoId)
-  );
 }
 
 function getLane(entry: OutboxEntry): string {

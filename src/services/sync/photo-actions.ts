@@ -2,9 +2,10 @@ import { AppError } from "@/services/api/errors";
 import type { PhotoSource } from "@/services/api/types";
 import { MAX_PHOTO_COUNT } from "@/utils/grid-layout";
 
+import { editOutbox, updateEntries } from "./changes";
 import type { SyncContext } from "./context";
 import { isDoodleEntry, isHeldPhoto, type Operation } from "./operations";
-import { discardEntries, enqueueOperations, getPhotoEntries } from "./outbox";
+import { createEntries, discardEntries, enqueueOperations, getEntryIds, getPhotoEntries } from "./outbox";
 import type { PhotoContext, PhotoView } from "./types";
 
 interface PhotoImport {
@@ -25,6 +26,7 @@ export interface PhotoActions {
   discardDraft(photoId: string): Promise<void>;
   setCropOffset(photoId: string, cropOffset: number): Promise<void>;
   swapPhotos(albumId: string, photoId: string, otherPhotoId: string): Promise<void>;
+  /** A photo that still waits for its upload is not uploaded, unless it is restored. */
   removePhoto(photoId: string): Promise<void>;
   restorePhoto(albumId: string, photo: PhotoView): Promise<void>;
 }
@@ -38,7 +40,7 @@ export function requirePhoto({ views }: SyncContext, photoId: string): PhotoCont
 }
 
 export function createPhotoActions(context: SyncContext): PhotoActions {
-  const { services, views, pendingFiles } = context;
+  const { services, store, views, pendingFiles } = context;
 
   function ensureAlbumAcceptsPhoto(albumId: string): void {
     const album = views.getAlbum(albumId);
@@ -70,6 +72,14 @@ export function createPhotoActions(context: SyncContext): PhotoActions {
     }
   }
 
+  function enqueueRemovalOrRestoration(operation: Operation<"removePhoto" | "restorePhoto">): Promise<void> {
+    const additions = getPhotoEntries(context, operation.photoId).filter(({ kind }) => kind === "addPhoto");
+    return store.commitOptimistically([
+      updateEntries(getEntryIds(additions), { isRemoved: operation.kind === "removePhoto" }),
+      editOutbox([], createEntries(context, [operation])),
+    ]);
+  }
+
   return {
     discardDraft,
     async addPhoto({ albumId, ...photo }) {
@@ -78,23 +88,23 @@ export function createPhotoActions(context: SyncContext): PhotoActions {
       return importPhoto(albumId, photo);
     },
     createDraftPhoto: (photo) => importPhoto(null, photo),
-    async moveToAlbum(currentPhotoId, albumId) {
-      const entries = getPhotoEntries(context, currentPhotoId);
-      const heldPhoto = entries.find(isHeldPhoto);
-      if (!heldPhoto) {
-        requirePhoto(context, currentPhotoId);
+    async moveToAlbum(photoId, albumId) {
+      requirePhoto(context, photoId);
+      const entries = getPhotoEntries(context, photoId);
+      if (!entries.some(isHeldPhoto)) {
         return;
       }
       ensureAlbumAcceptsPhoto(albumId);
-      // After a lost response the ID can already be in use in an album that the user has since lost.
-      const photoId = heldPhoto.refusalCode === "id_conflict" ? services.createUuid() : currentPhotoId;
+      // None of these doodles has been sent, so one that the user has deleted need never leave the phone.
+      const deletedItemIds = new Set(entries.flatMap((entry) => (entry.kind === "deleteDoodle" ? entry.itemId : [])));
       const operations = entries.flatMap((entry): Operation[] => {
         if (entry.kind === "addPhoto") {
-          return [{ ...entry, albumId, photoId, cellIndex: undefined }];
+          return [{ ...entry, albumId, cellIndex: undefined }];
         }
-        const isPhotoContent =
-          entry.kind === "uploadOriginal" || entry.kind === "setCropOffset" || isDoodleEntry(entry);
-        return isPhotoContent ? [{ ...entry, albumId, photoId }] : [];
+        if (isDoodleEntry(entry)) {
+          return deletedItemIds.has(entry.itemId) ? [] : [{ ...entry, albumId }];
+        }
+        return entry.kind === "uploadOriginal" || entry.kind === "setCropOffset" ? [{ ...entry, albumId }] : [];
       });
       // Appending puts the photo after the creation of its new album.
       await enqueueOperations(context, operations, entries);
@@ -116,12 +126,12 @@ export function createPhotoActions(context: SyncContext): PhotoActions {
     async removePhoto(photoId) {
       const { album } = requirePhoto(context, photoId);
       await (album
-        ? enqueueOperations(context, [{ kind: "removePhoto", albumId: album.id, photoId }])
+        ? enqueueRemovalOrRestoration({ kind: "removePhoto", albumId: album.id, photoId })
         : discardDraft(photoId));
     },
     async restorePhoto(albumId, photo) {
       ensureAlbumAcceptsPhoto(albumId);
-      await enqueueOperations(context, [{ kind: "restorePhoto", albumId, photoId: photo.id, photo }]);
+      await enqueueRemovalOrRestoration({ kind: "restorePhoto", albumId, photoId: photo.id, photo });
     },
   };
 }

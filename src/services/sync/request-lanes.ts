@@ -2,9 +2,10 @@ import { getErrorCode, isRefusal } from "@/services/api/errors";
 import { runInBackground } from "@/services/background-task";
 
 import { Backoff } from "./backoff";
-import { editOutbox, refuseEntries } from "./changes";
+import { editOutbox, updateEntries } from "./changes";
 import type { SyncContext } from "./context";
 import { getPendingImages, type OutboxEntry, type RequestKind } from "./operations";
+import { replacePhotoId } from "./outbox";
 import { sendRequest } from "./requests";
 import { replaceEntry } from "./state";
 import type { UploadState } from "./types";
@@ -56,7 +57,7 @@ export class RequestLanes {
     this.runningLanes.delete(lane);
   }
 
-  /** Resolves once the entry is confirmed or refused. */
+  /** Resolves once the entry is confirmed, refused or ready to be sent with a new photo ID. */
   private async sendEntry(entry: OutboxEntry<RequestKind>): Promise<void> {
     const { store, pendingFiles } = this.context;
     const reportProgress = (fraction: number) => {
@@ -74,11 +75,15 @@ export class RequestLanes {
       if (!isRefusal(error)) {
         throw error;
       }
-      return store.commit(() => [refuseEntries([entry.id], getErrorCode(error))]);
+      const refusalCode = getErrorCode(error);
+      // After a lost response, the ID of a moved photo is in use in the album that the user has since lost.
+      return entry.kind === "addPhoto" && refusalCode === "id_conflict"
+        ? replacePhotoId(this.context, entry.photoId)
+        : store.commit(() => [updateEntries([entry.id], { refusalCode })]);
     }
     runInBackground(pendingFiles.deleteImages(getPendingImages(entry)));
     if (entry.kind === "uploadExport") {
-      this.context.onExportUploaded();
+      this.context.onExportUploaded(entry.albumId);
     }
   }
 

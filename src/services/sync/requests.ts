@@ -19,7 +19,6 @@ import { dropScope, putCurrentAlbums } from "./changes";
 import type { SyncContext } from "./context";
 import type { Change } from "./local-store";
 import { getPendingImages, type OutboxEntry, type RequestKind } from "./operations";
-import { refreshAlbum } from "./refresh";
 import { getAlbumScope } from "./scope";
 import type { SyncState } from "./state";
 
@@ -61,7 +60,8 @@ export async function sendRequest(
       return storeAlbum(swapPhotos({ client, path: { albumId }, body }));
     }
     case "removePhoto":
-      return storeAlbum(removePhoto({ client, path: { photoId: entry.photoId } }));
+      // The server does not know a photo that was removed before its upload.
+      return storeAlbum(removePhoto({ client, path: { photoId: entry.photoId } })).catch(ignoreLostAccess);
     case "restorePhoto":
       return storeAlbum(restorePhoto({ client, path: { photoId: entry.photoId } }));
     case "addPhoto":
@@ -89,13 +89,16 @@ async function storeAlbum(request: Promise<{ data: Album }>): Promise<GetChanges
 }
 
 async function dropAlbum(albumId: string, request: Promise<unknown>): Promise<GetChanges> {
-  await request.catch((error: unknown) => {
-    // A repeated request finds the album already gone.
-    if (!isAccessLost(error)) {
-      throw error;
-    }
-  });
+  // A repeated request finds the album already gone.
+  await request.catch(ignoreLostAccess);
   return () => dropScope(getAlbumScope(albumId));
+}
+
+function ignoreLostAccess(error: unknown): GetChanges {
+  if (!isAccessLost(error)) {
+    throw error;
+  }
+  return () => [];
 }
 
 async function uploadPreview(
@@ -122,21 +125,21 @@ async function uploadPreview(
   await images.adoptImage(entry.thumbnail, { key: photo.thumbnailKey, url: photo.thumbnailUrl });
 }
 
-async function uploadOriginal(context: SyncContext, entry: OutboxEntry<"uploadOriginal">): Promise<void> {
-  const url = `/photos/${entry.photoId}/original`;
-  try {
-    const upload = { method: "PUT", url, fields: {}, fileFieldName: "original", path: entry.original.path } as const;
-    const { original } = toPhotoView(await context.uploadFile<Photo>(upload));
-    if (original && "url" in original) {
-      await context.images.adoptImage(entry.original, original);
-    }
-  } catch (error) {
-    if (!isAccessLost(error)) {
-      throw error;
-    }
-    // Once the stored album lacks the photo, the outbox holds this entry in case the removal is undone.
-    await refreshAlbum(context, requireAlbumId(entry));
-    throw new AppError("network", `Photo id=${entry.photoId} was removed during its upload`, { cause: error });
+/** The server also accepts the original of a removed photo, which anyone's Undo can bring back. */
+async function uploadOriginal(
+  { uploadFile, images }: SyncContext,
+  entry: OutboxEntry<"uploadOriginal">,
+): Promise<void> {
+  const photo = await uploadFile<Photo>({
+    method: "PUT",
+    url: `/photos/${entry.photoId}/original`,
+    fields: {},
+    fileFieldName: "original",
+    path: entry.original.path,
+  });
+  const { original } = toPhotoView(photo);
+  if (original && "url" in original) {
+    await images.adoptImage(entry.original, original);
   }
 }
 

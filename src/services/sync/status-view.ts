@@ -1,4 +1,4 @@
-import { isDoodleEntry, type OperationKind, type OutboxEntry } from "./operations";
+import { isDoodleEntry, isRemovedPhoto, type OperationKind, type OutboxEntry } from "./operations";
 import type { OutboxPlan } from "./outbox-plan";
 import { groupBy, type SyncState } from "./state";
 import type { PhotoView, RefusedOperation, SyncStatus } from "./types";
@@ -23,7 +23,7 @@ const SUBJECTS: Record<OperationKind, RefusedOperation["subject"]> = {
 
 /** A photo's refused doodle operations depend on each other, so they are retried or discarded together. */
 export function groupRefusedEntries(outbox: readonly OutboxEntry[]): OutboxEntry[][] {
-  const refusedEntries = outbox.filter(({ refusalCode }) => refusalCode !== null);
+  const refusedEntries = outbox.filter((entry) => entry.refusalCode !== null && !isRemovedPhoto(entry));
   return [...groupBy(refusedEntries, (entry) => (isDoodleEntry(entry) ? entry.photoId : entry.id)).values()];
 }
 

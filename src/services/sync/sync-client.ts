@@ -1,18 +1,18 @@
 import type { CancelStrokeMessage, LiveStrokeMessage } from "@/services/api/generated";
 import type { StrokeEvent } from "@/services/api/types";
+import { ignoreFailure, runInBackground } from "@/services/background-task";
 import type { Unsubscribe } from "@/services/interfaces/network";
 
 import { type AlbumActions, createAlbumActions } from "./album-actions";
 import { ConnectionPool } from "./connection-pool";
 import type { SyncContext } from "./context";
 import { createDoodleActions, type DoodleActions } from "./doodle-actions";
-import { getPendingImages } from "./operations";
+import { getPendingImages, isHeldWithPhoto, isRemovedPhoto } from "./operations";
 import { enqueueOperations } from "./outbox";
 import { createOutboxActions, type OutboxActions } from "./outbox-actions";
-import { isOriginalOfAbsentPhoto } from "./outbox-plan";
 import { createPeopleActions, type PeopleActions } from "./people-actions";
 import { createPhotoActions, type PhotoActions } from "./photo-actions";
-import { refreshAlbums, refreshBlockedPeople, refreshSharedPhotos } from "./refresh";
+import { refreshAlbums, refreshBlockedPeople, refreshRecentAlbums, refreshSharedPhotos } from "./refresh";
 import { RequestLanes } from "./request-lanes";
 import type { Scope } from "./scope";
 import type { SyncState } from "./state";
@@ -27,6 +27,8 @@ export interface SyncClient extends Views, AlbumActions, PhotoActions, DoodleAct
   subscribeToLiveStrokes(scope: Scope, listener: (event: StrokeEvent) => void): Unsubscribe;
   sendLiveStroke(scope: Scope, message: LiveStrokeMessage | CancelStrokeMessage): void;
   refreshAlbums(): Promise<void>;
+  /** Reads only the pages with albums edited since the last refresh, and every page once a day. */
+  refreshRecentAlbums(): Promise<void>;
   refreshSharedPhotos(): Promise<void>;
   refreshBlockedPeople(): Promise<void>;
   /** Stops all network activity. The outbox stays in SQLite. */
@@ -34,8 +36,8 @@ export interface SyncClient extends Views, AlbumActions, PhotoActions, DoodleAct
 }
 
 export async function startSyncClient(context: SyncContext): Promise<SyncClient> {
-  const { store, views, connectivity } = context;
-  await deleteOrphans(context);
+  const { services, store, views, connectivity } = context;
+  await ignoreFailure(deleteOrphans(context));
 
   const lanes = new RequestLanes(context);
   const pool = new ConnectionPool(context, scheduleUpdate);
@@ -61,6 +63,10 @@ export async function startSyncClient(context: SyncContext): Promise<SyncClient>
     lanes.skipBackoffs();
     pool.resume();
   });
+  // Repeats a failed outbox write, because the user may have left the app to free up space.
+  const unsubscribeFromForeground = services.lifecycle.subscribeToForeground(() =>
+    runInBackground(store.commitOptimistically([])),
+  );
   scheduleUpdate();
 
   return {
@@ -76,10 +82,12 @@ export async function startSyncClient(context: SyncContext): Promise<SyncClient>
     subscribeToLiveStrokes: (scope, onStrokeEvent) => pool.addSubscription({ scope, onStrokeEvent }),
     sendLiveStroke: (scope, message) => pool.sendLiveStroke(scope, message),
     refreshAlbums: () => refreshAlbums(context),
+    refreshRecentAlbums: () => refreshRecentAlbums(context),
     refreshSharedPhotos: () => refreshSharedPhotos(context),
     refreshBlockedPeople: () => refreshBlockedPeople(context),
     close() {
       isClosed = true;
+      unsubscribeFromForeground();
       connectivity.close();
       lanes.skipBackoffs();
       pool.close();
@@ -87,10 +95,11 @@ export async function startSyncClient(context: SyncContext): Promise<SyncClient>
   };
 }
 
-/** Deletes the originals of removed photos, whose Undo ended with the last launch, and files without an entry. */
+/** Deletes the unsent photos that were removed, whose Undo ended with the last launch, and files without an entry. */
 async function deleteOrphans(context: SyncContext): Promise<void> {
-  const { outbox, albums } = context.store.getState();
-  const orphans = outbox.filter((entry) => isOriginalOfAbsentPhoto(entry, outbox, albums));
+  const { outbox } = context.store.getState();
+  const removedPhotoIds = new Set(outbox.filter(isRemovedPhoto).map(({ photoId }) => photoId));
+  const orphans = outbox.filter((entry) => isHeldWithPhoto(entry, removedPhotoIds));
   await enqueueOperations(context, [], orphans);
   await context.pendingFiles.deleteAllExcept(context.store.getState().outbox.flatMap(getPendingImages));
 }

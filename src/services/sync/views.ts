@@ -7,7 +7,7 @@ import { applyPhotoEntries, buildAlbumView, toPerson, toPhotoView, type ViewCont
 import { buildDoodleViews } from "./doodle-view";
 import type { LocalStore } from "./local-store";
 import { memoizeSelector, MemoTable } from "./memoize";
-import { getPhotoIds, isDoodleEntry, isHeldPhoto } from "./operations";
+import { getPendingEntries, getPhotoIds, isDoodleEntry, isHeldPhoto, isRemovedPhoto } from "./operations";
 import { type OutboxPlan, planOutbox } from "./outbox-plan";
 import { getAlbumScope, getSharedPhotoScope, type Scope } from "./scope";
 import { groupBy, type ItemsByPhotoId } from "./state";
@@ -83,7 +83,8 @@ export function createViews(store: LocalStore, getCurrentTime: () => number): Vi
     () => [getEntries().requestEntries, getCurrentUser()],
     () => {
       const { requestEntries } = getEntries();
-      const photos = requestEntries.filter(isHeldPhoto).flatMap(({ photoId }) => {
+      const additions = requestEntries.filter(isHeldPhoto).filter((entry) => !isRemovedPhoto(entry));
+      const photos = additions.flatMap(({ photoId }) => {
         const entries = requestEntries.filter((entry) => getPhotoIds(entry).includes(photoId));
         return applyPhotoEntries([], entries, getViewContext());
       });
@@ -95,11 +96,7 @@ export function createViews(store: LocalStore, getCurrentTime: () => number): Vi
     () => [getState().albums, getEntries().requestEntries, getState().uploads, getCurrentUser()],
     (previous) => {
       const { albums, uploads } = getState();
-      const heldPhotos = getHeldPhotos();
-      const appliedEntries = getEntries().requestEntries.filter(
-        (entry) => entry.refusalCode === null && !getPhotoIds(entry).some((photoId) => heldPhotos.has(photoId)),
-      );
-      const entriesByAlbumId = groupBy(appliedEntries, ({ albumId }) => albumId);
+      const entriesByAlbumId = groupBy(getPendingEntries(getEntries().requestEntries), ({ albumId }) => albumId);
       const views = [...new Set([...albums.keys(), ...entriesByAlbumId.keys()])]
         .filter((albumId) => albumId !== null)
         .flatMap((albumId) => {
@@ -159,8 +156,8 @@ export function createViews(store: LocalStore, getCurrentTime: () => number): Vi
   };
 
   const getOutboxPlan = memoizeSelector(
-    () => [getState().outbox, getState().albums],
-    () => planOutbox(getState().outbox, getState().albums),
+    () => [getState().outbox],
+    () => planOutbox(getState().outbox),
   );
 
   return {
