@@ -7,8 +7,14 @@ import type { Sharing } from "@/services/interfaces/sharing";
 
 export const deviceSharing: Sharing = {
   shareImage: (uri) => shareAsync(uri, { mimeType: "image/jpeg", UTI: "public.jpeg" }),
-  shareText: async (message) => void (await Share.share({ message })),
-  saveImage: async (uri) => void (await Asset.create(uri)),
-  copyText: async (text) => void (await Clipboard.setStringAsync(text)),
+  async shareText(message) {
+    await Share.share({ message });
+  },
+  async saveImage(uri) {
+    await Asset.create(uri);
+  },
+  async copyText(text) {
+    await Clipboard.setStringAsync(text);
+  },
   readClipboard: () => Clipboard.getStringAsync(),
 };
