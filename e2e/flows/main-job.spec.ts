@@ -22,7 +22,8 @@ async function drawLine(page: Page, colorName: string, y: number) {
 }
 
 test("two friends create, join, fill, doodle on and export one album", async ({ createUser, openApp }) => {
-  const [mia, jun] = await Promise.all([openApp(await createUser()), openApp(await createUser({ name: "Jun" }))]);
+  const mia = await openApp(await createUser());
+  const jun = await openApp(await createUser({ name: "Jun" }));
 
   await test.step("Mia creates an album and Jun scans its code", async () => {
     await getButton(mia, "New album").click();

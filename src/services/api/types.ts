@@ -5,7 +5,6 @@ export type {
   DoodleItemResponse as DoodleItem,
   ExportFormat,
   ExportResolution,
-  Member,
   Person,
   PhotoResponse as Photo,
   PhotoSource,
