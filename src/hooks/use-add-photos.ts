@@ -71,7 +71,7 @@ export function useChooseFromLibrary({ albumId, cellIndex }: CellParams) {
   });
 }
 
-/** A captured photo exists nowhere else, so it becomes a draft if the album filled up or went away meanwhile. */
+/** A captured photo exists nowhere else, so it is kept as refused if the album filled up or went away meanwhile. */
 export function useAddCapturedPhoto({ albumId, cellIndex }: CellParams) {
   const { sync } = useAccount();
   return useAction(async (sourceUri: string) => {
@@ -80,7 +80,7 @@ export function useAddCapturedPhoto({ albumId, cellIndex }: CellParams) {
       await sync.addPhoto({ albumId, sourceUri, source: "camera", cellIndex });
       navigateBack();
     } else {
-      router.replace(`/keep/${await sync.createDraftPhoto({ sourceUri, source: "camera" })}`);
+      router.replace(`/keep/${await sync.addRefusedPhoto({ albumId, sourceUri, source: "camera" })}`);
     }
   });
 }

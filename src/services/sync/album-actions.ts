@@ -15,7 +15,7 @@ const MAX_TITLE_LENGTH = 40;
 export interface AlbumActions {
   /** Resolves with the album's ID. */
   createAlbum(title: string): Promise<string>;
-  /** Rejects with the server's refusal. Without an answer, the join is queued. */
+  /** Also takes a link or a sentence with the code. Rejects with the server's refusal. Without an answer, the join is queued. */
   joinAlbum(inviteCode: string): Promise<JoinResult>;
   renameAlbum(albumId: string, title: string): Promise<void>;
   deleteAlbum(albumId: string): Promise<void>;
@@ -37,11 +37,13 @@ export function createAlbumActions(context: SyncContext): AlbumActions {
   const saveAlbum = (album: Album) => store.commit((state) => [putCurrentAlbums(state, [album])]);
 
   /** A leave that is still queued would be sent after the join, and undo it. */
-  function cancelQueuedLeave(inviteCode: string): Promise<void> {
+  function cancelQueuedLeave(inviteText: string): Promise<void> {
     const { outbox, albums } = store.getState();
-    const entries = outbox.filter(
-      (entry) => entry.kind === "leaveAlbum" && albums.get(entry.albumId)?.inviteCode === inviteCode,
-    );
+    const normalizedText = inviteText.toUpperCase().replaceAll(/[\s-]/g, "");
+    const entries = outbox.filter((entry) => {
+      const album = entry.kind === "leaveAlbum" ? albums.get(entry.albumId) : undefined;
+      return album !== undefined && normalizedText.includes(album.inviteCode);
+    });
     return enqueueOperations(context, [], entries);
   }
 

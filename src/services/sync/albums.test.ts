@@ -89,6 +89,28 @@ test("a removed member loses the open album", async () => {
   expect(friend.sync.getAlbums()).toEqual([]);
 });
 
+test("a late response to an upload does not bring a deleted album back", async () => {
+  const phone = await createSignedInPhone(server);
+  const { id: albumId } = await phone.createAlbum();
+  let albumReadCount = 0;
+  phone.network.interceptRequest = async ({ method, path }, send) => {
+    const response = await send();
+    // The second read follows the original's upload.
+    if (method === "GET" && path === `/albums/${albumId}` && ++albumReadCount === 2) {
+      await phone.sync.deleteAlbum(albumId);
+      await phone.waitUntilDrained();
+    }
+    return response;
+  };
+  const deletePath = jest.spyOn(phone.services.files, "deletePath");
+
+  await phone.addPhoto(albumId);
+  // The original's file is deleted with the album, and again once its response has been handled.
+  await waitUntil(() => expect(deletePath.mock.calls.filter(([path]) => path.includes("original"))).toHaveLength(2));
+
+  expect(phone.sync.getAlbums()).toEqual([]);
+});
+
 test("leaving sends the album's queued photo first", async () => {
   const { owner, friend, album } = await createSharedAlbum(server, 0);
   friend.network.setOnline(false);
@@ -110,7 +132,7 @@ test("joining again cancels a leave that is still queued", async () => {
   await friend.addPhoto(album.id);
   await friend.sync.leaveAlbum(album.id);
 
-  await friend.sync.joinAlbum(album.inviteCode);
+  await friend.sync.joinAlbum(album.inviteUrl);
   friend.network.setOnline(true);
   await friend.waitUntilDrained();
 

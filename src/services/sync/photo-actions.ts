@@ -18,6 +18,8 @@ interface PhotoImport {
 export interface PhotoActions {
   /** Resolves with the photo's ID. */
   addPhoto(photo: PhotoImport & { albumId: string }): Promise<string>;
+  /** For a photo that exists nowhere else and that its album cannot take: lists it as refused. Resolves with its ID. */
+  addRefusedPhoto(photo: PhotoImport & { albumId: string }): Promise<string>;
   /** The photo and its doodles cause no request until `moveToAlbum`. Resolves with the photo's ID. */
   createDraftPhoto(photo: PhotoImport): Promise<string>;
   /** Queues a draft or a refused photo, with its doodles. Does nothing for a photo that is already in an album. */
@@ -42,26 +44,37 @@ export function requirePhoto({ views }: SyncContext, photoId: string): PhotoCont
 export function createPhotoActions(context: SyncContext): PhotoActions {
   const { services, store, views, pendingFiles } = context;
 
-  function ensureAlbumAcceptsPhoto(albumId: string): void {
+  /** The code with which the server would refuse one more photo. */
+  function getRefusalCode(albumId: string): string | null {
     const album = views.getAlbum(albumId);
     if (!album) {
-      throw new AppError("album_not_found", `No local album has id=${albumId}`);
+      return "album_not_found";
     }
     if (album.isReadOnly) {
-      throw new AppError("album_read_only", `Album id=${albumId} is read-only`);
+      return "album_read_only";
     }
-    if (album.photoCount >= MAX_PHOTO_COUNT) {
-      throw new AppError("album_full", `Album id=${albumId} has photoCount=${album.photoCount}`);
+    return album.photoCount >= MAX_PHOTO_COUNT ? "album_full" : null;
+  }
+
+  function ensureAlbumAcceptsPhoto(albumId: string): void {
+    const refusalCode = getRefusalCode(albumId);
+    if (refusalCode !== null) {
+      throw new AppError(refusalCode, `Album id=${albumId} accepts no photo: ${refusalCode}`);
     }
   }
 
-  async function importPhoto(albumId: string | null, { sourceUri, source, cellIndex }: PhotoImport): Promise<string> {
+  async function importPhoto(
+    albumId: string | null,
+    { sourceUri, source, cellIndex }: PhotoImport,
+    refusalCode: string | null = null,
+  ): Promise<string> {
     const photoId = services.createUuid();
     const { original, ...files } = await pendingFiles.importPhoto(photoId, sourceUri);
-    await enqueueOperations(context, [
+    const entries = createEntries(context, [
       { kind: "addPhoto", albumId, photoId, source, cellIndex, ...files },
       { kind: "uploadOriginal", albumId, photoId, original },
-    ]);
+    ]).map((entry) => (entry.kind === "addPhoto" ? { ...entry, refusalCode } : entry));
+    await store.commitOptimistically([editOutbox([], entries)]);
     return photoId;
   }
 
@@ -87,6 +100,7 @@ export function createPhotoActions(context: SyncContext): PhotoActions {
       ensureAlbumAcceptsPhoto(albumId);
       return importPhoto(albumId, photo);
     },
+    addRefusedPhoto: ({ albumId, ...photo }) => importPhoto(albumId, photo, getRefusalCode(albumId)),
     createDraftPhoto: (photo) => importPhoto(null, photo),
     async moveToAlbum(photoId, albumId) {
       requirePhoto(context, photoId);

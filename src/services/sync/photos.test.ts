@@ -48,6 +48,32 @@ test("a 17th photo is refused on the phone and queues nothing", async () => {
   expect(phone.sync.getStatus().pendingCount).toBe(17);
 });
 
+test("a captured photo whose album is gone is listed as refused after a restart", async () => {
+  const phone = await createSignedInPhone(server);
+  const { id: albumId } = await phone.createAlbum();
+  await phone.sync.deleteAlbum(albumId);
+
+  const id = await phone.sync.addRefusedPhoto({ albumId, sourceUri: createPhotoUri(), source: "camera" });
+  await phone.restart();
+
+  expect(phone.sync.getStatus().refusedOperations).toMatchObject([{ code: "album_not_found", photo: { id } }]);
+});
+
+test("the photo of a refused album is kept with its doodles", async () => {
+  const phone = await createSignedInPhone(server);
+  phone.network.interceptRequest = async ({ path }, send) =>
+    path === "/albums" ? Response.json({ code: "invalid_title", message: "" }, { status: 422 }) : send();
+  phone.network.setOnline(false);
+  const photoId = await phone.addPhoto(await phone.sync.createAlbum("Lisbon"));
+  const itemId = await phone.drawStroke(photoId);
+
+  phone.network.setOnline(true);
+  await phone.waitUntilDrained();
+
+  expect(phone.sync.getStatus().refusedOperations).toMatchObject([{ subject: "album" }, { photo: { id: photoId } }]);
+  expect(phone.getItemIds(photoId)).toEqual([itemId]);
+});
+
 test("HEIC bytes are converted to JPEG before they are stored or uploaded", async () => {
   const heicUri = createFileUri(new TextEncoder().encode("\0\0\0\x18ftypheic\0\0\0\0mif1heic"));
   // Stands in for the phone's HEIC decoder, which Skia lacks.

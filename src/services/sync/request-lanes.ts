@@ -70,7 +70,10 @@ export class RequestLanes {
 
     try {
       const getChanges = await sendRequest(this.context, entry, reportProgress);
-      await store.commit((state) => [...getChanges(state), editOutbox([entry.id])]);
+      // Deleting an album discards its entries, and a late response to one must not bring the album back.
+      await store.commit((state) =>
+        state.outbox.some(({ id }) => id === entry.id) ? [...getChanges(state), editOutbox([entry.id])] : [],
+      );
     } catch (error) {
       if (!isRefusal(error)) {
         throw error;
