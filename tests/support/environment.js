@@ -1,6 +1,6 @@
 const { readFileSync } = require("node:fs");
 const { dirname } = require("node:path");
-const { compileFunction } = require("node:vm");
+const { compileFunction, runInContext } = require("node:vm");
 
 const NativeEnvironment = require("jest-expo/src/preset/nativeEnvironment");
 
@@ -8,7 +8,9 @@ const CANVAS_KIT_PATH = require.resolve("canvaskit-wasm/bin/full/canvaskit");
 
 /** CanvasKit checks its arguments with `instanceof`, so it must share the arrays of the tests' own context. */
 function loadCanvasKit(parsingContext) {
-  const scope = { module: { exports: {} }, exports: {}, require, __dirname: dirname(CANVAS_KIT_PATH) };
+  // Passed as parameters, because reading them as globals of the sandbox is slow.
+  const globals = runInContext("({ Math, Array, Float32Array })", parsingContext);
+  const scope = { ...globals, module: { exports: {} }, exports: {}, require, __dirname: dirname(CANVAS_KIT_PATH) };
   compileFunction(readFileSync(CANVAS_KIT_PATH, "utf8"), Object.keys(scope), { parsingContext })(
     ...Object.values(scope),
   );
