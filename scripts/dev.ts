@@ -39,7 +39,7 @@ function startMetro(apiPort: string): void {
 }
 
 if (!existsSync(PYTHON_PATH)) {
-  console.error("The server's packages are not installed. Run: poetry -C server install");
+  console.error("The server's packages are not installed. Run: (cd server && poetry install)");
   process.exit(1);
 }
 
