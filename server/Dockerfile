@@ -7,7 +7,7 @@ RUN npm install --ignore-scripts --no-save \
     @mediapipe/face_detection@0.4.1657300184 \
     @mediapipe/selfie_segmentation@0.1.1675465747
 
-FROM python:3.11-slim AS build
+FROM python:3.13-slim AS build
 RUN pip install --no-cache-dir "poetry>=2,<3" && python -m venv /opt/gridoodle
 ENV VIRTUAL_ENV=/opt/gridoodle
 WORKDIR /build
@@ -16,7 +16,7 @@ RUN poetry install --only main --no-root --compile --no-interaction
 COPY src src
 RUN poetry build --format wheel && /opt/gridoodle/bin/pip install --no-index --no-deps dist/*.whl
 
-FROM python:3.11-slim
+FROM python:3.13-slim
 COPY --from=build /opt/gridoodle /opt/gridoodle
 COPY --from=models \
     /models/node_modules/@mediapipe/face_detection/face_detection_full_range.tflite \

@@ -11,6 +11,8 @@ from gridoodle.realtime.messages import MAX_MESSAGE_BYTES
 SHUTDOWN_TIMEOUT_SECONDS = 10
 # Longer than a load balancer's usual 60 s, so that it never reuses a connection that this server is closing.
 KEEP_ALIVE_TIMEOUT_SECONDS = 75
+# At the default of 700 allocations, a batch of strokes in flight is promoted, which causes frequent full collections.
+YOUNG_COLLECTION_THRESHOLD = 20_000
 
 
 class ApiServer(uvicorn.Server):
@@ -18,6 +20,7 @@ class ApiServer(uvicorn.Server):
         await super().startup(sockets)
         # A full collection would otherwise traverse every imported module, and pause all sockets for over 100 ms.
         gc.freeze()
+        gc.set_threshold(YOUNG_COLLECTION_THRESHOLD)
 
 
 def create_server_config(app: FastAPI, *, host: str, port: int) -> uvicorn.Config:

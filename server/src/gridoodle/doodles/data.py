@@ -9,7 +9,7 @@ from typing import Annotated, Literal
 import regex
 from pydantic import AfterValidator, Field
 
-from gridoodle.doodles.points import GRID_SIZE, MAX_ENCODED_LENGTH, decode_points
+from gridoodle.doodles.points import GRID_SIZE, MAX_ENCODED_LENGTH, decode_coordinates
 from gridoodle.schemas import ApiModel
 from gridoodle.text import count_graphemes
 
@@ -25,7 +25,7 @@ _PATH = regex.compile(rf"(?=[Mm])(?:(?:[MmLl](?:{_PAIR})++|[Qq](?:{_PAIR * 2})++
 
 
 def validate_points(points: str) -> str:
-    decode_points(points)
+    decode_coordinates(points)
     return points
 
 

@@ -28,7 +28,11 @@ def encode_points(points: Iterable[Point]) -> str:
 
 
 def decode_points(encoded: str) -> list[Point]:
-    """Decode 1 to MAX_POINT_COUNT points on the grid, and raise ValueError for anything else."""
+    return list(zip(*decode_coordinates(encoded), strict=True))
+
+
+def decode_coordinates(encoded: str) -> tuple[list[int], list[int]]:
+    """Decode the x and y values of 1 to MAX_POINT_COUNT points on the grid, and raise ValueError for anything else."""
     deltas = _decode_varints(b64decode(encoded, validate=True))
     if len(deltas) % 2 or not 1 <= len(deltas) // 2 <= MAX_POINT_COUNT:
         raise ValueError(f"points must hold 1 to {MAX_POINT_COUNT} coordinate pairs, got {len(deltas)} coordinates")
@@ -36,7 +40,7 @@ def decode_points(encoded: str) -> list[Point]:
     coordinates = xs + ys
     if min(coordinates) < 0 or max(coordinates) > GRID_SIZE:
         raise ValueError(f"points must have coordinates from 0 to {GRID_SIZE}")
-    return list(zip(xs, ys, strict=True))
+    return xs, ys
 
 
 def _decode_varints(content: bytes) -> list[int]:

@@ -1,4 +1,5 @@
 import asyncio
+from collections.abc import Sequence
 from uuid import UUID, uuid4
 
 from aiolimiter import AsyncLimiter
@@ -31,6 +32,7 @@ from gridoodle.realtime.sockets import close_socket, get_close_code, receive_fra
 RATE_LIMIT_UNITS = 2500
 RATE_LIMIT_SECONDS = 5
 MAX_UNCOMMITTED_OPERATIONS = 64
+MAX_FRAMES_PER_TURN = 8
 
 
 class Connection:
@@ -40,6 +42,7 @@ class Connection:
         self.id = uuid4().hex
         self.actor = actor
         self.album_id = str(actor.album_id)
+        self._user_id = str(actor.user_id)
         self.presence: Notification | None = None
         self._realtime = realtime
         self._websocket = websocket
@@ -70,8 +73,10 @@ class Connection:
         await asyncio.wait(tasks)
         await close_socket(self._websocket, code, self._sender.queue.take_replies())
 
-    def deliver(self, notification: Notification) -> None:
-        self._sender.queue.add_notification(notification)
+    def deliver(self, notifications: Sequence[Notification]) -> None:
+        for notification in notifications:
+            if notification.connection_id != self.id:
+                self._sender.queue.add_notification(notification)
         self._wake_sender()
 
     def invalidate_presence(self) -> None:
@@ -90,6 +95,7 @@ class Connection:
             self._wake_sender()
 
     async def _receive_messages(self) -> CloseCode:
+        frame_count = 0
         while True:
             frame = await receive_frame(self._websocket)
             await self._rate_limiter.acquire(1 + len(frame) // 1024)
@@ -99,7 +105,9 @@ class Connection:
             except InvalidMessageError as error:
                 self._send_error(error, error.operation_id)
             # Buffered frames are received without suspending, so a backlog would starve the writer and other sockets.
-            await asyncio.sleep(0)
+            frame_count += 1
+            if frame_count % MAX_FRAMES_PER_TURN == 0:
+                await asyncio.sleep(0)
 
     async def _handle_frame(self, frame: str | bytes) -> None:
         user_id = self.actor.user_id
@@ -128,7 +136,7 @@ class Connection:
             kind,
             album_id=self.album_id,
             photo_id=str(photo_id or ""),
-            user_id=str(self.actor.user_id),
+            user_id=self._user_id,
             connection_id=self.id,
             text=text,
         )

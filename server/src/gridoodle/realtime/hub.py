@@ -1,5 +1,6 @@
 import asyncio
 import time
+from collections.abc import Sequence
 from dataclasses import dataclass, field
 from typing import NamedTuple, Protocol
 
@@ -16,7 +17,7 @@ class Subscriber(Protocol):
     # The latest PRESENCE notification of this connection, or None while it is invisible.
     presence: Notification | None
 
-    def deliver(self, notification: Notification) -> None: ...
+    def deliver(self, notifications: Sequence[Notification]) -> None: ...
 
     def invalidate_presence(self) -> None: ...
 
@@ -35,6 +36,11 @@ class Room:
 
     subscribers: set[Subscriber] = field(default_factory=set)
     presences: dict[str, Presence] = field(default_factory=dict)
+    pending_live: list[Notification] = field(default_factory=list)
+
+    def deliver(self, notifications: Sequence[Notification]) -> None:
+        for subscriber in self.subscribers:
+            subscriber.deliver(notifications)
 
     def invalidate_presence(self) -> None:
         for subscriber in self.subscribers:
@@ -47,6 +53,7 @@ class Hub:
     def __init__(self, relay: Relay) -> None:
         self._relay = relay
         self._rooms: dict[str, Room] = {}
+        self._rooms_with_live: asyncio.Queue[Room] = asyncio.Queue()
 
     def subscribe(self, subscriber: Subscriber) -> Room:
         room = self._rooms.get(subscriber.album_id)
@@ -69,10 +76,12 @@ class Hub:
         if room is None:
             return
         match notification.kind:
-            case NotificationKind.CHANGE | NotificationKind.LIVE:
-                for subscriber in room.subscribers:
-                    if subscriber.id != notification.connection_id:
-                        subscriber.deliver(notification)
+            case NotificationKind.CHANGE:
+                room.deliver([notification])
+            case NotificationKind.LIVE:
+                if not room.pending_live:
+                    self._rooms_with_live.put_nowait(room)
+                room.pending_live.append(notification)
             case NotificationKind.PRESENCE:
                 previous = room.presences.get(notification.connection_id)
                 presence = Presence(notification.user_id, notification.photo_id, time.monotonic())
@@ -84,6 +93,14 @@ class Hub:
                 room.invalidate_presence()
             case NotificationKind.PRESENCE_QUERY:
                 self._announce_presence(room)
+
+    async def run_live_delivery(self) -> None:
+        """Serve one room in each turn of the event loop, so that a commit never waits for all rooms' live points."""
+        while True:
+            room = await self._rooms_with_live.get()
+            notifications, room.pending_live = room.pending_live, []
+            room.deliver(notifications)
+            await asyncio.sleep(0)
 
     def resynchronize(self) -> None:
         for room in self._rooms.values():

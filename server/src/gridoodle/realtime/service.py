@@ -31,7 +31,8 @@ async def run_realtime(context: AppContext) -> AsyncIterator[Realtime]:
     hub = Hub(relay)
     listener = Listener(context.settings.database_url, on_notification=hub.dispatch, on_subscribe=hub.resynchronize)
     writer = DoodleWriter(context)
-    tasks = [asyncio.create_task(run()) for run in (listener.run, relay.run, writer.run, hub.run_presence_refresh)]
+    loops = (listener.run, relay.run, writer.run, hub.run_live_delivery, hub.run_presence_refresh)
+    tasks = [asyncio.create_task(run()) for run in loops]
     try:
         yield Realtime(context, hub, listener, relay, writer, asyncio.Semaphore(MAX_CONCURRENT_CATCH_UPS))
     finally:
