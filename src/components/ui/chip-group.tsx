@@ -3,14 +3,7 @@ import { ScrollView } from "react-native";
 import { mergeClassNames } from "@/utils/class-names";
 
 import { AppText } from "./app-text";
-import { PressableScale } from "./pressable-scale";
-
-export interface ChoiceProps<Value extends string> {
-  label: string;
-  options: readonly { value: Value; label: string }[];
-  value: Value;
-  onChange: (value: Value) => void;
-}
+import { type ChoiceProps, RadioOption } from "./radio-option";
 
 /** A horizontally scrolling row of pills, with its own 16 pt side margins. */
 export function ChipGroup<Value extends string>({ label, options, value, onChange }: ChoiceProps<Value>) {
@@ -27,11 +20,9 @@ export function ChipGroup<Value extends string>({ label, options, value, onChang
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <PressableScale
+          <RadioOption
             key={option.value}
-            role="radio"
-            aria-checked={isSelected}
-            hitSlop={4}
+            isSelected={isSelected}
             onPress={() => onChange(option.value)}
             className={mergeClassNames(
               "min-h-9 min-w-11 items-center justify-center rounded-full px-4",
@@ -45,7 +36,7 @@ export function ChipGroup<Value extends string>({ label, options, value, onChang
             >
               {option.label}
             </AppText>
-          </PressableScale>
+          </RadioOption>
         );
       })}
     </ScrollView>

@@ -3,8 +3,7 @@ import { View } from "react-native";
 import { mergeClassNames } from "@/utils/class-names";
 
 import { AppText } from "./app-text";
-import type { ChoiceProps } from "./chip-group";
-import { PressableScale } from "./pressable-scale";
+import { type ChoiceProps, RadioOption } from "./radio-option";
 
 export function SegmentedControl<Value extends string>({ label, options, value, onChange }: ChoiceProps<Value>) {
   return (
@@ -12,11 +11,9 @@ export function SegmentedControl<Value extends string>({ label, options, value, 
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <PressableScale
+          <RadioOption
             key={option.value}
-            role="radio"
-            aria-checked={isSelected}
-            hitSlop={4}
+            isSelected={isSelected}
             onPress={() => onChange(option.value)}
             className={mergeClassNames(
               "min-h-9 grow items-center justify-center rounded-xl px-2",
@@ -31,7 +28,7 @@ export function SegmentedControl<Value extends string>({ label, options, value, 
             >
               {option.label}
             </AppText>
-          </PressableScale>
+          </RadioOption>
         );
       })}
     </View>

@@ -96,7 +96,7 @@ test.each<[string, DoodleData[]]>([
   const { renderScene } = await createRenderer();
   await renderScene([diagonal, horizontal, text]);
   const updated = readImagePixels((await renderScene(nextItems)).baseTile!.image);
-  const fresh = readImagePixels((await (await createRenderer()).renderScene(nextItems)).baseTile!.image);
+  const expectedPixels = readImagePixels((await (await createRenderer()).renderScene(nextItems)).baseTile!.image);
   expect([countDifferentPixels(updated.bytes, fresh.bytes), updated.getColor(128, 129)]).toEqual([
     0,
     fresh.getColor(128, 129),

@@ -7,7 +7,7 @@ from gridoodle.vision.arrays import FloatArray, Mask, RgbImage
 from gridoodle.vision.detector import Detector, Face
 from gridoodle.vision.fallback_shapes import FALLBACK_KINDS, create_fallback_outline
 from gridoodle.vision.image import convert_to_grid, decode_for_analysis, get_size
-from gridoodle.vision.masks import close_gaps, dilate, find_outlines, simplify_polyline, smooth_mask
+from gridoodle.vision.masks import close_gaps, dilate_mask, find_outlines, simplify_polyline, smooth_mask
 from gridoodle.vision.process import run_in_worker_process
 from gridoodle.vision.saliency import compute_saliency
 from gridoodle.vision.schemas import Cutout, CutoutKind
@@ -49,7 +49,7 @@ def _trace_single_outline(mask: Mask) -> FloatArray | None:
     """Return one polygon around all components, or None when they are too far apart to join."""
     for radius in GAP_RADII:
         joined = close_gaps(mask, radius)
-        outlines = find_outlines(smooth_mask(dilate(joined, 1) | dilate(joined & ~mask, radius / 4), 2))
+        outlines = find_outlines(smooth_mask(dilate_mask(joined, 1) | dilate_mask(joined & ~mask, radius / 4), 2))
         if len(outlines) == 1:
             return simplify_polyline(outlines[0] + 0.5, 0.8, is_closed=True)
     return None

@@ -40,5 +40,5 @@ def convert_to_hsv(image: RgbImage) -> FloatArray:
     return cv2.cvtColor(image.astype(np.float32) / 255, cv2.COLOR_RGB2HSV).astype(np.float64)
 
 
-def blur(values: FloatArray, sigma: float) -> FloatArray:
+def blur_values(values: FloatArray, sigma: float) -> FloatArray:
     return cv2.GaussianBlur(values.astype(np.float32), (0, 0), sigma).astype(np.float64)

@@ -2,7 +2,7 @@ import cv2
 import numpy as np
 
 from gridoodle.vision.arrays import FloatArray, Mask
-from gridoodle.vision.image import blur
+from gridoodle.vision.image import blur_values
 
 
 def compute_distance_to(mask: Mask) -> FloatArray:
@@ -15,20 +15,20 @@ def compute_clearance(mask: Mask) -> FloatArray:
     return compute_distance_to(np.pad(mask, 1, constant_values=True))[1:-1, 1:-1]
 
 
-def dilate(mask: Mask, radius: float) -> Mask:
+def dilate_mask(mask: Mask, radius: float) -> Mask:
     return compute_distance_to(mask) <= radius
 
 
-def erode(mask: Mask, radius: float) -> Mask:
-    return ~dilate(~mask, radius)
+def erode_mask(mask: Mask, radius: float) -> Mask:
+    return ~dilate_mask(~mask, radius)
 
 
 def close_gaps(mask: Mask, radius: float) -> Mask:
-    return erode(dilate(mask, radius), radius) | mask
+    return erode_mask(dilate_mask(mask, radius), radius) | mask
 
 
 def smooth_mask(mask: Mask, sigma: float) -> Mask:
-    return blur(mask.astype(np.float64), sigma) > 0.5
+    return blur_values(mask.astype(np.float64), sigma) > 0.5
 
 
 def split_components(mask: Mask, min_relative_area: float) -> list[Mask]:

@@ -6,7 +6,7 @@ import cv2
 import numpy as np
 
 from gridoodle.vision.arrays import FloatArray, Mask, RgbImage
-from gridoodle.vision.image import blur, convert_to_hsv, convert_to_lab
+from gridoodle.vision.image import blur_values, convert_to_hsv, convert_to_lab
 from gridoodle.vision.masks import smooth_mask, split_components
 
 MAX_NIGHT_LIGHTNESS = 25
@@ -34,8 +34,8 @@ def find_regions(image: RgbImage, subject: Mask) -> dict[Region, Mask]:
     water = _find_water(is_blue, hue, saturation) & ~foliage
     remainder = ~(subject | foliage | water)
     is_dark_photo = np.median(lightness[~subject]) < MAX_NIGHT_LIGHTNESS if not subject.all() else False
-    night = remainder & is_dark_photo & (blur(lightness, 6) < MAX_NIGHT_LIGHTNESS)
-    is_smooth = blur(np.abs(lightness - blur(lightness, 2)), 5) < MAX_SKY_TEXTURE
+    night = remainder & is_dark_photo & (blur_values(lightness, 6) < MAX_NIGHT_LIGHTNESS)
+    is_smooth = blur_values(np.abs(lightness - blur_values(lightness, 2)), 5) < MAX_SKY_TEXTURE
     sky = _find_sky((is_smooth | is_blue) & (value > 0.25) & remainder & ~night, is_blue, is_smooth, subject)
     return {Region.SKY: sky, Region.NIGHT: night, Region.WATER: water, Region.FOLIAGE: foliage}
 

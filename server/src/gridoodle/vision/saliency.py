@@ -4,8 +4,8 @@ import cv2
 import numpy as np
 
 from gridoodle.vision.arrays import FloatArray, Mask, RgbImage
-from gridoodle.vision.image import blur, convert_to_lab, resize_long_edge
-from gridoodle.vision.masks import close_gaps, dilate, erode, fill_polygon, find_outlines, smooth_mask
+from gridoodle.vision.image import blur_values, convert_to_lab, resize_long_edge
+from gridoodle.vision.masks import close_gaps, dilate_mask, erode_mask, fill_polygon, find_outlines, smooth_mask
 
 SALIENCY_LONG_EDGE = 64
 GRABCUT_LONG_EDGE = 192
@@ -21,7 +21,7 @@ def compute_saliency(image: RgbImage) -> FloatArray:
     # A quantile instead of the minimum tolerates a subject that touches the border.
     distance = np.quantile(distances, 0.1, axis=-1)
     rows, columns = (np.linspace(-1, 1, count) for count in distance.shape)
-    saliency = blur(distance, 1) * np.exp(-(rows[:, None] ** 2 + columns**2) / 2)
+    saliency = blur_values(distance, 1) * np.exp(-(rows[:, None] ** 2 + columns**2) / 2)
     return cv2.resize(saliency / max(saliency.max(), 1), (image.shape[1], image.shape[0])).astype(np.float64)
 
 
@@ -44,13 +44,14 @@ def run_grabcut(image: RgbImage, *, foreground: Mask, background: Mask) -> Mask:
 
 def measure_edge_support(image: RgbImage, mask: Mask) -> float:
     """Return the fraction of the mask's outline across which the colour changes clearly."""
-    inner_band, outer_band = mask & ~erode(mask, 6), dilate(mask, 6) & ~mask
-    outline = mask & ~erode(mask, 1.5)
+    inner_band, outer_band = mask & ~erode_mask(mask, 6), dilate_mask(mask, 6) & ~mask
+    outline = mask & ~erode_mask(mask, 1.5)
     if not outline.any():
         return 0
     lab = convert_to_lab(image)
     inner_color, outer_color = (
-        blur(lab * band[..., None], 3)[outline] / np.maximum(blur(band.astype(np.float64), 3)[outline], 1e-3)[:, None]
+        blur_values(lab * band[..., None], 3)[outline]
+        / np.maximum(blur_values(band.astype(np.float64), 3)[outline], 1e-3)[:, None]
         for band in (inner_band, outer_band)
     )
     return float(np.minimum(np.linalg.norm(inner_color - outer_color, axis=1) / 25, 1).mean())

@@ -5,8 +5,8 @@ import numpy as np
 
 from gridoodle.vision.arrays import FloatArray, Mask, RgbImage
 from gridoodle.vision.detector import Detector, Face
-from gridoodle.vision.image import blur, convert_to_hsv, convert_to_lab, get_size
-from gridoodle.vision.masks import dilate, erode, fill_circle, get_mask_bounds, split_components
+from gridoodle.vision.image import blur_values, convert_to_hsv, convert_to_lab, get_size
+from gridoodle.vision.masks import dilate_mask, erode_mask, fill_circle, get_mask_bounds, split_components
 from gridoodle.vision.regions import Region, find_regions
 from gridoodle.vision.subject import segment_with_model, segment_with_saliency
 
@@ -53,7 +53,7 @@ def analyze_scene(image: RgbImage, detector: Detector) -> Scene:
     subject = segment_with_model(image, detector, faces)
     if subject is not None and not faces:
         eyes = _estimate_animal_eyes(lightness, subject)
-        face_area = dilate(eyes, 0.08 * np.sqrt(subject.sum()))
+        face_area = dilate_mask(eyes, 0.08 * np.sqrt(subject.sum()))
     if subject is not None:
         face_area &= subject
     elif not faces:
@@ -62,7 +62,7 @@ def analyze_scene(image: RgbImage, detector: Detector) -> Scene:
         subject = empty
     regions = find_regions(image, subject)
     hue_histogram = _compute_hue_histogram(image, subject)
-    prominence = np.minimum(blur(np.abs(blur(lightness, 2) - blur(lightness, 14)), 6) / 16, 1)
+    prominence = np.minimum(blur_values(np.abs(blur_values(lightness, 2) - blur_values(lightness, 14)), 6) / 16, 1)
     return Scene(image, faces, subject, eyes, face_area | eyes, regions, lightness, prominence, hue_histogram)
 
 
@@ -72,7 +72,9 @@ def _estimate_animal_eyes(lightness: FloatArray, subject: Mask) -> Mask:
     for component in split_components(subject, 0.2):
         low, high = get_mask_bounds(component)
         sigma = max(1.5, 0.025 * float(np.sqrt(component.sum())))
-        contrast = (blur(lightness, 2.5 * sigma) - blur(lightness, sigma)) * erode(component, 1.5 * sigma)
+        contrast = (blur_values(lightness, 2.5 * sigma) - blur_values(lightness, sigma)) * erode_mask(
+            component, 1.5 * sigma
+        )
         contrast[round(low[1] + 0.6 * (high[1] - low[1])) :] = 0
         for _ in range(MAX_DARK_SPOT_COUNT):
             _, max_contrast, _, location = cv2.minMaxLoc(contrast)

@@ -13,7 +13,7 @@ from gridoodle.ai.drawing.guides import Guide, create_guide_curves
 from gridoodle.ai.drawing.paths import Layer, measure_bounds, rasterize_layers
 from gridoodle.ai.drawing.targets import Target
 from gridoodle.vision.arrays import FloatArray
-from gridoodle.vision.masks import compute_clearance, dilate
+from gridoodle.vision.masks import compute_clearance, dilate_mask
 
 # In pixels. It absorbs the rounding of rasterized footprints and of the encoded coordinates.
 SAFETY_MARGIN = 2
@@ -53,9 +53,9 @@ class Composition:
         self.is_behind_subject = is_behind_subject and not self._is_guide_hidden()
         self._accents = choose_accents(self.scene.hue_histogram)
         self._accent_indexes = count()
-        self._subject_area = dilate(self.scene.subject, SAFETY_MARGIN)
-        self._eye_area = dilate(self.scene.eyes, SAFETY_MARGIN)
-        self._eye_area_outside_subject = dilate(self.scene.eyes & ~self.scene.subject, SAFETY_MARGIN)
+        self._subject_area = dilate_mask(self.scene.subject, SAFETY_MARGIN)
+        self._eye_area = dilate_mask(self.scene.eyes, SAFETY_MARGIN)
+        self._eye_area_outside_subject = dilate_mask(self.scene.eyes & ~self.scene.subject, SAFETY_MARGIN)
 
     def create_curves(self, offset: float = 0) -> list[FloatArray]:
         return create_guide_curves(self._guide, self.target, offset * self.unit)

@@ -20,7 +20,7 @@ from gridoodle.ai.drawing.paths import flatten_subpath
 from gridoodle.ai.drawing.strokes import StrokeShape
 from gridoodle.ai.drawing.targets import Target
 from gridoodle.vision.arrays import FloatArray, Mask
-from gridoodle.vision.masks import close_gaps, compute_clearance, dilate, find_outlines
+from gridoodle.vision.masks import close_gaps, compute_clearance, dilate_mask, find_outlines
 
 FRAME_INSET = 7
 MIN_CURVE_EXTENT = 18
@@ -113,7 +113,7 @@ def _stretch_curve(points: FloatArray, low: FloatArray, high: FloatArray) -> Flo
 
 
 def _create_outline_curves(enclosed_object: Mask, offset: float, unit: float) -> list[FloatArray]:
-    mask = dilate(close_gaps(enclosed_object, 2.5 * unit + offset / 2), offset + unit / 2)
+    mask = dilate_mask(close_gaps(enclosed_object, 2.5 * unit + offset / 2), offset + unit / 2)
     # Where the object touches the frame, the contour runs along the frame and is no part of the outline.
     frame_distances = compute_clearance(np.zeros_like(mask))
     curves = []

@@ -12,7 +12,7 @@ from gridoodle.ai.drawing.paths import measure_bounds
 from gridoodle.ai.drawing.targets import Head
 from gridoodle.vision.arrays import FloatArray, Mask
 from gridoodle.vision.detector import Face
-from gridoodle.vision.image import blur
+from gridoodle.vision.image import blur_values
 from gridoodle.vision.masks import compute_clearance, compute_distance_to
 
 MIN_FIGURE_SIZE = 21
@@ -50,7 +50,9 @@ class FigureStep(BaseModel, extra="forbid"):
         candidates = []
         for scale in (1, 0.8, 0.62, 0.4):
             size = scale * full_size
-            overlap_costs = blur(pixel_costs[::SEARCH_STRIDE, ::SEARCH_STRIDE], size / (3.5 * SEARCH_STRIDE)).ravel()
+            overlap_costs = blur_values(
+                pixel_costs[::SEARCH_STRIDE, ::SEARCH_STRIDE], size / (3.5 * SEARCH_STRIDE)
+            ).ravel()
             clearance_costs = 0.6 * (landmark_clearances < 0.5 * size) + 100 * (eye_clearances < 0.58 * size)
             costs = distance_costs + overlap_costs + clearance_costs + 1.6 * (1 - scale)
             position = positions[costs.argmin()]

@@ -16,7 +16,7 @@ from gridoodle.ai.drawing.curves import (
     smooth_curve,
 )
 from gridoodle.vision.arrays import FloatArray
-from gridoodle.vision.masks import dilate, erode, fill_polygon, find_outlines
+from gridoodle.vision.masks import dilate_mask, erode_mask, fill_polygon, find_outlines
 
 MAX_DOT_PIXELS = 12
 # Classification runs on the stroke scaled to this extent, so the thresholds below are percentages of it.
@@ -113,8 +113,8 @@ def _find_loop_outline(points: FloatArray) -> FloatArray | None:
     margin = 8
     area = fill_polygon(polygon + margin, (EXTENT + 2 * margin,) * 2)
     # The outer contour includes the centre of a pentagram, which the even-odd fill leaves empty.
-    area = fill_polygon(find_outlines(dilate(area, 2))[0], area.shape)
-    outlines = find_outlines(dilate(erode(area, 3), 1))
+    area = fill_polygon(find_outlines(dilate_mask(area, 2))[0], area.shape)
+    outlines = find_outlines(dilate_mask(erode_mask(area, 3), 1))
     if not outlines or cv2.contourArea(outlines[0].astype(np.float32)) < 0.15 * EXTENT**2:
         return None
     return outlines[0] - margin

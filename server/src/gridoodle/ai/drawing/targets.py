@@ -9,7 +9,14 @@ from gridoodle.ai.drawing.curves import create_rotation, sample_pixels
 from gridoodle.ai.drawing.strokes import Stroke
 from gridoodle.vision.arrays import FloatArray, Mask
 from gridoodle.vision.detector import Face
-from gridoodle.vision.masks import compute_distance_to, dilate, erode, fill_polygon, get_mask_bounds, split_components
+from gridoodle.vision.masks import (
+    compute_distance_to,
+    dilate_mask,
+    erode_mask,
+    fill_polygon,
+    get_mask_bounds,
+    split_components,
+)
 from gridoodle.vision.regions import Region
 from gridoodle.vision.saliency import measure_edge_support, measure_solidity, run_grabcut
 from gridoodle.vision.scene import Scene
@@ -75,7 +82,7 @@ def find_target(scene: Scene, stroke: Stroke) -> Target:
     if is_large_loop:
         settings.add(Setting.LARGE_LOOP)
     is_on_subject = bool(sample_pixels(scene.subject, stroke.points).mean() > 0.6)
-    framed_area = erode(loop_area & is_large_loop, 10 * unit) if enclosed_object is None else enclosed_object
+    framed_area = erode_mask(loop_area & is_large_loop, 10 * unit) if enclosed_object is None else enclosed_object
     protected_area = scene.face_area | framed_area
     return Target(scene, stroke, unit, heads, enclosed_object, protected_area, is_on_subject, frozenset(settings))
 
@@ -85,13 +92,13 @@ def _is_large_loop(scene: Scene, loop_area: Mask, unit: float) -> bool:
     side = np.sqrt(loop_area.sum()) / unit
     if side < 32:
         return False
-    center_area = erode(loop_area, 0.2 * side * unit)
+    center_area = erode_mask(loop_area, 0.2 * side * unit)
     has_content = (center_area & (scene.subject | (scene.prominence > 0.8))).sum() > 0.08 * center_area.sum()
     return bool(side > 55 or has_content or scene.prominence[center_area].sum() > 0.3 * center_area.sum())
 
 
 def _find_region_settings(scene: Scene, stroke: Stroke, unit: float) -> list[Setting]:
-    nearby = dilate(fill_polygon(stroke.points, scene.subject.shape), 6 * unit) & ~scene.subject
+    nearby = dilate_mask(fill_polygon(stroke.points, scene.subject.shape), 6 * unit) & ~scene.subject
     settings = [
         Setting(region)
         for region, mask in scene.regions.items()
@@ -182,15 +189,15 @@ def _find_enclosed_object(scene: Scene, stroke: Stroke, loop_area: Mask, unit: f
     if components:
         return np.asarray(np.any(components, axis=0))
     crossing_fraction = sample_pixels(scene.subject, stroke.points).mean()
-    if crossing_fraction < 0.35 and scene.subject[erode(loop_area, 2 * unit)].sum() > 0.12 * loop_area.sum():
-        part = split_components(scene.subject & dilate(loop_area, 2 * unit), 1)[0]
+    if crossing_fraction < 0.35 and scene.subject[erode_mask(loop_area, 2 * unit)].sum() > 0.12 * loop_area.sum():
+        part = split_components(scene.subject & dilate_mask(loop_area, 2 * unit), 1)[0]
         return part if _is_centered(part & loop_area, loop_area) else None
     if _contains_face(scene, loop_area):
         return None
     # The loop tells GrabCut where an object is that the analysis of the whole photo did not find.
-    low, high = get_mask_bounds(dilate(loop_area, 9 * unit))
+    low, high = get_mask_bounds(dilate_mask(loop_area, 9 * unit))
     window = np.s_[int(low[1]) : int(high[1]), int(low[0]) : int(high[0])]
-    foreground, background = erode(loop_area, 1.5 * unit), ~dilate(loop_area, 2 * unit)
+    foreground, background = erode_mask(loop_area, 1.5 * unit), ~dilate_mask(loop_area, 2 * unit)
     mask = np.zeros_like(loop_area)
     mask[window] = run_grabcut(scene.image[window], foreground=foreground[window], background=background[window])
     return mask if _is_distinct_object(scene, mask, loop_area) else None
