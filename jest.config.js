@@ -1,3 +1,5 @@
+const { availableParallelism } = require("node:os");
+
 const transformedPackages = [
   "react-native",
   "@react-native",
@@ -42,6 +44,8 @@ module.exports = {
     // The device adapters, and the screen tests that load every route. The rest has no platform-specific code.
     createProject("android", ["src/services/device", "src/components"]),
   ],
+  // Jest's default leaves one core idle, which on two cores is half of the machine.
+  maxWorkers: Math.min(availableParallelism(), 6),
   globalSetup: "<rootDir>/tests/support/global-setup.ts",
   globalTeardown: "<rootDir>/tests/support/global-teardown.js",
   // With a cold cache, the first test that renders a screen or draws also compiles its libraries.

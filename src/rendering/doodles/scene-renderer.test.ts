@@ -95,11 +95,11 @@ test.each<[string, DoodleData[]]>([
 ])("after %s, the cached tile equals a fresh one", async (_change, nextItems) => {
   const { renderScene } = await createRenderer();
   await renderScene([diagonal, horizontal, text]);
-  const updated = readImagePixels((await renderScene(nextItems)).baseTile!.image);
+  const updatedPixels = readImagePixels((await renderScene(nextItems)).baseTile!.image);
   const expectedPixels = readImagePixels((await (await createRenderer()).renderScene(nextItems)).baseTile!.image);
-  expect([countDifferentPixels(updated.bytes, fresh.bytes), updated.getColor(128, 129)]).toEqual([
+  expect([countDifferentPixels(updatedPixels.bytes, expectedPixels.bytes), updatedPixels.getColor(128, 129)]).toEqual([
     0,
-    fresh.getColor(128, 129),
+    expectedPixels.getColor(128, 129),
   ]);
 });
 
