@@ -25,7 +25,7 @@ export function NoAccessState() {
     <EmptyState
       illustration={<ReplayIllustration />}
       title="Turn back the months"
-      message="Dial through your camera roll and get a surprise card every day. Nothing leaves this phone until you import it."
+      message="Dial through your photos and get a card a day. Nothing leaves this phone until you import it."
     >
       <Button label="Continue" isLoading={request.isPending} onPress={() => request.mutate()} />
     </EmptyState>

@@ -27,7 +27,11 @@ export function PermissionRow({ kind, ...rowProps }: { kind: PermissionKind } & 
       hasChevron={status === "granted"}
       trailing={
         status !== "granted" && (
-          <AppText variant="detail" maxFontSizeMultiplier={1.2} className="font-semibold text-primary">
+          <AppText
+            variant="detail"
+            maxFontSizeMultiplier={1.2}
+            className="max-w-[36%] text-right font-semibold text-primary"
+          >
             {canAsk ? "Allow" : "Open settings"}
           </AppText>
         )
