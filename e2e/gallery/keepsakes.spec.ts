@@ -132,7 +132,7 @@ test("past exports that are slow and then fail", async ({ createUser, openApp })
   await openRoute(page, `/albums/${album.id}/exports`);
   await captureScreen(page, "past-exports-loading");
   request.resolve();
-  await page.getByText("The exports didn't load").waitFor();
+  await page.getByText("Couldn't load the exports").waitFor();
   await captureScreen(page, "past-exports-error");
 });
 
@@ -184,7 +184,7 @@ test("this week", async ({ server, createUser, openApp }) => {
   await page.unrouteAll({ behavior: "ignoreErrors" });
   await page.route("**/posters*", (route) => route.abort());
   await page.goto("/week");
-  await expect(page.getByText("Your week didn't load")).toBeVisible({ timeout: 60_000 });
+  await expect(page.getByText("Couldn't load your week")).toBeVisible({ timeout: 60_000 });
   await captureScreen(page, "week-error");
 
   await page.unrouteAll();
@@ -202,6 +202,6 @@ test("this week", async ({ server, createUser, openApp }) => {
   await page.context().setOffline(true);
   await captureScreen(page, "week-offline");
   await getButton(page, "Earlier week").click();
-  await expect(page.getByText("The poster didn't load")).toBeVisible();
+  await expect(page.getByText("Couldn't load the poster")).toBeVisible();
   await captureScreen(page, "week-poster-error");
 });

@@ -142,7 +142,7 @@ test("a failed load offers Retry", async () => {
   const { phone } = await createWeek([]);
   phone.network.setReachable(false);
   await openWeekTab(phone);
-  await screen.findByText("Your week didn't load");
+  await screen.findByText("Couldn't load your week");
   phone.network.setReachable(true);
 
   await pressButton("Retry");

@@ -32,7 +32,9 @@ function ExportContent({ albumId }: { albumId: string }) {
   const { album, status, retry } = useAlbum(albumId);
   const { itemsByPhotoId, isLoaded } = useAlbumDoodles(albumId);
   if (status === "error") {
-    return <ErrorState title="The album didn't load" message="Check your connection and try again." onRetry={retry} />;
+    return (
+      <ErrorState title="Couldn't load the album" message="Check your connection and try again." onRetry={retry} />
+    );
   }
   if (status === "unavailable") {
     return (

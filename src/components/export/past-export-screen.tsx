@@ -38,7 +38,7 @@ function PastExportViewer({ pastExport }: { pastExport: PastExport }) {
   const output = useImageOutput();
   const { uri, error, retry } = useExportImage(pastExport);
   if (error) {
-    return <ErrorState title="The image didn't load" message={getErrorMessage(error)} onRetry={retry} />;
+    return <ErrorState title="Couldn't load the image" message={getErrorMessage(error)} onRetry={retry} />;
   }
   return (
     <View className="flex-1 gap-3 px-4">

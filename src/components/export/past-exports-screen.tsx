@@ -38,7 +38,7 @@ function PastExportList({ albumId }: { albumId: string }) {
     );
   }
   if (error) {
-    return <ErrorState title="The exports didn't load" message={getErrorMessage(error)} onRetry={retry} />;
+    return <ErrorState title="Couldn't load the exports" message={getErrorMessage(error)} onRetry={retry} />;
   }
   if (isLoading) {
     return (

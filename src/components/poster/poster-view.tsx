@@ -15,7 +15,7 @@ import { POSTER_SIZE } from "@/utils/poster-layout";
 export function PosterView({ poster }: { poster: PosterResponse }) {
   const { uri, error, retry } = usePosterImage(poster);
   if (error) {
-    return <ErrorState title="The poster didn't load" message={getErrorMessage(error)} onRetry={retry} />;
+    return <ErrorState title="Couldn't load the poster" message={getErrorMessage(error)} onRetry={retry} />;
   }
   return (
     <PosterFrame

@@ -60,7 +60,7 @@ function formatSubtitle({ poster, laterPoster, currentWeekPhotoCount }: Posters,
 function WeekContent({ poster, isLoading, error, retry, currentWeekPhotoCount }: Posters) {
   const { height } = useWindowDimensions();
   if (error) {
-    return <ErrorState title="Your week didn't load" message={getErrorMessage(error)} onRetry={retry} />;
+    return <ErrorState title="Couldn't load your week" message={getErrorMessage(error)} onRetry={retry} />;
   }
   if (isLoading) {
     return <PosterFrame uri={null} label="Poster" />;
