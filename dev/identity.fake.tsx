@@ -39,7 +39,10 @@ export function TestLoginPicker() {
     request && (
       <Modal transparent animationType="fade" onRequestClose={() => request.resolve(null)}>
         <View style={{ flex: 1, backgroundColor: "#000000E6" }}>
-          <ScrollView contentContainerStyle={{ flexGrow: 1, justifyContent: "center", gap: 12, padding: 16 }}>
+          <ScrollView
+            style={{ width: "100%", maxWidth: 430, alignSelf: "center" }}
+            contentContainerStyle={{ flexGrow: 1, justifyContent: "center", gap: 12, padding: 16 }}
+          >
             <ListGroup title="Test logins">
               {request.logins.map((login) => (
                 <ListRow

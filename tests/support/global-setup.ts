@@ -8,6 +8,8 @@ import { type DevServer, startDevServer } from "./dev-server";
 export default async function startServerLauncher(): Promise<void> {
   let devServer: Promise<DevServer> | undefined;
   const launcher = createServer((_request, response) => {
+    // A kept-alive connection can time out just as a busy worker reuses it.
+    response.setHeader("Connection", "close");
     devServer ??= startDevServer();
     devServer.then(
       ({ url }) => response.end(url),

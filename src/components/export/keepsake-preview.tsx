@@ -12,7 +12,7 @@ export function KeepsakePreview({ keepsake }: { keepsake: Keepsake }) {
   const { data: preview, error, isPlaceholderData, refetch } = useKeepsakePreview(keepsake);
   if (error && !preview) {
     return (
-      <ErrorState title="The photos didn't load" message={getErrorMessage(error)} onRetry={() => void refetch()} />
+      <ErrorState title="Couldn't load the photos" message={getErrorMessage(error)} onRetry={() => void refetch()} />
     );
   }
   return (

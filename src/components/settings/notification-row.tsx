@@ -26,6 +26,8 @@ export function NotificationRow() {
       subtitle="Posters and album reminders"
       trailing={
         <Switch
+          accessible
+          role="switch"
           aria-label="Notifications"
           value={setEnabled.isPending ? setEnabled.variables : areNotificationsEnabled}
           onValueChange={(isEnabled) => setEnabled.mutate(isEnabled)}
