@@ -33,9 +33,15 @@ def create_engine(database_url: str) -> AsyncEngine:
     """Create an asyncpg engine for a standard `postgresql://` URL."""
     # asyncpg parses the URL itself, because SQLAlchemy does not translate parameters such as `sslmode`.
     connect_args = {"dsn": database_url, "timeout": CONNECT_TIMEOUT_SECONDS}
-    # Parameters include tokens and users' text, which must stay out of logged exceptions.
     engine = create_async_engine(
-        "postgresql+asyncpg://", connect_args=connect_args, pool_size=10, max_overflow=5, hide_parameters=True
+        "postgresql+asyncpg://",
+        connect_args=connect_args,
+        pool_size=10,
+        max_overflow=5,
+        # The most recently used connection has the statements prepared.
+        pool_use_lifo=True,
+        # Parameters include tokens and users' text, which must stay out of logged exceptions.
+        hide_parameters=True,
     )
     event.listen(engine.sync_engine, "checkout", reject_closed_connection)
     return engine
