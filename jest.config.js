@@ -41,8 +41,8 @@ function createProject(platform, directories) {
 module.exports = {
   projects: [
     createProject("ios", ["src", "tests"]),
-    // The device adapters hold the platform-specific code.
-    createProject("android", ["src/services/device"]),
+    // These directories hold the platform-specific code.
+    createProject("android", ["src/services/device", "src/components/ui"]),
   ],
   // Jest's default leaves one core idle, which on two cores is half of the machine.
   maxWorkers: Math.min(availableParallelism(), 6),
