@@ -101,12 +101,13 @@ async def add_album(
         title=plan.title,
         invite_code=generate_invite_code(),
         last_edit_at=last_edit_at,
-        purge_warned_at=last_edit_at + WARNING_AGE if plan.idle_duration > WARNING_AGE else None,
         created_at=get_added_time(plan, 0, now),
     )
     session.add(album)
     for member in members:
         await add_membership(session, album, member.id, album.created_at)
+    if plan.idle_duration > WARNING_AGE:
+        album.purge_warned_at = last_edit_at + WARNING_AGE
     for index, sample in enumerate(samples):
         photo_id = get_photo_id(plan.title, index)
         photo = Photo(

@@ -9,14 +9,15 @@ from gridoodle.albums.changes import lock_album, record_album_edit
 from gridoodle.albums.models import Album
 from gridoodle.cleanup import originals
 from gridoodle.cleanup.objects import sweep_objects
-from gridoodle.cleanup.originals import expire_originals
+from gridoodle.cleanup.originals import expire_originals, purge_originals
 from gridoodle.notifications.delivery import send_mails, send_pushes
 from gridoodle.notifications.models import Notification
 from gridoodle.notifications.senders import DeliveryStatus
 from gridoodle.storage.base import StorageUnavailableError
 from gridoodle.users.models import User
-from tests.support.api import list_object_keys, upload_export
+from tests.support.api import get_error, join_album, list_object_keys, upload_export, upload_photo
 from tests.support.database import count_rows, update_row, wait_for_blocked_query
+from tests.support.images import create_jpeg
 
 DAY = timedelta(days=1)
 
@@ -112,6 +113,35 @@ async def test_keeping_the_album_restarts_the_period(client, jun, album, run_on_
     assert await run_on_days(45, 77, 78, 85) == ["active", "active", "warned", "purged"]
 
 
+async def test_member_who_joins_after_the_warning_gets_a_push_and_a_mail(
+    client, backends, factory, sam, album, run_on_days
+):
+    await factory.create_push_token(sam, "ExponentPushToken[sam]")
+    await run_on_days(38, 44)
+
+    await join_album(client, sam, album.invite_code)
+    await run_on_days(44)
+
+    assert [push.token for push in backends.push_sender.messages].count("ExponentPushToken[sam]") == 1
+    assert [mail.recipient for mail in backends.mail_sender.messages].count("sam@example.com") == 1
+
+
+async def test_member_who_joins_after_the_warning_gets_7_days(client, sam, album, run_on_days):
+    await run_on_days(38, 44)
+
+    await join_album(client, sam, album.invite_code)
+
+    assert await run_on_days(45, 51.99, 52) == ["warned", "warned", "purged"]
+
+
+async def test_repeated_join_of_a_member_does_not_postpone_the_purge(client, jun, album, run_on_days):
+    await run_on_days(38, 44)
+
+    await join_album(client, jun, album.invite_code)
+
+    assert await run_on_days(45) == ["purged"]
+
+
 async def test_deleted_album_is_not_warned(context, clock, album, run_on_days):
     await update_row(context, Album, album.id, deleted_at=clock.now())
 
@@ -168,6 +198,38 @@ async def test_edit_that_commits_while_the_purge_waits_keeps_the_originals(
 
     assert await purge == ["active"]
     assert (await factory.reload(photo)).original_key in await list_object_keys(context.storage)
+
+
+async def test_edit_that_waits_for_the_purge_is_refused(client, context, clock, mia, album):
+    async with context.session_factory.begin() as session:
+        await purge_originals(session, [await lock_album(session, album.id)], clock.now())
+        edit = asyncio.create_task(client.post(f"/albums/{album.id}/keep", headers=mia.headers))
+        await wait_for_blocked_query(context)
+
+    assert get_error(await edit) == (403, "album_read_only")
+
+
+async def test_purge_during_an_upload_leaves_no_row_without_its_object(
+    client, storage, mia, album, photo, run_on_days, monkeypatch
+):
+    await run_on_days(38)
+    put_object = storage.put_object
+
+    async def put_and_purge(*arguments):
+        await put_object(*arguments)
+        await run_on_days(45)
+
+    monkeypatch.setattr(storage, "put_object", put_and_purge)
+
+    added_photo = (await upload_photo(client, mia, album, original=create_jpeg())).json()
+
+    assert added_photo["originalKey"] is None
+    assert await list_object_keys(storage) == {
+        photo.thumbnail_key,
+        photo.preview_key,
+        added_photo["thumbnailKey"],
+        added_photo["previewKey"],
+    }
 
 
 async def test_purge_that_fails_midway_is_finished_by_the_next_run(

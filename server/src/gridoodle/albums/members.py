@@ -27,6 +27,8 @@ async def add_membership(session: AsyncSession, album: Album, user_id: UUID, now
     color_index = next(index for index in count() if index not in used_color_indexes)
     session.add(Membership(album_id=album.id, user_id=user_id, color_index=color_index, joined_at=now))
     await delete_guest_access(session, album, user_id)
+    # The new member has not received the cleanup warning. The cleanup job sends a new one, with a full period.
+    album.purge_warned_at = None
     await record_album_change(session, album)
 
 
