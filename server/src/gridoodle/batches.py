@@ -10,6 +10,8 @@ from sqlalchemy.orm import InstrumentedAttribute
 from gridoodle.database import Base, SessionFactory
 
 BATCH_SIZE = 500
+# For an UPDATE or DELETE whose rows the session has not loaded, or does not read again.
+BULK_OPTIONS = {"synchronize_session": False}
 
 Id = TypeVar("Id")
 
@@ -38,4 +40,4 @@ async def update_rows(session: AsyncSession, model: type[Base], rows: Sequence[M
     source = func.unnest(*arrays).table_valued(*rows[0]).render_derived()
     values = {name: source.c[name] for name in rows[0] if name != "id"}
     statement = update(model).where(columns.id == source.c.id).values(values)
-    await session.execute(statement, execution_options={"synchronize_session": False})
+    await session.execute(statement, execution_options=BULK_OPTIONS)

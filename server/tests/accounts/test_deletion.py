@@ -79,6 +79,20 @@ async def test_only_tombstones_remain_of_the_account(client, context, clock, fac
     }
 
 
+async def test_image_of_an_earlier_poster_revision_does_not_outlive_the_account(
+    client, context, clock, factory, mia, album
+):
+    clock.advance(timedelta(days=7))
+    for _ in range(2):
+        await factory.create_photo(album, mia, added_at=album.created_at)
+        await generate_posters(context)
+        await upload_poster_image(client, mia, (await list_posters(client, mia))[0])
+
+    await delete_account(client, mia)
+
+    assert await list_object_keys(context.storage) == set()
+
+
 async def test_doodles_leave_other_peoples_photos(client, factory, mia, jun, album):
     photo = await factory.create_photo(album, jun)
     strokes = [await factory.create_doodle(photo, user) for user in (mia, jun)]

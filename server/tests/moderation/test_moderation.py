@@ -1,11 +1,13 @@
+import asyncio
 from uuid import uuid4
 
 import pytest
 
+from gridoodle.accounts.service import delete_user_data
 from gridoodle.moderation.models import Report
 from gridoodle.moderation.service import list_latest_reports
 from tests.support.api import get_error
-from tests.support.database import count_rows
+from tests.support.database import count_rows, wait_for_blocked_query
 
 
 async def list_blocked_names(client, user):
@@ -57,6 +59,15 @@ async def test_unblock_removes_only_that_person(client, mia, jun, sam):
 async def test_blocking_an_unknown_account_changes_nothing(client, mia):
     assert (await client.put(f"/me/blocks/{uuid4()}", headers=mia.headers)).status_code == 204
     assert await list_blocked_names(client, mia) == []
+
+
+async def test_blocking_an_account_during_its_deletion_succeeds(client, context, clock, mia, jun):
+    async with context.session_factory.begin() as session:
+        await delete_user_data(session, jun.id, clock.now())
+        block = asyncio.create_task(client.put(f"/me/blocks/{jun.id}", headers=mia.headers))
+        await wait_for_blocked_query(context)
+
+    assert (await block).status_code == 204
 
 
 async def test_user_cannot_block_themselves(client, mia):

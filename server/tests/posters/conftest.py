@@ -1,9 +1,12 @@
 from datetime import UTC, datetime
+from unittest.mock import AsyncMock
 
 import pytest
 
 from gridoodle.notifications.delivery import send_pushes
+from gridoodle.posters import cutouts
 from gridoodle.posters.generation import generate_posters
+from gridoodle.vision.schemas import Cutout
 
 
 @pytest.fixture
@@ -32,3 +35,11 @@ def run_poster_job(context, clock):
         await send_pushes(context)
 
     return run_at
+
+
+@pytest.fixture
+def create_cutout(monkeypatch):
+    cutout = Cutout.model_validate({"kind": "subject", "outline": [[0, 0], [4096, 0], [0, 4096]]})
+    mock = AsyncMock(return_value=cutout)
+    monkeypatch.setattr(cutouts, "create_cutout", mock)
+    return mock

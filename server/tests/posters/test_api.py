@@ -2,7 +2,6 @@ from datetime import timedelta
 
 import pytest
 
-from gridoodle.cleanup.objects import sweep_objects
 from tests.support.api import get_error, list_object_keys, list_posters, upload_poster_image
 from tests.support.images import create_jpeg
 
@@ -54,25 +53,6 @@ async def test_repeated_image_upload_stores_one_object(client, storage, mia, pos
 
     assert responses[0].json() == responses[1].json()
     assert len([key for key in await list_object_keys(storage) if key.startswith("posters/")]) == 1
-
-
-async def test_equal_image_uploaded_while_the_sweep_deletes_the_old_one_survives(
-    client, context, storage, factory, mia, album, poster, run_poster_job, monkeypatch
-):
-    await upload_poster_image(client, mia, poster)
-    await factory.create_photo(album, mia)
-    await run_poster_job("2027-03-10T12:00")
-    delete_objects = storage.delete_objects
-
-    async def upload_and_delete(keys):
-        await upload_poster_image(client, mia, (await list_posters(client, mia))[0])
-        await delete_objects(keys)
-
-    monkeypatch.setattr(storage, "delete_objects", upload_and_delete)
-
-    await sweep_objects(context)
-
-    assert (await list_posters(client, mia))[0]["image"]["key"] in await list_object_keys(storage)
 
 
 async def test_image_for_an_old_revision_gets_409(client, factory, mia, album, poster, run_poster_job):

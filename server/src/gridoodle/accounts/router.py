@@ -1,12 +1,9 @@
-from contextlib import suppress
-
 from fastapi import APIRouter, status
 
 from gridoodle.accounts.service import delete_user_data
 from gridoodle.auth.dependencies import CurrentUserId
-from gridoodle.cleanup.objects import delete_unreferenced_objects
+from gridoodle.cleanup.objects import try_delete_unreferenced_objects
 from gridoodle.dependencies import Context, Now
-from gridoodle.storage.base import StorageUnavailableError
 
 router = APIRouter(tags=["users"])
 
@@ -16,6 +13,4 @@ async def delete_account(user_id: CurrentUserId, context: Context, now: Now) -> 
     """Succeeds again for an account that is already deleted, so that a lost response can be retried."""
     async with context.session_factory.begin() as session:
         keys = await delete_user_data(session, user_id, now)
-    # The account is gone either way, and the sweep deletes the objects after an outage.
-    with suppress(StorageUnavailableError):
-        await delete_unreferenced_objects(context, keys)
+    await try_delete_unreferenced_objects(context, keys)

@@ -16,7 +16,7 @@ from gridoodle.links.models import DoodleLink, LinkGuest
 from gridoodle.photos.cells import compact_cells
 from gridoodle.photos.models import Photo
 from gridoodle.posters.models import Poster, PosterPhoto
-from gridoodle.posters.revisions import has_doodles_by, start_revisions
+from gridoodle.posters.revisions import select_author_poster_ids, start_revisions
 from gridoodle.users.models import User
 
 
@@ -60,13 +60,10 @@ async def lock_affected_albums(session: AsyncSession, user_id: UUID) -> Sequence
 
 
 async def detach_posters(session: AsyncSession, user_id: UUID) -> list[str | None]:
-    """Revise every poster that shows the user's doodles. Return the keys of those and of the user's own posters."""
-    shows_doodles = has_doodles_by(user_id)
-    image_keys = await session.scalars(
-        union(select(Poster.image_key).where(shows_doodles), select(Poster.image_key).where(Poster.user_id == user_id))
-    )
+    """Revise the user's posters and those that show the user's doodles. Return the object keys that this releases."""
+    poster_ids = union(select(Poster.id).where(Poster.user_id == user_id), select_author_poster_ids(user_id))
+    image_keys = await start_revisions(session, Poster.id.in_(poster_ids))
     photo_keys = await session.execute(
         select(PosterPhoto.thumbnail_key, PosterPhoto.preview_key).where(PosterPhoto.user_id == user_id)
     )
-    await start_revisions(session, shows_doodles)
     return [*image_keys, *chain.from_iterable(photo_keys)]

@@ -4,7 +4,7 @@ from sqlalchemy import ColumnElement, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from gridoodle.albums.models import Album
-from gridoodle.batches import equals_any, stream_id_batches
+from gridoodle.batches import BULK_OPTIONS, equals_any, stream_id_batches
 from gridoodle.cleanup.objects import delete_unreferenced_objects
 from gridoodle.context import AppContext
 from gridoodle.realtime.channel import SEND_PAYLOADS, Notification, NotificationKind, encode_payloads
@@ -34,7 +34,7 @@ async def record_album_changes(session: AsyncSession, albums: Sequence[Album], *
         .where(equals_any(Album.id, [album.id for album in albums]))
         .values(sequence=Album.sequence + 1, **values)
         .returning(Album.id, Album.sequence),
-        execution_options={"synchronize_session": False},
+        execution_options=BULK_OPTIONS,
     )
     notifications = [Notification(NotificationKind.CHANGE, str(album_id), sequence) for album_id, sequence in changes]
     await session.execute(SEND_PAYLOADS, {"payloads": encode_payloads(notifications)})

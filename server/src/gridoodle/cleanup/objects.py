@@ -1,6 +1,7 @@
 """Deletes stored objects that no row references."""
 
 from collections.abc import Iterable
+from contextlib import suppress
 from datetime import timedelta
 
 from sqlalchemy import select, union_all
@@ -10,6 +11,7 @@ from gridoodle.context import AppContext
 from gridoodle.exports.models import Export
 from gridoodle.photos.models import Photo
 from gridoodle.posters.models import Poster, PosterPhoto
+from gridoodle.storage.base import StorageUnavailableError
 
 # An upload writes its object before its row, so a recent object may be about to get one.
 MIN_SWEEP_AGE = timedelta(hours=24)
@@ -35,6 +37,12 @@ async def delete_unreferenced_objects(context: AppContext, keys: Iterable[str | 
             batch -= set(await session.scalars(references))
         if batch:
             await context.storage.delete_objects(sorted(batch))
+
+
+async def try_delete_unreferenced_objects(context: AppContext, keys: Iterable[str | None]) -> None:
+    """For a committed change that must not be reported as failed. After a storage outage, the sweep deletes `keys`."""
+    with suppress(StorageUnavailableError):
+        await delete_unreferenced_objects(context, keys)
 
 
 async def sweep_objects(context: AppContext) -> None:

@@ -11,7 +11,7 @@ from sqlalchemy.orm import InstrumentedAttribute
 
 from gridoodle.albums.expiry import PURGE_AGE, WARNING_AGE, WARNING_PERIOD
 from gridoodle.albums.models import Album, Membership
-from gridoodle.batches import equals_any
+from gridoodle.batches import BULK_OPTIONS, equals_any
 from gridoodle.cleanup.albums import process_albums, record_album_changes
 from gridoodle.context import AppContext
 from gridoodle.notifications.models import Notification
@@ -76,7 +76,7 @@ async def purge_originals(session: AsyncSession, albums: Sequence[Album], now: d
     is_purged_photo = equals_any(Photo.album_id, [album.id for album in albums])
     original_keys = (await session.scalars(select(Photo.original_key).where(is_purged_photo))).all()
     statement = update(Photo).where(is_purged_photo).values(original_key=None)
-    await session.execute(statement, execution_options={"synchronize_session": False})
+    await session.execute(statement, execution_options=BULK_OPTIONS)
     await record_album_changes(session, albums, originals_purged_at=now)
     return original_keys
 

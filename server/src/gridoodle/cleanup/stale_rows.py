@@ -6,6 +6,7 @@ from gridoodle.ai.models import AiJob
 from gridoodle.albums.expiry import WARNING_PERIOD
 from gridoodle.albums.models import FailedInviteAttempt
 from gridoodle.auth.models import RefreshToken
+from gridoodle.batches import BULK_OPTIONS
 from gridoodle.context import AppContext
 from gridoodle.notifications.models import Notification
 
@@ -23,4 +24,4 @@ async def delete_stale_rows(context: AppContext) -> None:
         delete(AiJob).where(AiJob.created_at <= now - AI_JOB_RETENTION),
     ):
         async with context.session_factory.begin() as session:
-            await session.execute(statement, execution_options={"synchronize_session": False})
+            await session.execute(statement, execution_options=BULK_OPTIONS)

@@ -5,6 +5,7 @@ from datetime import timedelta
 import structlog
 from sqlalchemy import and_, select, update
 
+from gridoodle.cleanup.objects import try_delete_unreferenced_objects
 from gridoodle.context import AppContext
 from gridoodle.posters.models import Poster, PosterPhoto
 from gridoodle.posters.revisions import start_revisions
@@ -56,5 +57,7 @@ async def save_cutout(context: AppContext, photo: PosterPhoto, cutout: Cutout) -
             .values(cutout=cutout.model_dump(mode="json"), cutout_due_at=None)
             .returning(PosterPhoto.poster_id)
         )
-        if poster_id is not None:
-            await start_revisions(session, and_(Poster.id == poster_id, Poster.hero_photo_id != photo.id))
+        if poster_id is None:
+            return
+        image_keys = await start_revisions(session, and_(Poster.id == poster_id, Poster.hero_photo_id != photo.id))
+    await try_delete_unreferenced_objects(context, image_keys)

@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from gridoodle.albums.models import Album
 from gridoodle.batches import equals_any, stream_id_batches, update_rows
+from gridoodle.cleanup.objects import try_delete_unreferenced_objects
 from gridoodle.context import AppContext
 from gridoodle.notifications.queue import NotificationDraft, queue_pushes
 from gridoodle.photos.models import Photo
@@ -39,11 +40,12 @@ async def generate_posters(context: AppContext) -> None:
     due_user_ids = select(PosterPhoto.user_id).where(PosterPhoto.due_at <= context.clock.now()).distinct()
     async for user_ids in stream_id_batches(context.session_factory, due_user_ids):
         async with context.session_factory.begin() as session:
-            await update_posters(session, user_ids, context.clock.now())
+            image_keys = await update_posters(session, user_ids, context.clock.now())
+        await try_delete_unreferenced_objects(context, image_keys)
 
 
-async def update_posters(session: AsyncSession, user_ids: Sequence[UUID], now: datetime) -> None:
-    """A user whom another transaction has locked stays due for the next run."""
+async def update_posters(session: AsyncSession, user_ids: Sequence[UUID], now: datetime) -> list[str]:
+    """Return the keys of the superseded images. A user whom another transaction has locked stays due."""
     locked_users = await session.execute(
         select(User.id, User.timezone)
         .where(equals_any(User.id, user_ids))
@@ -67,8 +69,7 @@ async def update_posters(session: AsyncSession, user_ids: Sequence[UUID], now: d
     if new_photos:
         changed_poster_ids |= await assign_photos(session, new_photos, now)
     await update_rows(session, PosterPhoto, [vars(photo) for photo, *_ in photos])
-    if changed_poster_ids:
-        await revise_posters(session, changed_poster_ids)
+    return await revise_posters(session, changed_poster_ids) if changed_poster_ids else []
 
 
 async def lock_due_photos(

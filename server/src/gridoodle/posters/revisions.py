@@ -1,26 +1,27 @@
-"""Rebuilds posters from their photos, with a fixed number of statements for any number of posters."""
+"""Rebuilds posters from their photos, with a fixed number of statements for any number of posters.
+
+A revision supersedes the poster's rendered image. Callers delete the returned object keys after their commit.
+"""
 
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, delete, exists, insert, or_, select, update
+from sqlalchemy import ColumnElement, Select, and_, delete, exists, insert, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
 from gridoodle.albums.models import Album, Membership
-from gridoodle.batches import equals_any
+from gridoodle.batches import BULK_OPTIONS, equals_any
 from gridoodle.doodles.models import DoodleItem
 from gridoodle.photos.models import Photo
 from gridoodle.posters.models import Poster, PosterDoodle, PosterPhoto
 from gridoodle.users.models import User
 
 RANK_ORDER = (PosterPhoto.doodle_count.desc(), PosterPhoto.added_at.desc(), PosterPhoto.id.desc())
-BULK_OPTIONS = {"synchronize_session": False}
 
 
-async def revise_posters(session: AsyncSession, poster_ids: Collection[UUID]) -> None:
+async def revise_posters(session: AsyncSession, poster_ids: Collection[UUID]) -> list[str]:
     """Choose each hero again and copy its doodles. Nothing is copied from an album that the poster's user has left."""
-    is_revised = equals_any(Poster.id, poster_ids)
     await session.execute(
         update(PosterPhoto)
         .where(equals_any(PosterPhoto.poster_id, poster_ids), Photo.id == PosterPhoto.id)
@@ -29,19 +30,29 @@ async def revise_posters(session: AsyncSession, poster_ids: Collection[UUID]) ->
         .values(doodle_count=Photo.doodle_count, crop_offset=Photo.crop_offset),
         execution_options=BULK_OPTIONS,
     )
-    hero_id = select(PosterPhoto.id).where(PosterPhoto.poster_id == Poster.id, ~PosterPhoto.is_removed)
-    await start_revisions(session, is_revised, hero_photo_id=hero_id.order_by(*RANK_ORDER).limit(1).scalar_subquery())
+    shown_photo_ids = select(PosterPhoto.id).where(PosterPhoto.poster_id == Poster.id, ~PosterPhoto.is_removed)
+    hero_id = shown_photo_ids.order_by(*RANK_ORDER).limit(1).scalar_subquery()
+    image_keys = await start_revisions(session, equals_any(Poster.id, poster_ids), hero_photo_id=hero_id)
     await copy_hero_doodles(session, poster_ids)
+    return image_keys
 
 
-async def start_revisions(session: AsyncSession, condition: ColumnElement[bool], **values: object) -> None:
-    """Invalidate the rendered images of the posters that match `condition`. The sweep deletes their objects."""
-    statement = update(Poster).where(condition).values(revision=Poster.revision + 1, image_key=None, **values)
-    await session.execute(statement, execution_options=BULK_OPTIONS)
+async def start_revisions(session: AsyncSession, condition: ColumnElement[bool], **values: object) -> list[str]:
+    """Increment the revision of the posters that match `condition`, and return the keys of their rendered images."""
+    # The lock orders this read after any upload that is setting `image_key`.
+    statement = select(Poster.id, Poster.image_key).where(condition).order_by(Poster.id).with_for_update(key_share=True)
+    image_key_by_id = dict((await session.execute(statement)).all())
+    await session.execute(
+        update(Poster)
+        .where(equals_any(Poster.id, image_key_by_id))
+        .values(revision=Poster.revision + 1, image_key=None, **values),
+        execution_options=BULK_OPTIONS,
+    )
+    return [key for key in image_key_by_id.values() if key is not None]
 
 
-def has_doodles_by(author_id: UUID) -> ColumnElement[bool]:
-    return Poster.id.in_(select(PosterDoodle.poster_id).where(PosterDoodle.author_id == author_id))
+def select_author_poster_ids(author_id: UUID) -> Select[UUID]:
+    return select(PosterDoodle.poster_id).where(PosterDoodle.author_id == author_id)
 
 
 async def copy_hero_doodles(session: AsyncSession, poster_ids: Collection[UUID]) -> None:
