@@ -1,7 +1,5 @@
-import { deleteAccount } from "@/services/api/generated";
 import { formatCount } from "@/utils/text";
 
-import { useAccount } from "./use-account";
 import { useConfirmedAction } from "./use-action";
 import { useSession } from "./use-session";
 import { useSyncStatus } from "./use-sync-status";
@@ -26,8 +24,7 @@ export function useSignOut() {
 }
 
 export function useDeleteAccount() {
-  const { eraseAccount } = useSession();
-  const { api } = useAccount();
+  const { deleteAccount } = useSession();
 
   return useConfirmedAction(
     () => ({
@@ -36,9 +33,6 @@ export function useDeleteAccount() {
         "Your photos, doodles, posters and exports are deleted for everyone. Albums you share pass to the friend who joined first. This can't be undone.",
       confirmLabel: "Delete account",
     }),
-    async () => {
-      await deleteAccount({ client: api });
-      await eraseAccount();
-    },
+    deleteAccount,
   );
 }

@@ -15,11 +15,14 @@ export interface TestNetwork extends Network {
   requests: RecordedRequest[];
   socketUrls: string[];
   sentMessages: ClientMessage[];
-  /** Replace it to delay, fail or answer a request, or to lose the response after `send`. */
+  /** Replace it to delay, fail or respond to a request, or to lose the response after `send`. */
   interceptRequest(request: RecordedRequest, send: () => Promise<Response>): Promise<Response>;
   /** Requests whose path matches wait until the returned function is called. */
   holdRequests(pathPattern: RegExp): () => void;
-  /** Asked for each incoming message. Once it returns true, that socket still sends but receives nothing. */
+  /** Requests whose path matches get status 503 until the returned function is called. */
+  failRequests(pathPattern: RegExp): () => void;
+  resetInterceptor(): void;
+  /** Called for each incoming message. Once it returns true, that socket still sends but receives nothing. */
   shouldDropMessages(): boolean;
   /** Airplane mode: the app is told, sockets close and requests fail. */
   setOnline(isOnline: boolean): void;
@@ -51,6 +54,14 @@ export function createTestNetwork(): TestNetwork {
       const { promise, resolve } = Promise.withResolvers<void>();
       network.interceptRequest = ({ path }, send) => (pathPattern.test(path) ? promise.then(send) : send());
       return resolve;
+    },
+    failRequests(pathPattern) {
+      network.interceptRequest = async ({ path }, send) =>
+        pathPattern.test(path) ? new Response("", { status: 503 }) : send();
+      return network.resetInterceptor;
+    },
+    resetInterceptor() {
+      network.interceptRequest = (_request, send) => send();
     },
     async fetch(input, init) {
       const request = new Request(input, init);

@@ -92,6 +92,10 @@ export class TestPhone {
     return this.sync.addPhoto({ albumId, sourceUri: createPhotoUri(options), source: "library" });
   }
 
+  createDraft(): Promise<string> {
+    return this.sync.createDraftPhoto({ sourceUri: createPhotoUri(), source: "card" });
+  }
+
   /** Adds a stroke that a free user may draw, and resolves with its ID. */
   async drawStroke(photoId: string): Promise<string> {
     const itemId = randomUUID();

@@ -1,53 +1,51 @@
 import { type QueryClient, replaceEqualDeep } from "@tanstack/react-query";
 import pLimit from "p-limit";
+import pRetry from "p-retry";
 
 import { type AuthenticatedApi, createAuthenticatedApi } from "@/services/api/client";
 import { getErrorCode } from "@/services/api/errors";
-import { getMe, registerPushToken, updateMe, type UpdateUserRequest } from "@/services/api/generated";
+import { deleteAccount, getMe, registerPushToken, updateMe, type UpdateUserRequest } from "@/services/api/generated";
 import { listExportsQueryKey } from "@/services/api/generated/@tanstack/react-query.gen";
 import type { User } from "@/services/api/types";
 import type { Session } from "@/services/auth/session";
 import { runInBackground } from "@/services/background-task";
-import { Database } from "@/services/database/database";
 import { type KeyValues, openKeyValues } from "@/services/database/key-values";
 import { IMAGE_CACHE_MIGRATIONS, ImageCache } from "@/services/images/image-cache";
 import { PendingFiles } from "@/services/images/pending-files";
-import type { FilePath } from "@/services/interfaces/files";
 import type { Services } from "@/services/interfaces/services";
 import { Connectivity } from "@/services/sync/connectivity";
 import { openLocalStore } from "@/services/sync/local-store";
 import { startSyncClient, type SyncClient } from "@/services/sync/sync-client";
 import { createViews } from "@/services/sync/views";
 
+import { type AccountStorage, openAccountStorage } from "./account-storage";
 import { openQueryClient } from "./query-client";
 
 const PUSH_TOKEN_KEY = "pushToken";
+const DELETION_RETRY_OPTIONS = { retries: 2, minTimeout: 250 };
 
 /** Everything that belongs to one signed-in user. Each account has its own database, directories and query cache. */
-export interface Account extends AuthenticatedApi {
+export interface Account extends AuthenticatedApi, AccountStorage {
   userId: string;
   sync: SyncClient;
   images: ImageCache;
-  database: Database;
   keyValues: KeyValues;
   queryClient: QueryClient;
-  fileDirectory: FilePath;
-  cacheDirectory: FilePath;
   /** Sends the phone's timezone and stores the current user, including the tier. */
   refreshUser(): Promise<void>;
   updateUser(fields: UpdateUserRequest): Promise<void>;
   registerPushToken(token: string): Promise<void>;
   /** The last token given to `registerPushToken`, also in an earlier launch. Needs no network. */
   getPushToken(): Promise<string | null>;
+  /** Resolves once the server has deleted the account. After a rejection, it may still have done so. */
+  requestDeletion(): Promise<void>;
   close(): void;
-  eraseData(): Promise<void>;
 }
 
 export async function openAccount(services: Services, session: Session): Promise<Account> {
   const userId = session.getUser().id;
-  const fileDirectory: FilePath = `documents/accounts/${userId}`;
-  const cacheDirectory: FilePath = `cache/accounts/${userId}`;
-  const database = new Database(await services.openDatabase(`account-${userId}.db`));
+  const storage = await openAccountStorage(services, userId);
+  const { database, fileDirectory, cacheDirectory } = storage;
   await database.migrate("images", IMAGE_CACHE_MIGRATIONS);
   const keyValues = await openKeyValues(database);
   const queryClient = await openQueryClient(database);
@@ -73,7 +71,7 @@ export async function openAccount(services: Services, session: Session): Promise
       ),
   });
 
-  // One request at a time, so that an older response never replaces a newer tier or setting.
+  // One request at a time, so that an older response never replaces a newer tier, setting or deletion request.
   const runInOrder = pLimit(1);
 
   function saveUser(sendRequest: () => Promise<{ data: User }>): Promise<void> {
@@ -108,16 +106,14 @@ export async function openAccount(services: Services, session: Session): Promise
   connectivity.resumeWork();
 
   return {
+    ...storage,
     userId,
     api,
     uploadFile,
     sync,
     images,
-    database,
     keyValues,
     queryClient,
-    fileDirectory,
-    cacheDirectory,
     refreshUser,
     updateUser,
     async registerPushToken(token) {
@@ -125,14 +121,14 @@ export async function openAccount(services: Services, session: Session): Promise
       await registerPushToken({ client: api, body: { token } });
     },
     getPushToken: () => keyValues.getValue<string>(PUSH_TOKEN_KEY),
+    requestDeletion: () =>
+      runInOrder(async () => {
+        await session.recordDeletionRequest();
+        await pRetry(() => deleteAccount({ client: api }), DELETION_RETRY_OPTIONS);
+      }),
     close() {
       sync.close();
       queryClient.clear();
-    },
-    async eraseData() {
-      await database.eraseTables();
-      await services.files.deletePath(fileDirectory);
-      await services.files.deletePath(cacheDirectory);
     },
   };
 }

@@ -3,12 +3,13 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import { AppError } from "@/services/api/errors";
 import type { Credentials } from "@/services/api/types";
 import { PendingLogouts } from "@/services/auth/pending-logouts";
-import { loadCredentials, requestCredentials, Session } from "@/services/auth/session";
-import { runInBackground } from "@/services/background-task";
+import { deleteCredentials, loadCredentials, requestCredentials, Session } from "@/services/auth/session";
+import { ignoreFailure, runInBackground } from "@/services/background-task";
 import type { Unsubscribe } from "@/services/interfaces/network";
 import type { Services } from "@/services/interfaces/services";
 
 import { type Account, openAccount } from "./account";
+import { openAccountStorage } from "./account-storage";
 
 export interface SessionState {
   status: "loading" | "signedOut" | "signedIn";
@@ -20,8 +21,8 @@ export interface SessionState {
   signIn(): Promise<void>;
   /** Works offline, and then revokes the tokens later. The account's data and outbox stay for its next sign-in. */
   signOut(): Promise<void>;
-  /** For after `DELETE /me`: signs out and erases the account's local data. */
-  eraseAccount(): Promise<void>;
+  /** Deletes the account, signs out and erases the local data. Without a response, the next contact with the server decides. */
+  deleteAccount(): Promise<void>;
   /** Stops all network activity without signing out. */
   close(): void;
 }
@@ -30,24 +31,38 @@ export type SessionStore = StoreApi<SessionState>;
 
 export function createSessionStore(services: Services): SessionStore {
   return createStore<SessionState>((setState, getState) => {
-    const pendingLogouts = new PendingLogouts(services);
+    const pendingLogouts = new PendingLogouts(services, async (userId) =>
+      (await openAccountStorage(services, userId)).eraseData(),
+    );
     let stopSendingLogouts: Unsubscribe | null = null;
     let session: Session | null = null;
+    let storageCleanup = Promise.resolve();
 
     async function startSession(credentials: Credentials | null): Promise<void> {
       stopSendingLogouts ??= pendingLogouts.startSending();
       if (credentials !== null) {
-        session = new Session(services, credentials, () => runInBackground(endSession()));
+        session = new Session(services, credentials, (reason) => runInBackground(endSession(reason)));
         setState({ account: await openAccount(services, session), status: "signedIn" });
       }
     }
 
-    async function endSession(): Promise<void> {
-      const deletion = session?.deleteCredentials();
-      session = null;
-      getState().account?.close();
-      setState({ status: "signedOut" });
-      await deletion;
+    function endSession({ isAccountDeleted }: { isAccountDeleted: boolean }): Promise<void> {
+      if (session !== null) {
+        session.close();
+        session = null;
+        getState().account?.close();
+        setState({ status: "signedOut" });
+        storageCleanup = cleanUpStorage(isAccountDeleted);
+      }
+      return storageCleanup;
+    }
+
+    /** The credentials go last, so that a launch after an interrupted erasure finds them refused and erases again. */
+    async function cleanUpStorage(isAccountDeleted: boolean): Promise<void> {
+      if (isAccountDeleted) {
+        await getState().account?.eraseData();
+      }
+      await deleteCredentials(services);
     }
 
     return {
@@ -62,9 +77,10 @@ export function createSessionStore(services: Services): SessionStore {
       },
       async signIn() {
         try {
+          await ignoreFailure(storageCleanup);
           const credentials = await requestCredentials(services);
           if (credentials !== null) {
-            await pendingLogouts.keepPushToken(credentials.user.id);
+            await pendingLogouts.recordSignIn(credentials.user.id);
           }
           await startSession(credentials);
         } catch (cause) {
@@ -74,18 +90,15 @@ export function createSessionStore(services: Services): SessionStore {
       async signOut() {
         const { account } = getState();
         if (session && account) {
-          const refreshToken = session.getRefreshToken();
-          await pendingLogouts.addLogout({
-            userId: account.userId,
-            refreshToken,
-            pushToken: await account.getPushToken(),
-          });
+          const { refreshToken, deletionRequestedAt } = session.getCredentials();
+          const pushToken = await account.getPushToken();
+          await pendingLogouts.addLogout({ userId: account.userId, refreshToken, pushToken, deletionRequestedAt });
         }
-        await endSession();
+        await endSession({ isAccountDeleted: false });
       },
-      async eraseAccount() {
-        await endSession();
-        await getState().account?.eraseData();
+      async deleteAccount() {
+        await getState().account?.requestDeletion();
+        await endSession({ isAccountDeleted: true });
       },
       close() {
         stopSendingLogouts?.();

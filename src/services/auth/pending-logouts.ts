@@ -1,16 +1,18 @@
 import pLimit from "p-limit";
 
 import { createApiClient } from "@/services/api/client";
-import { isRefusal } from "@/services/api/errors";
-import { logout, type LogoutRequest } from "@/services/api/generated";
+import { getErrorCode, isRefusal } from "@/services/api/errors";
+import { logout, type LogoutRequest, refreshSession } from "@/services/api/generated";
 import { runInBackground } from "@/services/background-task";
 import type { Unsubscribe } from "@/services/interfaces/network";
 import type { Services } from "@/services/interfaces/services";
 import { Backoff } from "@/services/sync/backoff";
 
+import { type DeletionRequest, isDeletionExpected } from "./deletion-request";
+
 const STORAGE_KEY = "pendingLogouts";
 
-interface PendingLogout extends LogoutRequest {
+interface PendingLogout extends LogoutRequest, DeletionRequest {
   userId: string;
 }
 
@@ -22,7 +24,10 @@ export class PendingLogouts {
   private canSend = false;
   private isSending = false;
 
-  constructor(private readonly services: Services) {}
+  constructor(
+    private readonly services: Services,
+    private readonly onAccountDeleted: (userId: string) => Promise<void>,
+  ) {}
 
   /** Sends the stored logouts whenever the phone has a network, until the returned function is called. */
   startSending(): Unsubscribe {
@@ -42,13 +47,9 @@ export class PendingLogouts {
     this.resumeSending();
   }
 
-  /** For a user who signs in again: a late logout would delete the push token that the new session registers. */
-  keepPushToken(userId: string): Promise<void> {
-    return this.runRequest(() =>
-      this.updateLogouts((logouts) =>
-        logouts.map((other) => (other.userId === userId ? { ...other, pushToken: null } : other)),
-      ),
-    );
+  /** The account exists, and a late logout must not delete the push token that its new session registers. */
+  recordSignIn(userId: string): Promise<void> {
+    return this.runRequest(() => this.updateUserLogouts(userId, { pushToken: null, deletionRequestedAt: undefined }));
   }
 
   private resumeSending(): void {
@@ -70,7 +71,11 @@ export class PendingLogouts {
   }
 
   private async sendFirstLogout(): Promise<void> {
-    const [{ refreshToken, pushToken }] = (await this.readLogouts()) as [PendingLogout];
+    const [pendingLogout] = (await this.readLogouts()) as [PendingLogout];
+    if (isDeletionExpected(pendingLogout, this.services.getCurrentTime())) {
+      await this.resolveDeletionRequest(pendingLogout);
+    }
+    const { refreshToken, pushToken } = pendingLogout;
     try {
       await logout({ client: createApiClient(this.services), body: { refreshToken, pushToken } });
     } catch (error) {
@@ -79,6 +84,27 @@ export class PendingLogouts {
       }
     }
     await this.updateLogouts((logouts) => logouts.slice(1));
+  }
+
+  /** Precedes the logout, after which the token is refused whether or not the account exists. */
+  private async resolveDeletionRequest({ userId, refreshToken }: PendingLogout): Promise<void> {
+    try {
+      await refreshSession({ client: createApiClient(this.services), body: { refreshToken } });
+    } catch (error) {
+      if (getErrorCode(error) !== "invalid_refresh_token") {
+        throw error;
+      }
+      await this.onAccountDeleted(userId);
+    }
+    await this.updateUserLogouts(userId, { deletionRequestedAt: undefined });
+  }
+
+  private updateUserLogouts(userId: string, fields: Partial<PendingLogout>): Promise<void> {
+    return this.updateLogouts((logouts) =>
+      logouts.map((pendingLogout) =>
+        pendingLogout.userId === userId ? { ...pendingLogout, ...fields } : pendingLogout,
+      ),
+    );
   }
 
   private async readLogouts(): Promise<PendingLogout[]> {
