@@ -71,16 +71,15 @@ export function useChooseFromLibrary({ albumId, cellIndex }: CellParams) {
   });
 }
 
-/** A captured photo exists nowhere else, so it is kept as refused if the album filled up or went away meanwhile. */
+/** If the album can no longer take the photo, the user is asked to choose another one. */
 export function useAddCapturedPhoto({ albumId, cellIndex }: CellParams) {
   const { sync } = useAccount();
   return useAction(async (sourceUri: string) => {
-    const album = sync.getAlbum(albumId);
-    if (album && album.photoCount < MAX_PHOTO_COUNT) {
-      await sync.addPhoto({ albumId, sourceUri, source: "camera", cellIndex });
+    const photoId = await sync.addCapturedPhoto({ albumId, sourceUri, source: "camera", cellIndex });
+    if (sync.findPhoto(photoId)?.kind === "album") {
       navigateBack();
     } else {
-      router.replace(`/keep/${await sync.addRefusedPhoto({ albumId, sourceUri, source: "camera" })}`);
+      router.replace(`/keep/${photoId}`);
     }
   });
 }

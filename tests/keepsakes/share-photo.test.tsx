@@ -1,5 +1,4 @@
 import { screen } from "@testing-library/react-native";
-import { createPhotoUri } from "@tests/support/images";
 import { createSignedInPhone, type TestPhone } from "@tests/support/phone";
 import { pressButton } from "@tests/support/press";
 import { renderScreen } from "@tests/support/render";
@@ -29,7 +28,7 @@ async function createAlbumPhoto({ isPremium = false, width = 64, height = 48 } =
 
 async function openDraftSheet() {
   const phone = await createSignedInPhone(server);
-  const photoId = await phone.sync.createDraftPhoto({ sourceUri: createPhotoUri(), source: "card" });
+  const photoId = await phone.createDraft();
   await openSheet(phone, photoId);
   return { phone, photoId, ...phone.services };
 }

@@ -1,11 +1,13 @@
 import { screen } from "@testing-library/react-native";
 import { createStrokeData } from "@tests/support/doodle-data";
+import { createPhotoUri } from "@tests/support/images";
 import { setUpTestServer } from "@tests/support/server";
 import { waitUntil } from "@tests/support/wait-until";
 import { router as navigation } from "expo-router";
 import { createGestureController } from "react-native-gesture-handler/jest-utils";
 
 import { getAlbumDoodles, listAlbums } from "@/services/api/generated";
+import { createCardDraft } from "@/services/replay/card-drafts";
 import { keepInReplayAlbum } from "@/services/replay/replay-album";
 
 import { createAsset } from "./library-fixture";
@@ -169,4 +171,16 @@ test("a cloud-only card that fails to download stays open and can be retried", a
   await runAccessibilityAction(SEALED_CARD, "activate");
   await pressButton(/Retry$/);
   expect(phone.sync.findPhoto(await waitForPhotoId(router))).toMatchObject({ kind: "draft" });
+});
+
+test("an opening that is killed before the card is written leaves no operation or file", async () => {
+  const { phone } = await createReplayPhone(server, { assets: [] });
+  const cards = { getCopiedCards: async () => [], setPhotoId: jest.fn(() => new Promise(() => {})) };
+  void createCardDraft(phone.sync, cards, { day: "2027-01-10" }, createPhotoUri());
+  await waitUntil(() => expect(cards.setPhotoId).toHaveBeenCalled());
+
+  await phone.restart();
+
+  expect(phone.sync.getState().outbox).toEqual([]);
+  expect(await phone.listPendingFiles()).toEqual([]);
 });

@@ -1,6 +1,9 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { createPhotoUri } from "@tests/support/images";
 import { setUpTestServer } from "@tests/support/server";
 import { waitUntil } from "@tests/support/wait-until";
+
+import { importPhoto } from "@/services/replay/replay-album";
 
 import { createAsset } from "./library-fixture";
 import { createReplayPhone, pressButton, renderReplay } from "./render-replay";
@@ -162,4 +165,16 @@ describe("the library grid for limited access", () => {
     await screen.findByRole("button", { name: "Add 1 photo" });
     expect(phone.services.feedback.toasts).toEqual([{ kind: "error", title: "Album is full (16 photos)." }]);
   });
+});
+
+test("an import that is killed before its album exists leaves no operation or file", async () => {
+  const { phone } = await createReplayPhone(server, { assets: [] });
+  const resolveAlbumId = jest.fn(() => new Promise(() => {}));
+  void importPhoto(phone.account, createPhotoUri(), resolveAlbumId);
+  await waitUntil(() => expect(resolveAlbumId).toHaveBeenCalled());
+
+  await phone.restart();
+
+  expect(phone.sync.getState().outbox).toEqual([]);
+  expect(await phone.listPendingFiles()).toEqual([]);
 });

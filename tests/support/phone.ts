@@ -92,8 +92,10 @@ export class TestPhone {
     return this.sync.addPhoto({ albumId, sourceUri: createPhotoUri(options), source: "library" });
   }
 
-  createDraft(): Promise<string> {
-    return this.sync.createDraftPhoto({ sourceUri: createPhotoUri(), source: "card" });
+  async createDraft(): Promise<string> {
+    const photo = await this.sync.convertPhoto({ sourceUri: createPhotoUri(), source: "card" });
+    await this.sync.addConvertedPhoto(photo, null);
+    return photo.photoId;
   }
 
   /** Adds a stroke that a free user may draw, and resolves with its ID. */

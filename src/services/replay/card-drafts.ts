@@ -1,11 +1,9 @@
-import type { Account } from "@/services/account/account";
+import type { SyncClient } from "@/services/sync/sync-client";
 
 import type { DailyCard, DailyCards } from "./daily-cards";
 
-type Sync = Account["sync"];
-
 /** Null unless the photo is a draft. A kept photo that the server refused is not one: it waits among the unsent work. */
-export function countDraftDoodles(sync: Sync, photoId: string | null): number | null {
+export function countDraftDoodles(sync: SyncClient, photoId: string | null): number | null {
   if (photoId === null || sync.findPhoto(photoId)?.kind !== "draft") {
     return null;
   }
@@ -15,7 +13,7 @@ export function countDraftDoodles(sync: Sync, photoId: string | null): number | 
 
 /** Copies the card's photo into a local draft, and discards the drafts of earlier cards that have no doodles. */
 export async function createCardDraft(
-  sync: Sync,
+  sync: SyncClient,
   cards: DailyCards,
   card: DailyCard,
   sourceUri: string,
@@ -26,7 +24,9 @@ export async function createCardDraft(
       await cards.setPhotoId(day, null);
     }
   }
-  const photoId = await sync.createDraftPhoto({ sourceUri, source: "card" });
-  await cards.setPhotoId(card.day, photoId);
-  return photoId;
+  const photo = await sync.convertPhoto({ sourceUri, source: "card" });
+  // Only its card leads to a draft, so the card is written first. A card whose draft is missing creates another.
+  await cards.setPhotoId(card.day, photo.photoId);
+  await sync.addConvertedPhoto(photo, null);
+  return photo.photoId;
 }

@@ -26,12 +26,7 @@ export async function importPhoto(
   sourceUri: string,
   resolveAlbumId: () => Promise<string>,
 ): Promise<string> {
-  const photoId = await sync.createDraftPhoto({ sourceUri, source: "replay" });
-  try {
-    await sync.moveToAlbum(photoId, await resolveAlbumId());
-  } catch (error) {
-    await sync.discardDraft(photoId);
-    throw error;
-  }
-  return photoId;
+  const photo = await sync.convertPhoto({ sourceUri, source: "replay" });
+  await sync.addConvertedPhoto(photo, await resolveAlbumId());
+  return photo.photoId;
 }

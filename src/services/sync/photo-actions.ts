@@ -1,5 +1,6 @@
 import { AppError } from "@/services/api/errors";
 import type { PhotoSource } from "@/services/api/types";
+import type { PendingPhotoFiles } from "@/services/images/pending-files";
 import { MAX_PHOTO_COUNT } from "@/utils/grid-layout";
 
 import { editOutbox, updateEntries } from "./changes";
@@ -15,13 +16,18 @@ interface PhotoImport {
   cellIndex?: number;
 }
 
+/** A photo whose files are on the phone. Unless it is added, the next launch deletes them. */
+export type ConvertedPhoto = Omit<PhotoImport, "sourceUri"> & PendingPhotoFiles & { photoId: string };
+
 export interface PhotoActions {
   /** Resolves with the photo's ID. */
   addPhoto(photo: PhotoImport & { albumId: string }): Promise<string>;
-  /** For a photo that exists nowhere else and that its album cannot take: lists it as refused. Resolves with its ID. */
-  addRefusedPhoto(photo: PhotoImport & { albumId: string }): Promise<string>;
-  /** The photo and its doodles cause no request until `moveToAlbum`. Resolves with the photo's ID. */
-  createDraftPhoto(photo: PhotoImport): Promise<string>;
+  /** For a photo that exists nowhere else: lists it as refused if its album cannot take it. Resolves with its ID. */
+  addCapturedPhoto(photo: PhotoImport & { albumId: string }): Promise<string>;
+  /** The first step of an import whose caller has to act between the conversion and the outbox write. */
+  convertPhoto(photo: PhotoImport): Promise<ConvertedPhoto>;
+  /** With `albumId` null, the photo is a draft: it and its doodles cause no request until `moveToAlbum`. */
+  addConvertedPhoto(photo: ConvertedPhoto, albumId: string | null): Promise<void>;
   /** Queues a draft or a refused photo, with its doodles. Does nothing for a photo that is already in an album. */
   moveToAlbum(photoId: string, albumId: string): Promise<void>;
   /** Does nothing for a photo that is already in an album. */
@@ -63,19 +69,21 @@ export function createPhotoActions(context: SyncContext): PhotoActions {
     }
   }
 
-  async function importPhoto(
-    albumId: string | null,
-    { sourceUri, source, cellIndex }: PhotoImport,
-    refusalCode: string | null = null,
-  ): Promise<string> {
+  async function convertPhoto({ sourceUri, source, cellIndex }: PhotoImport): Promise<ConvertedPhoto> {
     const photoId = services.createUuid();
-    const { original, ...files } = await pendingFiles.importPhoto(photoId, sourceUri);
+    return { photoId, source, cellIndex, ...(await pendingFiles.importPhoto(photoId, sourceUri)) };
+  }
+
+  function enqueuePhoto(
+    { original, ...photo }: ConvertedPhoto,
+    albumId: string | null,
+    refusalCode: string | null = null,
+  ): Promise<void> {
     const entries = createEntries(context, [
-      { kind: "addPhoto", albumId, photoId, source, cellIndex, ...files },
-      { kind: "uploadOriginal", albumId, photoId, original },
+      { kind: "addPhoto", albumId, ...photo },
+      { kind: "uploadOriginal", albumId, photoId: photo.photoId, original },
     ]).map((entry) => (entry.kind === "addPhoto" ? { ...entry, refusalCode } : entry));
-    await store.commitOptimistically([editOutbox([], entries)]);
-    return photoId;
+    return store.commitOptimistically([editOutbox([], entries)]);
   }
 
   async function discardDraft(photoId: string): Promise<void> {
@@ -95,13 +103,25 @@ export function createPhotoActions(context: SyncContext): PhotoActions {
 
   return {
     discardDraft,
-    async addPhoto({ albumId, ...photo }) {
+    convertPhoto,
+    async addPhoto({ albumId, ...photoImport }) {
       // If the album fills during the conversion, the server refuses the photo and the outbox keeps it.
       ensureAlbumAcceptsPhoto(albumId);
-      return importPhoto(albumId, photo);
+      const photo = await convertPhoto(photoImport);
+      await enqueuePhoto(photo, albumId);
+      return photo.photoId;
     },
-    addRefusedPhoto: ({ albumId, ...photo }) => importPhoto(albumId, photo, getRefusalCode(albumId)),
-    createDraftPhoto: (photo) => importPhoto(null, photo),
+    async addCapturedPhoto({ albumId, ...photoImport }) {
+      const photo = await convertPhoto(photoImport);
+      await enqueuePhoto(photo, albumId, getRefusalCode(albumId));
+      return photo.photoId;
+    },
+    async addConvertedPhoto(photo, albumId) {
+      if (albumId !== null) {
+        ensureAlbumAcceptsPhoto(albumId);
+      }
+      await enqueuePhoto(photo, albumId);
+    },
     async moveToAlbum(photoId, albumId) {
       requirePhoto(context, photoId);
       const entries = getPhotoEntries(context, photoId);

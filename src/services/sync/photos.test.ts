@@ -53,10 +53,20 @@ test("a captured photo whose album is gone is listed as refused after a restart"
   const { id: albumId } = await phone.createAlbum();
   await phone.sync.deleteAlbum(albumId);
 
-  const id = await phone.sync.addRefusedPhoto({ albumId, sourceUri: createPhotoUri(), source: "camera" });
+  const id = await phone.sync.addCapturedPhoto({ albumId, sourceUri: createPhotoUri(), source: "camera" });
   await phone.restart();
 
   expect(phone.sync.getStatus().refusedOperations).toMatchObject([{ code: "album_not_found", photo: { id } }]);
+});
+
+test("a captured photo whose album has become read-only is kept as refused", async () => {
+  const phone = await createSignedInPhone(server);
+  const { id: albumId } = await phone.createAlbum();
+  await phone.sync.saveAlbum({ ...phone.sync.getState().albums.get(albumId), state: "originalsPurged" });
+
+  const id = await phone.sync.addCapturedPhoto({ albumId, sourceUri: createPhotoUri(), source: "camera" });
+
+  expect(phone.sync.getStatus().refusedOperations).toMatchObject([{ code: "album_read_only", photo: { id } }]);
 });
 
 test("the photo of a refused album is kept with its doodles", async () => {
@@ -205,7 +215,7 @@ test("an album whose request keeps failing blocks no other album", async () => {
 
 test("a draft and its doodles cause no request until they are moved to an album", async () => {
   const phone = await createSignedInPhone(server);
-  const photoId = await phone.sync.createDraftPhoto({ sourceUri: createPhotoUri(), source: "card" });
+  const photoId = await phone.createDraft();
   const itemId = await phone.drawStroke(photoId);
   await phone.restart();
   const album = await phone.createAlbum();
@@ -221,7 +231,7 @@ test("a draft and its doodles cause no request until they are moved to an album"
 
 test("a doodle that was deleted from a draft is never sent", async () => {
   const phone = await createSignedInPhone(server);
-  const photoId = await phone.sync.createDraftPhoto({ sourceUri: createPhotoUri(), source: "card" });
+  const photoId = await phone.createDraft();
   await phone.sync.deleteDoodle({ photoId, itemId: await phone.drawStroke(photoId) });
   const itemId = await phone.drawStroke(photoId);
 
@@ -233,7 +243,7 @@ test("a doodle that was deleted from a draft is never sent", async () => {
 
 test("discarding a draft deletes its doodles and files", async () => {
   const phone = await createSignedInPhone(server);
-  const photoId = await phone.sync.createDraftPhoto({ sourceUri: createPhotoUri(), source: "card" });
+  const photoId = await phone.createDraft();
   await phone.drawStroke(photoId);
 
   await phone.sync.discardDraft(photoId);
