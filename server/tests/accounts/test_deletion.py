@@ -16,7 +16,15 @@ from gridoodle.photos.models import Photo
 from gridoodle.posters.generation import generate_posters
 from gridoodle.storage.base import StorageUnavailableError
 from gridoodle.users.models import User
-from tests.support.api import get_error, list_object_keys, list_posters, upload_export, upload_poster_image
+from tests.support.api import (
+    get_error,
+    list_object_keys,
+    list_posters,
+    refresh_session,
+    sign_in,
+    upload_export,
+    upload_poster_image,
+)
 from tests.support.database import count_rows, wait_for_blocked_query
 
 
@@ -146,13 +154,12 @@ async def test_member_and_guest_sockets_close(client, factory, sockets, mia, jun
 
 
 async def test_access_and_refresh_tokens_stop_working(client, google, mia):
-    id_token = google.create_id_token(subject="mia", name="Mia")
-    refresh_token = (await client.post("/auth/google", json={"idToken": id_token})).json()["refreshToken"]
+    refresh_token = (await sign_in(client, google))["refreshToken"]
 
     await delete_account(client, mia)
 
     assert (await client.get("/me", headers=mia.headers)).status_code == 401
-    assert (await client.post("/auth/refresh", json={"refreshToken": refresh_token})).status_code == 401
+    assert (await refresh_session(client, refresh_token)).status_code == 401
 
 
 async def test_repeated_request_succeeds(client, mia, album):
@@ -182,12 +189,11 @@ async def test_photo_added_while_the_deletion_waits_is_deleted_too(client, conte
 
 
 async def test_refresh_during_the_deletion_is_refused_without_a_deadlock(client, context, clock, google, mia):
-    id_token = google.create_id_token(subject="mia", name="Mia")
-    refresh_token = (await client.post("/auth/google", json={"idToken": id_token})).json()["refreshToken"]
+    refresh_token = (await sign_in(client, google))["refreshToken"]
 
     async with context.session_factory.begin() as session:
         await session.execute(select(User).where(User.id == mia.id).with_for_update())
-        refresh = asyncio.create_task(client.post("/auth/refresh", json={"refreshToken": refresh_token}))
+        refresh = asyncio.create_task(refresh_session(client, refresh_token))
         await wait_for_blocked_query(context)
         await delete_user_data(session, mia.id, clock.now())
 

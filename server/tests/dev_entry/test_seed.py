@@ -4,7 +4,7 @@ import pytest
 
 from dev.samples.catalog import list_samples
 from dev.seed.service import seed_once
-from tests.support.api import list_object_keys
+from tests.support.api import create_auth_headers, list_object_keys, sign_in
 from tests.support.images import create_jpeg
 
 
@@ -16,18 +16,18 @@ def samples(tmp_path):
 
 
 @pytest.fixture
-def get_as(client, google):
-    async def get(subject, path):
-        session = await client.post("/auth/google", json={"idToken": google.create_id_token(subject, subject)})
-        return (await client.get(path, headers={"Authorization": f"Bearer {session.json()['accessToken']}"})).json()
+def get_json(client, google):
+    async def get_json_as_user(subject, path):
+        headers = create_auth_headers((await sign_in(client, google, subject))["accessToken"])
+        return (await client.get(path, headers=headers)).json()
 
-    return get
+    return get_json_as_user
 
 
-async def test_default_seed_shows_albums_a_shared_photo_and_a_poster(context, get_as):
+async def test_default_seed_shows_albums_a_shared_photo_and_a_poster(context, get_json):
     await seed_once(context, list_samples(None))
 
-    albums = (await get_as("jun", "/albums"))["items"]
+    albums = (await get_json("jun", "/albums"))["items"]
     assert [(album["title"], album["photoCount"], album["expiresAt"]) for album in albums] == [
         ("Coast road", 5, None),
         ("Space camp", 4, None),
@@ -35,26 +35,26 @@ async def test_default_seed_shows_albums_a_shared_photo_and_a_poster(context, ge
         ("Slow Sundays", 3, "2027-03-08T12:00:00Z"),
     ]
     assert all(photo["doodleCount"] > 0 for album in albums for photo in album["photos"])
-    assert len(await get_as("mia", "/shared-photos")) == 1
-    assert [poster["weekStart"] for poster in (await get_as("mia", "/posters"))["items"]] == ["2027-02-22"]
-    assert (await get_as("noor", "/albums"))["items"] == []
+    assert len(await get_json("mia", "/shared-photos")) == 1
+    assert [poster["weekStart"] for poster in (await get_json("mia", "/posters"))["items"]] == ["2027-02-22"]
+    assert (await get_json("noor", "/albums"))["items"] == []
 
 
-async def test_photo_directory_replaces_the_built_in_samples(context, samples, get_as):
+async def test_photo_directory_replaces_the_built_in_samples(context, samples, get_json):
     await seed_once(context, samples)
 
-    albums = (await get_as("mia", "/albums"))["items"]
+    albums = (await get_json("mia", "/albums"))["items"]
 
     assert {(photo["width"], photo["height"]) for album in albums for photo in album["photos"]} == {(30, 90)}
 
 
-async def test_second_start_changes_nothing(context, samples, get_as):
+async def test_second_start_changes_nothing(context, samples, get_json):
     await seed_once(context, samples)
-    albums = await get_as("mia", "/albums")
+    albums = await get_json("mia", "/albums")
 
     await seed_once(context, samples)
 
-    assert await get_as("mia", "/albums") == albums
+    assert await get_json("mia", "/albums") == albums
 
 
 async def test_images_are_stored_again_for_a_database_that_outlived_them(context, storage, samples):

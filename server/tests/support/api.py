@@ -9,6 +9,24 @@ def get_error(response):
     return response.status_code, response.json()["code"]
 
 
+def create_auth_headers(access_token):
+    return {"Authorization": f"Bearer {access_token}"}
+
+
+async def sign_in(client, google, subject="mia"):
+    """Return the body of the session response."""
+    response = await client.post("/auth/google", json={"idToken": google.create_id_token(subject, subject.title())})
+    return response.raise_for_status().json()
+
+
+async def refresh_session(client, refresh_token):
+    return await client.post("/auth/refresh", json={"refreshToken": refresh_token})
+
+
+async def register_push_token(client, access_token, token):
+    return await client.put("/me/push-tokens", json={"token": token}, headers=create_auth_headers(access_token))
+
+
 async def get_album(client, user, album):
     response = await client.get(f"/albums/{album.id}", headers=user.headers)
     return response.raise_for_status().json()

@@ -7,6 +7,7 @@ from sqlalchemy import func, inspect, select
 
 from gridoodle.albums.invite_codes import generate_invite_code
 from gridoodle.albums.models import Album, Membership
+from gridoodle.auth.refresh_tokens import start_family
 from gridoodle.auth.tokens import create_access_token
 from gridoodle.context import AppContext
 from gridoodle.doodles.models import DoodleItem
@@ -14,6 +15,7 @@ from gridoodle.links.models import DoodleLink, LinkGuest
 from gridoodle.notifications.models import PushToken
 from gridoodle.photos.models import Photo, PhotoSource
 from gridoodle.users.models import User
+from tests.support.api import create_auth_headers
 from tests.support.database import count_rows, update_row
 from tests.support.doodles import build_stroke
 from tests.support.images import create_jpeg, decode_image
@@ -24,15 +26,18 @@ class SignedInUser:
     """A user whose token is valid at the clock's current time."""
 
     id: UUID
+    family_id: UUID
     context: AppContext
 
     @property
     def access_token(self):
-        return create_access_token(self.context.settings, self.id, self.context.clock.now())
+        return create_access_token(
+            self.context.settings, user_id=self.id, family_id=self.family_id, now=self.context.clock.now()
+        )
 
     @property
     def headers(self):
-        return {"Authorization": f"Bearer {self.access_token}"}
+        return create_auth_headers(self.access_token)
 
 
 @dataclass(frozen=True)
@@ -57,8 +62,11 @@ class Factory:
         if is_premium:
             defaults |= {"premium_since": now, "premium_until": now + timedelta(days=365)}
         user = User(display_name=name, **defaults | columns)
-        await self.add_rows(user)
-        return SignedInUser(user.id, self.context)
+        async with self.context.session_factory.begin() as session:
+            session.add(user)
+            await session.flush()
+            family_id = start_family(session, user.id, now).family_id
+        return SignedInUser(user.id, family_id, self.context)
 
     async def create_album(self, owner, *, members=(), **columns):
         now = self.context.clock.now()
@@ -112,7 +120,8 @@ class Factory:
         return item
 
     async def create_push_token(self, user, token="ExponentPushToken[phone]"):
-        await self.add_rows(PushToken(token=token, user_id=user.id, registered_at=self.context.clock.now()))
+        now = self.context.clock.now()
+        await self.add_rows(PushToken(token=token, user_id=user.id, family_id=user.family_id, registered_at=now))
 
     async def create_link(self, photo, creator, *, guests=()):
         now = self.context.clock.now()

@@ -13,8 +13,10 @@ from uuid import UUID, uuid4
 from sqlalchemy import delete, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from gridoodle.auth.errors import InvalidTokenError
 from gridoodle.auth.models import RefreshToken
 from gridoodle.database import acquire_transaction_lock
+from gridoodle.notifications.models import PushToken
 from gridoodle.users.models import User
 
 REFRESH_TOKEN_LIFETIME = timedelta(days=180)
@@ -23,6 +25,7 @@ REFRESH_TOKEN_LIFETIME = timedelta(days=180)
 @dataclass(frozen=True)
 class IssuedToken:
     user_id: UUID
+    family_id: UUID
     token: str
 
 
@@ -41,37 +44,46 @@ def add_token(session: AsyncSession, *, user_id: UUID, family_id: UUID, generati
             expires_at=now + REFRESH_TOKEN_LIFETIME,
         )
     )
-    return IssuedToken(user_id, token)
+    return IssuedToken(user_id, family_id, token)
 
 
-def start_token_family(session: AsyncSession, user_id: UUID, now: datetime) -> IssuedToken:
+def start_family(session: AsyncSession, user_id: UUID, now: datetime) -> IssuedToken:
     return add_token(session, user_id=user_id, family_id=uuid4(), generation=0, now=now)
 
 
-async def lock_token_family(session: AsyncSession, token: str) -> RefreshToken | None:
+async def lock_family(session: AsyncSession, *, user_id: UUID, family_id: UUID) -> None:
+    # Account deletion locks the user and then the tokens. The opposite order would deadlock with it.
+    await session.execute(select(User.id).where(User.id == user_id).with_for_update(read=True, key_share=True))
+    await acquire_transaction_lock(session, f"refresh-token-family:{family_id}")
+
+
+async def lock_token(session: AsyncSession, token: str) -> RefreshToken | None:
     """Return the row of `token` as it is once no other transaction is changing its family."""
     token_hash = hash_token(token)
-    family_id = await session.scalar(
-        select(RefreshToken.family_id)
-        .join(User)
-        .where(RefreshToken.token_hash == token_hash)
-        # Account deletion locks the user and then the tokens. The opposite order would deadlock with it.
-        .with_for_update(of=User, read=True, key_share=True)
-    )
-    if family_id is None:
+    row = await session.get(RefreshToken, token_hash)
+    if row is None:
         return None
-    await acquire_transaction_lock(session, f"refresh-token-family:{family_id}")
-    return await session.get(RefreshToken, token_hash)
+    await lock_family(session, user_id=row.user_id, family_id=row.family_id)
+    return await session.get(RefreshToken, token_hash, populate_existing=True)
 
 
-async def delete_token_family(session: AsyncSession, row: RefreshToken) -> None:
-    await session.execute(delete(RefreshToken).where(RefreshToken.family_id == row.family_id))
+async def ensure_family_active(session: AsyncSession, *, user_id: UUID, family_id: UUID) -> None:
+    """Refuse an access token that has outlived its family. The family cannot be revoked until the transaction ends."""
+    await lock_family(session, user_id=user_id, family_id=family_id)
+    if not await session.scalar(select(exists().where(RefreshToken.family_id == family_id))):
+        raise InvalidTokenError("The access token belongs to a revoked sign-in")
+
+
+async def revoke_family(session: AsyncSession, family_id: UUID) -> None:
+    """Also delete the family's push tokens, which a phone that is signed out by force cannot unregister."""
+    await session.execute(delete(RefreshToken).where(RefreshToken.family_id == family_id))
+    await session.execute(delete(PushToken).where(PushToken.family_id == family_id))
 
 
 async def rotate_token(session: AsyncSession, token: str, now: datetime) -> IssuedToken | None:
-    """Return a successor of `token`, or None to refuse it. The caller must commit in both cases."""
-    row = await lock_token_family(session, token)
-    if row is None or row.expires_at <= now:
+    """Return a successor of `token`, or revoke its family and return None. The caller must commit in both cases."""
+    row = await lock_token(session, token)
+    if row is None:
         return None
     is_superseded = exists().where(
         RefreshToken.family_id == row.family_id,
@@ -79,8 +91,8 @@ async def rotate_token(session: AsyncSession, token: str, now: datetime) -> Issu
         RefreshToken.token_hash != row.token_hash,
         RefreshToken.is_used,
     )
-    if await session.scalar(select(is_superseded)):
-        await delete_token_family(session, row)
+    if row.expires_at <= now or await session.scalar(select(is_superseded)):
+        await revoke_family(session, row.family_id)
         return None
     row.is_used = True
     return add_token(session, user_id=row.user_id, family_id=row.family_id, generation=row.generation + 1, now=now)

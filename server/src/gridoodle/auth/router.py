@@ -2,13 +2,7 @@ from fastapi import APIRouter
 
 from gridoodle.auth.errors import InvalidRefreshTokenError
 from gridoodle.auth.google import CALLBACK_PATH
-from gridoodle.auth.refresh_tokens import (
-    IssuedToken,
-    delete_token_family,
-    lock_token_family,
-    rotate_token,
-    start_token_family,
-)
+from gridoodle.auth.refresh_tokens import IssuedToken, lock_token, revoke_family, rotate_token, start_family
 from gridoodle.auth.schemas import (
     CodeExchangeRequest,
     IdTokenResponse,
@@ -31,7 +25,7 @@ router = APIRouter(prefix="/auth", tags=["auth"])
 def build_session_response(context: AppContext, user: User, issued_token: IssuedToken) -> SessionResponse:
     now = context.clock.now()
     return SessionResponse(
-        access_token=create_access_token(context.settings, user.id, now),
+        access_token=create_access_token(context.settings, user_id=user.id, family_id=issued_token.family_id, now=now),
         refresh_token=issued_token.token,
         user=UserResponse.from_user(user, now),
     )
@@ -49,7 +43,7 @@ async def exchange_google_code(body: CodeExchangeRequest, context: Context) -> I
 async def sign_in_with_google(body: SignInRequest, context: Context, session: Session, now: Now) -> SessionResponse:
     identity = await context.backends.google.verify_id_token(body.id_token, body.nonce)
     user = await upsert_user(session, identity, body.timezone, now)
-    return build_session_response(context, user, start_token_family(session, user.id, now))
+    return build_session_response(context, user, start_family(session, user.id, now))
 
 
 @router.post("/refresh")
@@ -64,7 +58,7 @@ async def refresh_session(body: RefreshRequest, context: Context, now: Now) -> S
 @router.post("/logout", status_code=204)
 async def logout(body: LogoutRequest, session: Session) -> None:
     """Revoke this phone's tokens. Needs no access token, and succeeds for a token that is already revoked."""
-    if row := await lock_token_family(session, body.refresh_token):
-        await delete_token_family(session, row)
+    if row := await lock_token(session, body.refresh_token):
+        await revoke_family(session, row.family_id)
         if body.push_token is not None:
             await delete_push_token(session, user_id=row.user_id, token=body.push_token)

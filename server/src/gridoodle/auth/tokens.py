@@ -16,6 +16,8 @@ ALGORITHM = "HS256"
 @dataclass(frozen=True)
 class AccessClaims:
     user_id: UUID
+    # The refresh token family of the sign-in, which may have been revoked since.
+    family_id: UUID
     expires_at: datetime
 
 
@@ -23,8 +25,8 @@ def load_signing_key(settings: Settings) -> jwt.Key:
     return jwt.Key.from_secret(settings.jwt_secret.get_secret_value(), ALGORITHM)
 
 
-def create_access_token(settings: Settings, user_id: UUID, now: datetime) -> str:
-    claims = {"sub": str(user_id), "exp": now + ACCESS_TOKEN_LIFETIME}
+def create_access_token(settings: Settings, *, user_id: UUID, family_id: UUID, now: datetime) -> str:
+    claims = {"sub": str(user_id), "sid": str(family_id), "exp": now + ACCESS_TOKEN_LIFETIME}
     return jwt.encode(claims, load_signing_key(settings), ALGORITHM)
 
 
@@ -35,11 +37,15 @@ def verify_access_token(settings: Settings, token: str, now: datetime) -> Access
             token,
             load_signing_key(settings),
             [ALGORITHM],
-            options={"require": ["sub", "exp"], "verify_exp": False},
+            options={"require": ["sub", "sid", "exp"], "verify_exp": False},
         )
     except jwt.InvalidTokenError as error:
         raise InvalidTokenError("The access token is missing, malformed or has an invalid signature") from error
-    claims = AccessClaims(user_id=UUID(payload["sub"]), expires_at=datetime.fromtimestamp(payload["exp"], UTC))
+    claims = AccessClaims(
+        user_id=UUID(payload["sub"]),
+        family_id=UUID(payload["sid"]),
+        expires_at=datetime.fromtimestamp(payload["exp"], UTC),
+    )
     if claims.expires_at <= now:
         raise TokenExpiredError(f"The access token expired at {claims.expires_at.isoformat()}")
     return claims

@@ -1,6 +1,7 @@
 from fastapi import APIRouter, status
 
-from gridoodle.auth.dependencies import CurrentUser
+from gridoodle.auth.dependencies import CurrentClaims
+from gridoodle.auth.refresh_tokens import ensure_family_active
 from gridoodle.dependencies import Now, Session
 from gridoodle.notifications import service
 from gridoodle.notifications.schemas import PushTokenRequest
@@ -9,5 +10,6 @@ router = APIRouter(tags=["notifications"])
 
 
 @router.put("/me/push-tokens", status_code=status.HTTP_204_NO_CONTENT)
-async def register_push_token(body: PushTokenRequest, user: CurrentUser, session: Session, now: Now) -> None:
-    await service.save_push_token(session, user.id, body.token, now)
+async def register_push_token(body: PushTokenRequest, claims: CurrentClaims, session: Session, now: Now) -> None:
+    await ensure_family_active(session, user_id=claims.user_id, family_id=claims.family_id)
+    await service.save_push_token(session, body.token, user_id=claims.user_id, family_id=claims.family_id, now=now)

@@ -10,9 +10,9 @@ from gridoodle.notifications.models import PushToken
 MAX_TOKENS_PER_USER = 20
 
 
-async def save_push_token(session: AsyncSession, user_id: UUID, token: str, now: datetime) -> None:
+async def save_push_token(session: AsyncSession, token: str, *, user_id: UUID, family_id: UUID, now: datetime) -> None:
     """Assign `token` to `user_id`, taking it from any other account, and keep the user's most recent tokens."""
-    values = {"user_id": user_id, "registered_at": now}
+    values = {"user_id": user_id, "family_id": family_id, "registered_at": now}
     statement = insert(PushToken).values(token=token, **values)
     await session.execute(statement.on_conflict_do_update(index_elements=[PushToken.token], set_=values))
     excess_tokens = (

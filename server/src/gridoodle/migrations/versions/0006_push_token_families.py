@@ -1,0 +1,16 @@
+"""Record the refresh token family that registered each push token"""
+
+import sqlalchemy as sa
+from alembic import op
+
+revision = "0006"
+down_revision = "0005"
+
+
+def upgrade() -> None:
+    op.add_column("push_tokens", sa.Column("family_id", sa.Uuid))
+    op.create_index("ix_push_tokens_family_id", "push_tokens", ["family_id"])
+
+
+def downgrade() -> None:
+    op.drop_column("push_tokens", "family_id")
