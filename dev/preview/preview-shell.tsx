@@ -2,7 +2,6 @@ import { Asset } from "expo-asset";
 import { router } from "expo-router";
 import { openDatabaseAsync } from "expo-sqlite";
 
-import { deviceImageConverter } from "@/services/device/image-converter";
 import type { Services } from "@/services/interfaces/services";
 
 import { createFakeBilling } from "../billing.fake";
@@ -17,6 +16,7 @@ import { createFakeSharing } from "../sharing.fake";
 import { createFakeCamera, filePhotoPicker } from "./camera";
 import { readFallbackFonts } from "./fallback-fonts";
 import { FeedbackOverlays, previewFeedback } from "./feedback";
+import { previewImageConverter } from "./image-converter";
 import { previewNavigation } from "./navigation";
 import { previewLifecycle, previewNetwork } from "./network";
 import { options } from "./options";
@@ -64,7 +64,7 @@ const services: Services = {
   lifecycle: previewLifecycle,
   identity: createFakeIdentityProvider(apiUrl, options.login),
   photoPicker: filePhotoPicker,
-  imageConverter: deviceImageConverter,
+  imageConverter: previewImageConverter,
   feedback: previewFeedback,
   navigation: previewNavigation,
 };

@@ -32,6 +32,7 @@ export const skiaImageConverter: ImageConverter = {
     const width = Math.max(1, Math.round(image.width() * scale));
     const height = Math.max(1, Math.round(image.height() * scale));
     const content = encodeJpeg(width, height, quality * 100, (canvas) => {
+      canvas.clear(Skia.Color("white"));
       canvas.scale(width / image.width(), height / image.height());
       canvas.drawImage(image, 0, 0);
     });

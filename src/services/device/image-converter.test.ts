@@ -1,13 +1,22 @@
+import { ImageFormat, Skia } from "@shopify/react-native-skia";
+import { readImagePixels } from "@tests/support/canvas-pixels";
+import { File } from "expo-file-system";
 import { ImageManipulator } from "expo-image-manipulator";
+import { Platform } from "react-native";
 
+import { createRasterSurface } from "@/rendering/doodles/surface";
+
+import { deviceFiles } from "./files";
 import { deviceImageConverter } from "./image-converter";
 
 jest.mock("expo-image-manipulator", () => ({
   ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { JPEG: "jpeg" },
+  SaveFormat: { JPEG: "jpeg", PNG: "png" },
 }));
 
 const OPTIONS = { maxLongEdge: 2048, quality: 0.85 };
+
+afterEach(() => jest.restoreAllMocks());
 
 function mockManipulator() {
   const image = { saveAsync: jest.fn(async () => ({ uri: "file:///b.jpg", width: 4, height: 3 })), release: jest.fn() };
@@ -15,6 +24,50 @@ function mockManipulator() {
   ImageManipulator.manipulate.mockReturnValue(context);
   return { image, context };
 }
+
+async function createFile(name, content) {
+  await deviceFiles.writeFile(`cache/${name}`, content);
+  return deviceFiles.getUri(`cache/${name}`);
+}
+
+/** Transparent, except for its black left half. */
+function createTransparentPng() {
+  const surface = createRasterSurface(32, 16);
+  surface.getCanvas().drawRect(Skia.XYWHRect(0, 0, 16, 16), Skia.Paint());
+  return surface.makeImageSnapshot().encodeToBytes(ImageFormat.PNG);
+}
+
+/** Converts a file with `sourceContent` on Android, where the manipulator's output is a transparent PNG. */
+async function convertOnAndroid(sourceContent) {
+  jest.replaceProperty(Platform, "OS", "android");
+  const { image } = mockManipulator();
+  image.saveAsync.mockResolvedValue({
+    uri: await createFile("out.png", createTransparentPng()),
+    width: 32,
+    height: 16,
+  });
+  const { uri } = await deviceImageConverter.convertToJpeg(await createFile("source.jpg", sourceContent), OPTIONS);
+  return { content: await new File(uri).bytes(), format: image.saveAsync.mock.lastCall[0].format };
+}
+
+test("on Android, the transparent part of a PNG becomes white", async () => {
+  const { content } = await convertOnAndroid(createTransparentPng());
+
+  const pixels = readImagePixels(Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(content)));
+  expect([pixels.getColor(4, 8), pixels.getColor(28, 8)]).toEqual(["#000000FF", "#FFFFFFFF"]);
+});
+
+test.each([
+  ["GIF", "GIF89a\0\0\0\0\0\0", "png"],
+  ["WebP", "RIFF\n\0\0\0WEBP", "png"],
+  ["AVIF", "\0\0\0\x20ftypavif", "png"],
+  ["HEIC", "\0\0\0\x18ftypheic", "jpeg"],
+  ["JPEG", "\xff\xd8\xff\xe0\0\x10JFIF\0\x01", "jpeg"],
+])("on Android, a %s file leaves the manipulator in the expected format", async (_name, signature, expectedFormat) => {
+  const { format } = await convertOnAndroid(Uint8Array.from(Buffer.from(signature, "latin1")));
+
+  expect(format).toBe(expectedFormat);
+});
 
 test("a file named .jpg is still decoded, bounded and encoded as JPEG, because it may be HEIC", async () => {
   const { image } = mockManipulator();

@@ -6,6 +6,6 @@ export interface ConvertedImage {
 }
 
 export interface ImageConverter {
-  /** Decodes any format that the phone can show into an upright JPEG without metadata. Never scales up. */
+  /** Decodes any format that the phone can show into an upright JPEG on white, without metadata. Never scales up. */
   convertToJpeg(sourceUri: string, options: { maxLongEdge: number; quality: number }): Promise<ConvertedImage>;
 }
