@@ -75,7 +75,6 @@ export function createTestNetwork(): TestNetwork {
     },
     openSocket(url) {
       network.socketUrls.push(url);
-      ensureReachable();
       const socket = new WebSocket(url);
       const send = socket.send.bind(socket);
       let hasDroppedMessage = false;
@@ -92,6 +91,10 @@ export function createTestNetwork(): TestNetwork {
       });
       socket.addEventListener("close", () => sockets.delete(socket));
       sockets.add(socket);
+      // A WebSocket reports an unreachable server with a close event and never throws.
+      if (!isReachable) {
+        socket.close();
+      }
       return socket;
     },
     subscribeToConnectivity(listener) {

@@ -75,3 +75,12 @@ test("a full cache evicts the least recently used image and no pending file", as
   const availability = await Promise.all(references.map((image) => images.isAvailableOffline(image)));
   expect(availability).toEqual([true, false, true, true]);
 });
+
+test("an upload whose file was deleted meanwhile logs no failure", async () => {
+  const phone = await createSignedInPhone(server);
+  const warn = jest.spyOn(console, "warn");
+
+  await phone.account.images.adoptImage({ key: "pending/a", path: "documents/deleted.jpg" }, { key: "a", url: "" });
+
+  expect(warn).not.toHaveBeenCalled();
+});

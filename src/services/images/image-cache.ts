@@ -86,9 +86,16 @@ export class ImageCache {
    * A failed copy does not reject, because that would repeat the upload, and the image can be downloaded.
    */
   async adoptImage(pendingImage: PendingImage, storedImage: StoredImage): Promise<void> {
-    const { files } = this.options.services;
-    await ignoreFailure(files.readFile(pendingImage.path).then((content) => this.saveImage(storedImage.key, content)));
+    await ignoreFailure(this.copyFile(pendingImage.path, storedImage.key));
     this.uploadedImages.set(pendingImage.key, storedImage);
+  }
+
+  private async copyFile(path: FilePath, key: string): Promise<void> {
+    const { files } = this.options.services;
+    // The file is gone if its operation left the outbox during the upload, as when the album is deleted.
+    if (await files.hasFile(path)) {
+      await this.saveImage(key, await files.readFile(path));
+    }
   }
 
   private resolveImage(image: ImageReference): ImageReference {

@@ -18,6 +18,9 @@ const MAX_PAUSE_MS = 20;
 
 const server = setUpTestServer();
 
+beforeEach(() => jest.spyOn(console, "warn"));
+afterEach(() => jest.restoreAllMocks());
+
 const pick = (values, choice) => values[choice % values.length];
 
 /** Each action records in `expected` what its user was told is saved. */
@@ -132,5 +135,6 @@ test.each(Array.from({ length: SEED_COUNT }, (_, index) => index + 1))(
       phone.sync.openScope(getAlbumScope(albumId));
       await waitUntil(() => expect(getLocalItems(phone, albumId)).toEqual(items));
     }
+    expect(console.warn).not.toHaveBeenCalled();
   },
 );
