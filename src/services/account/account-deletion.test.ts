@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 import { createSignedInPhone } from "@tests/support/phone";
 import { setUpTestServer } from "@tests/support/server";
 import { waitUntil } from "@tests/support/wait-until";
@@ -137,4 +139,21 @@ test("a deletion attempted with a revoked token leaves the data", async () => {
   await expect(phone.session.getState().deleteAccount()).rejects.toMatchObject({ status: 401 });
 
   expect(await readLocalDataAfterSignOut(phone)).toEqual(INTACT_DATA);
+});
+
+test("a late response to the deletion leaves the account that has signed in since", async () => {
+  const phone = await createSignedInPhone(server);
+  await phone.account.refreshUser();
+  const releaseRequests = phone.network.holdRequests(/^\/me$/);
+  const deletion = phone.session.getState().deleteAccount();
+  await waitUntil(() => expect(phone.network.requests.map(({ method }) => method)).toContain("DELETE"));
+  await phone.session.getState().signOut();
+  phone.login = { subject: randomUUID(), name: "Jun" };
+  await phone.session.getState().signIn();
+  await phone.createDraft();
+
+  releaseRequests();
+  await deletion;
+
+  expect(await phone.listPendingFiles()).toHaveLength(3);
 });

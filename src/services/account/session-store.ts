@@ -97,8 +97,11 @@ export function createSessionStore(services: Services): SessionStore {
         await endSession({ isAccountDeleted: false });
       },
       async deleteAccount() {
-        await getState().account?.requestDeletion();
-        await endSession({ isAccountDeleted: true });
+        const { account } = getState();
+        const requestingSession = session;
+        await account?.requestDeletion();
+        // The user may have signed out during the request, and in to another account.
+        await (session === requestingSession ? endSession({ isAccountDeleted: true }) : account?.eraseData());
       },
       close() {
         stopSendingLogouts?.();
