@@ -3,13 +3,12 @@ import { useIsFocused } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
 
 import { runInBackground } from "@/services/background-task";
-import type { LibraryPhoto, MonthSummary } from "@/services/replay/library-index";
+import { type LibraryPhoto, type MonthSummary, PHOTO_PAGE_SIZE } from "@/services/replay/library-index";
 import type { Month } from "@/utils/local-dates";
 
 import { REPLAY_QUERY_KEY, useReplayStorage } from "./use-replay-storage";
 import { useServices } from "./use-services";
 
-const PAGE_SIZE = 120;
 const VISIT_DWELL_MILLISECONDS = 1000;
 
 export interface Library {
@@ -97,10 +96,11 @@ export function useLibraryPhotos(month: Month | null): LibraryPhotos {
     queryKey: [REPLAY_QUERY_KEY, "photos", month],
     async queryFn({ pageParam }) {
       const { index } = await getStorage();
-      return { month, photos: await index.getPhotos(month, pageParam, PAGE_SIZE) };
+      return { month, photos: await index.getPhotos(month, pageParam, PHOTO_PAGE_SIZE) };
     },
     initialPageParam: 0,
-    getNextPageParam: ({ photos }, _pages, offset) => (photos.length === PAGE_SIZE ? offset + PAGE_SIZE : undefined),
+    getNextPageParam: ({ photos }, _pages, offset) =>
+      photos.length === PHOTO_PAGE_SIZE ? offset + PHOTO_PAGE_SIZE : undefined,
     placeholderData: keepPreviousData,
     staleTime: Infinity,
     // A month is dropped as soon as the dial leaves it, so memory does not grow with the distance scrubbed.

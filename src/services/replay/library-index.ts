@@ -3,6 +3,9 @@ import type { LibraryAsset } from "@/services/interfaces/photo-library";
 import { getCaptureTime } from "@/utils/capture-time";
 import { getLocalMonth, type Month } from "@/utils/local-dates";
 
+/** More than two screens of the grid. */
+export const PHOTO_PAGE_SIZE = 60;
+
 export interface LibraryPhoto {
   id: string;
   takenAt: number;
@@ -11,11 +14,6 @@ export interface LibraryPhoto {
 export interface MonthSummary {
   month: Month;
   photoCount: number;
-}
-
-interface IndexStatistics {
-  photoCount: number;
-  lastScanId: number;
 }
 
 interface ScanContext {
@@ -34,7 +32,7 @@ export class LibraryIndex {
   /** The months that have photos, newest first. */
   getMonths(): Promise<MonthSummary[]> {
     return this.database.getRows(
-      "SELECT month, COUNT(*) AS photoCount FROM library_photos GROUP BY month ORDER BY month DESC",
+      "SELECT month, photo_count AS photoCount FROM library_months WHERE photo_count > 0 ORDER BY month DESC",
     );
   }
 
@@ -47,11 +45,19 @@ export class LibraryIndex {
     );
   }
 
-  async getStatistics(): Promise<IndexStatistics> {
-    const [statistics] = await this.database.getRows<IndexStatistics>(
-      "SELECT COUNT(*) AS photoCount, IFNULL(MAX(scan_id), 0) AS lastScanId FROM library_photos",
+  async getPhotoCount(): Promise<number> {
+    return (await this.getMonths()).reduce((sum, { photoCount }) => sum + photoCount, 0);
+  }
+
+  /** Returns an ID that is higher than that of every earlier scan. */
+  async createScanId(): Promise<number> {
+    const [row] = await this.database.getRows<{ scanId: number }>(
+      "UPDATE scan_counter SET last_scan_id = last_scan_id + 1 RETURNING last_scan_id AS scanId",
     );
-    return statistics ?? { photoCount: 0, lastScanId: 0 };
+    if (!row) {
+      throw new Error("The table scan_counter has no row");
+    }
+    return row.scanId;
   }
 
   saveAssets(assets: readonly LibraryAsset[], { scanId, now, timezone }: ScanContext): Promise<void> {
@@ -60,10 +66,13 @@ export class LibraryIndex {
       return [asset.id, takenAt, asset.modificationTime ?? 0, getLocalMonth(takenAt, timezone), asset.isScreenshot];
     });
     // One JSON parameter crosses to native code once, where a statement per row would cross 500 times.
+    // REPLACE would bypass the delete trigger. An upsert needs the WHERE clause to parse.
     return this.database.runTransaction([
       {
-        sql: `REPLACE INTO library_photos
-              SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, ? FROM json_each(?)`,
+        sql: `INSERT INTO library_photos
+              SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, ? FROM json_each(?) WHERE TRUE
+              ON CONFLICT DO UPDATE SET taken_at = excluded.taken_at, modified_at = excluded.modified_at,
+                month = excluded.month, is_screenshot = excluded.is_screenshot, scan_id = excluded.scan_id`,
         parameters: [scanId, JSON.stringify(rows)],
       },
     ]);

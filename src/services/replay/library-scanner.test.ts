@@ -11,7 +11,7 @@ test("100,000 photos over 15 years are indexed in queries of at most 500", async
   await updateIndex();
   expect(Math.max(...library.queries.map(({ resultCount }) => resultCount))).toBe(500);
   expect(library.queries).toHaveLength(202);
-  expect((await index.getStatistics()).photoCount).toBe(100_000);
+  expect(await index.getPhotoCount()).toBe(100_000);
   expect(await index.getMonths()).toHaveLength(182);
 });
 
@@ -22,6 +22,19 @@ test("months are listed newest first, without the empty ones", async () => {
     { month: "2025-07", photoCount: 2 },
     { month: "2019-03", photoCount: 1 },
   ]);
+});
+
+test("a rescan counts no photo twice", async () => {
+  const { index, updateIndex } = await createIndexedFixture({ assets: [createAsset("a", "2025-07-04")] });
+  await updateIndex({ isFullScanRequired: true });
+  expect(await index.getMonths()).toEqual([{ month: "2025-07", photoCount: 1 }]);
+});
+
+test("a month whose last photo is deleted is no longer listed", async () => {
+  const assets = [createAsset("a", "2019-03-02"), createAsset("b", "2025-07-04"), createAsset("c", "2025-07-20")];
+  const { index } = await createIndexedFixture({ assets });
+  await index.deletePhotos(["a", "b"]);
+  expect(await index.getMonths()).toEqual([{ month: "2025-07", photoCount: 1 }]);
 });
 
 test("creation times of 0, null and the year 50000 go to June 2025, when the photos were modified", async () => {
@@ -117,5 +130,5 @@ test("a failed scan keeps the photos that were indexed before", async () => {
   const { library, index, updateIndex } = await createIndexedFixture({ photoCount: 700 });
   library.interceptQuery = () => Promise.reject(new Error("Library unavailable"));
   await expect(updateIndex()).rejects.toThrow("Library unavailable");
-  expect((await index.getStatistics()).photoCount).toBe(700);
+  expect(await index.getPhotoCount()).toBe(700);
 });

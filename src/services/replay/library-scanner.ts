@@ -54,10 +54,10 @@ export class LibraryScanner {
 
   private async scanLibrary({ isFullScanRequired, signal, onProgress }: ScanOptions): Promise<void> {
     const { photoLibrary, getCurrentTime, getTimezone } = this.services;
-    const { photoCount, lastScanId } = await this.index.getStatistics();
-    const context = { scanId: lastScanId + 1, now: getCurrentTime(), timezone: getTimezone() };
+    const photoCount = await this.index.getPhotoCount();
+    const context = { scanId: await this.index.createScanId(), now: getCurrentTime(), timezone: getTimezone() };
     const checkpoint = await this.keyValues.getValue<Checkpoint>(CHECKPOINT_KEY);
-    // Null when only a full scan will do.
+    // Null when a full scan is required.
     let baseline = !isFullScanRequired && photoCount > 0 && isCheckpointUsable(checkpoint, context) ? checkpoint : null;
 
     if (photoCount === 0) {
@@ -66,7 +66,7 @@ export class LibraryScanner {
       if (signal.aborted) {
         return;
       }
-      await this.index.saveAssets(newestAssets, { ...context, scanId: lastScanId });
+      await this.index.saveAssets(newestAssets, { ...context, scanId: context.scanId - 1 });
       await onProgress();
     }
 
@@ -108,7 +108,7 @@ export class LibraryScanner {
 
   /** The library has no count method, but it has N photos exactly when one photo follows the first N - 1. */
   private async isPhotoCountCorrect(): Promise<boolean> {
-    const { photoCount } = await this.index.getStatistics();
+    const photoCount = await this.index.getPhotoCount();
     const query = { orderBy: "modificationTime", offset: photoCount - 1, limit: 2 } as const;
     return (await this.services.photoLibrary.getAssets(query)).length === 1;
   }

@@ -21,6 +21,20 @@ const MIGRATIONS = [
     photo_id TEXT
   )`,
   "CREATE TABLE hidden_assets (asset_id TEXT PRIMARY KEY)",
+  // Triggers keep the counts current, so that a launch reads one row per month and not one per photo.
+  "CREATE TABLE library_months (month TEXT PRIMARY KEY, photo_count INTEGER NOT NULL) WITHOUT ROWID",
+  "INSERT INTO library_months SELECT month, COUNT(*) FROM library_photos GROUP BY month",
+  `CREATE TRIGGER count_inserted_photo AFTER INSERT ON library_photos BEGIN
+    INSERT INTO library_months VALUES (new.month, 1) ON CONFLICT DO UPDATE SET photo_count = photo_count + 1;
+  END`,
+  `CREATE TRIGGER count_deleted_photo AFTER DELETE ON library_photos BEGIN
+    UPDATE library_months SET photo_count = photo_count - 1 WHERE month = old.month;
+  END`,
+  `CREATE TRIGGER count_moved_photo AFTER UPDATE OF month ON library_photos WHEN new.month != old.month BEGIN
+    UPDATE library_months SET photo_count = photo_count - 1 WHERE month = old.month;
+    INSERT INTO library_months VALUES (new.month, 1) ON CONFLICT DO UPDATE SET photo_count = photo_count + 1;
+  END`,
+  "CREATE TABLE scan_counter AS SELECT IFNULL(MAX(scan_id), 0) AS last_scan_id FROM library_photos",
 ];
 
 export function migrateReplayTables(database: Database): Promise<void> {
