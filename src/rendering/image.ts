@@ -38,6 +38,7 @@ export function drawWithImagePaint(content: Uint8Array, bounds: Rect, draw: (pai
   } finally {
     gamutFilter?.dispose();
     shader.dispose();
+    matrix.dispose();
     image.dispose();
   }
 }
@@ -63,7 +64,8 @@ export function readImageSize(content: Uint8Array): Size {
   return size;
 }
 
-function openImage(content: Uint8Array): SkImage {
+/** The caller disposes of the image. */
+export function openImage(content: Uint8Array): SkImage {
   const data = Skia.Data.fromBytes(content);
   const image = Skia.Image.MakeImageFromEncoded(data);
   data.dispose();

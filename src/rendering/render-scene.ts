@@ -4,6 +4,7 @@ import type { DoodleData } from "@/services/api/types";
 import type { ImageReference } from "@/services/images/types";
 import { fitSize, type Size } from "@/utils/grid-layout";
 
+import { createRasterSurface } from "./doodles/surface";
 import type { RenderResources } from "./resources";
 
 export const JPEG_QUALITY = 92;
@@ -58,10 +59,7 @@ export async function renderScene(scene: Scene, options: RenderOptions): Promise
   const size = fitSize(scene.size, { width: longEdge, height: longEdge });
   const width = Math.max(Math.round(size.width), 1);
   const height = Math.max(Math.round(size.height), 1);
-  const surface = Skia.Surface.Make(width, height);
-  if (!surface) {
-    throw new Error(`Skia cannot allocate a surface with width=${width} and height=${height}`);
-  }
+  const surface = createRasterSurface(width, height);
 
   // Each image is one step, and the encoding is the last.
   const stepCount = scene.imageCount + 1;

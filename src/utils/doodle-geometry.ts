@@ -30,7 +30,10 @@ export function clampValue(value: number, minimum: number, maximum: number): num
 
 export function getDistance(start: Point, end: Point): number {
   "worklet";
-  return Math.hypot(end.x - start.x, end.y - start.y);
+  const deltaX = end.x - start.x;
+  const deltaY = end.y - start.y;
+  // Hermes runs Math.hypot several times slower, and a stroke's outline needs hundreds of distances.
+  return Math.sqrt(deltaX * deltaX + deltaY * deltaY);
 }
 
 export function interpolatePoint(start: Point, end: Point, fraction: number): Point {

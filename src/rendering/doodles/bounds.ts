@@ -24,14 +24,12 @@ const HIT_SAMPLE_SIZE = 8;
 
 /** Measures and hit-tests the items of one photo, in length units. */
 export class DoodleBounds {
-  readonly space: Size;
-  readonly resources: RenderResources;
   private readonly boundsByData = new WeakMap<DoodleData, Rect>();
 
-  constructor(space: Size, resources: RenderResources) {
-    this.space = space;
-    this.resources = resources;
-  }
+  constructor(
+    readonly space: Size,
+    readonly resources: RenderResources,
+  ) {}
 
   /** A stroke's bounds on the photo, or those of another item before its transform. */
   getOwnBounds(data: DoodleData): Rect {

@@ -2,8 +2,8 @@ import type { SkCanvas, SkPath } from "@shopify/react-native-skia";
 
 import type { Stroke } from "@/utils/doodle-geometry";
 import type { Size } from "@/utils/grid-layout";
-import { INK_LOOKAHEAD } from "@/utils/ink";
 
+import { INK_LOOKAHEAD } from "./ink";
 import { paintPath } from "./shapes";
 import { createStrokePath } from "./stroke";
 

@@ -1,11 +1,20 @@
-import { ClipOp, FilterMode, MipmapMode, type SkImage, Skia, type SkSurface } from "@shopify/react-native-skia";
+import {
+  ClipOp,
+  FilterMode,
+  MipmapMode,
+  type SkCanvas,
+  type SkImage,
+  Skia,
+  type SkSurface,
+} from "@shopify/react-native-skia";
 
 import type { DoodleData } from "@/services/api/types";
-import { areRectsIntersecting, expandRect, getBoundingRect, getCorners } from "@/utils/doodle-geometry";
+import { areRectsIntersecting, expandRect } from "@/utils/doodle-geometry";
 import type { Rect } from "@/utils/grid-layout";
 
 import type { DoodleBounds } from "./bounds";
 import { drawDoodle } from "./draw-doodles";
+import { findChangedItems, hasPrefix } from "./item-changes";
 import { createRasterSurface } from "./surface";
 
 /** Finished items as pixels. `region` is the part of the photo that `image` covers, in length units. */
@@ -14,74 +23,108 @@ export interface RasterTile {
   region: Rect;
 }
 
-/** The pixels of the first items alone. */
-interface Checkpoint {
+/** `region` is in length units, and `pixelScale` in pixels for each of them. */
+export interface RasterView {
+  region: Rect;
+  pixelScale: number;
+}
+
+/** The pixels of a photo's first `items` alone. */
+export interface Checkpoint {
   image: SkImage;
   items: readonly DoodleData[];
 }
 
+/** Keeps checkpoints after their photo is closed. Neither method rejects. */
+export interface CheckpointStore {
+  /** The checkpoint of the longest prefix of `items`. The caller disposes of its image. */
+  readCheckpoint(view: RasterView, items: readonly DoodleData[]): Promise<Checkpoint | null>;
+  writeCheckpoint(view: RasterView, checkpoint: Checkpoint): Promise<void>;
+}
+
 const TIME_SLICE_MS = 12;
-/** A checkpoint takes as much memory as a tile, so only this many items added at once are worth one. */
-const MIN_CHECKPOINT_BATCH_SIZE = 200;
+const STEP_ITEM_COUNT = 500;
+/** More changed items than this cover most of a photo, so the raster is drawn again in steps. */
+const MAX_REPAINT_ITEM_COUNT = 100;
+/** A checkpoint takes as much memory as a tile, so a new one must hold this many more items than the last. */
+const MIN_CHECKPOINT_GROWTH = 150;
 /** The newest items stay out of a checkpoint, because they are the ones that an undo removes. */
 const RECENT_ITEM_COUNT = 50;
 
 /** Pauses after every time slice, so that thousands of items do not block touches and network events. */
-async function forEachInSlices<Item>(items: readonly Item[], visit: (item: Item) => void): Promise<void> {
-  let sliceEnd = performance.now() + TIME_SLICE_MS;
+async function forEachInSlices<Item>(items: readonly Item[], visitItem: (item: Item) => void): Promise<void> {
+  let sliceEndTime = performance.now() + TIME_SLICE_MS;
   for (const item of items) {
-    visit(item);
-    if (performance.now() > sliceEnd) {
+    visitItem(item);
+    if (performance.now() > sliceEndTime) {
       await new Promise((resolve) => setTimeout(resolve, 0));
-      sliceEnd = performance.now() + TIME_SLICE_MS;
+      sliceEndTime = performance.now() + TIME_SLICE_MS;
     }
   }
 }
 
-function countCommonPrefix<Item>(first: readonly Item[], second: readonly Item[]): number {
-  const index = first.findIndex((item, itemIndex) => item !== second[itemIndex]);
-  return index === -1 ? first.length : index;
+function clipToRects(canvas: SkCanvas, rects: readonly Rect[]): void {
+  const builder = Skia.PathBuilder.Make();
+  rects.forEach((rect) => builder.addRect(rect));
+  const path = builder.detach();
+  // Without antialiasing, the clip follows pixel edges and leaves no seam.
+  canvas.clipPath(path, ClipOp.Intersect, false);
+  path.dispose();
+  builder.dispose();
 }
 
-/** Keeps the pixels of a list of items current. It draws only appended items, or repaints only a changed area. */
+/** Keeps the pixels of a list of items current. It draws only appended items, or repaints only the changed areas. */
 export class DoodleRaster {
-  private readonly bounds: DoodleBounds;
-  private readonly pixelScale: number;
+  /** `view.region`, extended to whole pixels. */
   private readonly region: Rect;
   private readonly surface: SkSurface;
-  private items: readonly DoodleData[] = [];
+  private readonly canvas: SkCanvas;
+  private drawnItems: readonly DoodleData[] = [];
   private tile: RasterTile | null = null;
   private checkpoint: Checkpoint | null = null;
 
-  /** `pixelScale` is in pixels for each length unit. */
-  constructor(bounds: DoodleBounds, region: Rect, pixelScale: number) {
+  constructor(
+    private readonly bounds: DoodleBounds,
+    readonly view: RasterView,
+    private readonly checkpointStore?: CheckpointStore,
+  ) {
+    const { region, pixelScale } = view;
     const width = Math.max(1, Math.ceil(region.width * pixelScale));
     const height = Math.max(1, Math.ceil(region.height * pixelScale));
-    this.bounds = bounds;
-    this.pixelScale = pixelScale;
     this.region = { ...region, width: width / pixelScale, height: height / pixelScale };
     this.surface = createRasterSurface(width, height);
-    this.surface.getCanvas().scale(pixelScale, pixelScale);
-    this.surface.getCanvas().translate(-region.x, -region.y);
+    this.canvas = this.surface.getCanvas();
+    this.canvas.scale(pixelScale, pixelScale);
+    this.canvas.translate(-region.x, -region.y);
   }
 
-  /** Returns the previous tile when nothing changed. The caller owns each image, and never overlaps two calls. */
-  async renderItems(items: readonly DoodleData[]): Promise<RasterTile> {
-    const prefixLength = countCommonPrefix(this.items, items);
-    const removedItems = this.items.slice(prefixLength);
-    const addedItems = items.slice(prefixLength);
-    if (this.tile && removedItems.length === 0 && addedItems.length === 0) {
-      return this.tile;
+  /** Does a part of the work, and resolves with true once the pixels show all of `items`. Calls must not overlap. */
+  async renderStep(items: readonly DoodleData[]): Promise<boolean> {
+    if (!hasPrefix(items, this.drawnItems)) {
+      const changedItems = findChangedItems(this.drawnItems, items);
+      if (changedItems.length <= MAX_REPAINT_ITEM_COUNT) {
+        await this.repaintItems(items, changedItems);
+        return true;
+      }
+      this.restoreCheckpoint(null);
     }
-    if (removedItems.length === 0) {
-      await this.appendItems(items, addedItems);
-    } else {
-      const suffixLength = countCommonPrefix([...removedItems].reverse(), [...addedItems].reverse());
-      const changedItems = [removedItems, addedItems].flatMap((list) => list.slice(0, list.length - suffixLength));
-      await this.repaintArea(items, changedItems);
+    const checkpoint = await this.loadCheckpoint(items);
+    if (checkpoint && checkpoint.items.length > this.drawnItems.length) {
+      this.restoreCheckpoint(checkpoint);
     }
-    this.items = items;
-    this.tile = { image: this.surface.makeImageSnapshot(), region: this.region };
+    const endIndex = Math.min(this.drawnItems.length + STEP_ITEM_COUNT, items.length);
+    const checkpointIndex = items.length - RECENT_ITEM_COUNT;
+    if (checkpointIndex > this.drawnItems.length && checkpointIndex <= endIndex && this.isCheckpointDue(items)) {
+      await this.appendItems(items, checkpointIndex);
+      await this.saveCheckpoint();
+    }
+    await this.appendItems(items, endIndex);
+    return endIndex === items.length;
+  }
+
+  /** Returns the previous tile when nothing was drawn since. The caller owns each image. */
+  getTile(): RasterTile {
+    this.tile ??= { image: this.surface.makeImageSnapshot(), region: this.region };
     return this.tile;
   }
 
@@ -90,45 +133,68 @@ export class DoodleRaster {
     this.surface.dispose();
   }
 
-  private async appendItems(items: readonly DoodleData[], addedItems: readonly DoodleData[]): Promise<void> {
-    await this.drawItems(addedItems.slice(0, -RECENT_ITEM_COUNT), this.region);
-    if (addedItems.length >= MIN_CHECKPOINT_BATCH_SIZE) {
-      this.checkpoint?.image.dispose();
-      this.checkpoint = { image: this.surface.makeImageSnapshot(), items: items.slice(0, -RECENT_ITEM_COUNT) };
+  private isCheckpointDue(items: readonly DoodleData[]): boolean {
+    return items.length - RECENT_ITEM_COUNT >= (this.checkpoint?.items.length ?? 0) + MIN_CHECKPOINT_GROWTH;
+  }
+
+  private findCheckpoint(items: readonly DoodleData[]): Checkpoint | null {
+    return this.checkpoint && hasPrefix(items, this.checkpoint.items) ? this.checkpoint : null;
+  }
+
+  private async loadCheckpoint(items: readonly DoodleData[]): Promise<Checkpoint | null> {
+    if (this.checkpointStore && this.drawnItems.length === 0 && this.isCheckpointDue(items)) {
+      this.checkpoint ??= await this.checkpointStore.readCheckpoint(this.view, items);
     }
-    await this.drawItems(addedItems.slice(-RECENT_ITEM_COUNT), this.region);
+    return this.findCheckpoint(items);
   }
 
-  /** Draws the checkpoint if `items` still start with its items, and returns those that remain to be drawn. */
-  private drawCheckpoint(items: readonly DoodleData[]): readonly DoodleData[] {
-    if (!this.checkpoint?.items.every((data, index) => data === items[index])) {
-      return items;
+  private async saveCheckpoint(): Promise<void> {
+    this.checkpoint?.image.dispose();
+    this.checkpoint = { image: this.surface.makeImageSnapshot(), items: this.drawnItems };
+    await this.checkpointStore?.writeCheckpoint(this.view, this.checkpoint);
+  }
+
+  /** Replaces the pixels inside the clip with those of `checkpoint`, or with transparent ones. */
+  private restoreCheckpoint(checkpoint: Checkpoint | null): void {
+    this.canvas.clear(Skia.Color("transparent"));
+    if (checkpoint) {
+      const { image } = checkpoint;
+      const source = { x: 0, y: 0, width: image.width(), height: image.height() };
+      this.canvas.drawImageRectOptions(image, source, this.region, FilterMode.Nearest, MipmapMode.None);
     }
-    const { image } = this.checkpoint;
-    const source = { x: 0, y: 0, width: image.width(), height: image.height() };
-    this.surface.getCanvas().drawImageRectOptions(image, source, this.region, FilterMode.Nearest, MipmapMode.None);
-    return items.slice(this.checkpoint.items.length);
+    this.drawnItems = checkpoint?.items ?? [];
+    this.tile = null;
   }
 
-  private async repaintArea(items: readonly DoodleData[], changedItems: readonly DoodleData[]): Promise<void> {
-    const pixelMargin = 2 / this.pixelScale;
-    const corners = changedItems.flatMap((data) => getCorners(this.bounds.getPaintBounds(data)));
-    const area = expandRect(getBoundingRect(corners), pixelMargin);
-    const canvas = this.surface.getCanvas();
-    canvas.save();
-    // Without antialiasing, the clip follows pixel edges and leaves no seam.
-    canvas.clipRect(area, ClipOp.Intersect, false);
-    canvas.clear(Skia.Color("transparent"));
-    await this.drawItems(this.drawCheckpoint(items), expandRect(area, pixelMargin));
-    canvas.restore();
+  private async repaintItems(items: readonly DoodleData[], changedItems: readonly DoodleData[]): Promise<void> {
+    const margin = 2 / this.view.pixelScale;
+    const areas = changedItems.map((data) => expandRect(this.bounds.getPaintBounds(data), margin));
+    this.canvas.save();
+    clipToRects(this.canvas, areas);
+    this.restoreCheckpoint(this.findCheckpoint(items));
+    await this.drawItems(items, (data) => {
+      const paintBounds = expandRect(this.bounds.getPaintBounds(data), margin);
+      return areas.some((area) => areRectsIntersecting(paintBounds, area));
+    });
+    this.canvas.restore();
   }
 
-  private drawItems(items: readonly DoodleData[], area: Rect): Promise<void> {
-    const canvas = this.surface.getCanvas();
-    return forEachInSlices(items, (data) => {
-      if (areRectsIntersecting(this.bounds.getPaintBounds(data), area)) {
-        drawDoodle(canvas, data, this.bounds.space, this.bounds.resources);
+  private appendItems(items: readonly DoodleData[], endIndex: number): Promise<void> {
+    const { region, bounds } = this;
+    // Measuring an item takes a second decoding or text layout, which only a zoomed view repays.
+    const isWholePhoto = this.view.region.width >= bounds.space.width && this.view.region.height >= bounds.space.height;
+    const isVisible = (data: DoodleData) => isWholePhoto || areRectsIntersecting(bounds.getPaintBounds(data), region);
+    return this.drawItems(items.slice(0, endIndex), isVisible);
+  }
+
+  /** Draws those of `items` that follow `drawnItems`, which must be their prefix. */
+  private async drawItems(items: readonly DoodleData[], isVisible: (data: DoodleData) => boolean): Promise<void> {
+    await forEachInSlices(items.slice(this.drawnItems.length), (data) => {
+      if (isVisible(data)) {
+        this.tile = null;
+        drawDoodle(this.canvas, data, this.bounds.space, this.bounds.resources);
       }
     });
+    this.drawnItems = items;
   }
 }

@@ -34,12 +34,13 @@ async function createBounds() {
   return new DoodleBounds(layout.space, await loadRenderResources(fontSource));
 }
 
-async function createRenderer() {
-  const published: { scene: Scene; retiredObjects: RetiredObjects }[] = [];
-  const renderer = new SceneRenderer(await createBounds(), {
-    onScene(scene, retiredObjects) {
+async function createRenderer(onScene?: (renderer: SceneRenderer) => void) {
+  const published: { scene: Scene; retiredObjects: RetiredObjects; isComplete: boolean }[] = [];
+  const renderer: SceneRenderer = new SceneRenderer(await createBounds(), {
+    onScene(scene, retiredObjects, request) {
       disposeRetiredObjects(retiredObjects);
-      published.push({ scene, retiredObjects });
+      published.push({ scene, retiredObjects, isComplete: request !== null });
+      onScene?.(renderer);
     },
     onError(error) {
       throw error;
@@ -97,10 +98,8 @@ test.each<[string, DoodleData[]]>([
   await renderScene([diagonal, horizontal, text]);
   const updatedPixels = readImagePixels((await renderScene(nextItems)).baseTile!.image);
   const expectedPixels = readImagePixels((await (await createRenderer()).renderScene(nextItems)).baseTile!.image);
-  expect([countDifferentPixels(updatedPixels.bytes, expectedPixels.bytes), updatedPixels.getColor(128, 129)]).toEqual([
-    0,
-    expectedPixels.getColor(128, 129),
-  ]);
+  expect(countDifferentPixels(updatedPixels.bytes, expectedPixels.bytes)).toBe(0);
+  expect(updatedPixels.getColor(128, 129)).toBe(expectedPixels.getColor(128, 129));
 });
 
 test("appending an item does not draw the earlier ones again", async () => {
@@ -125,6 +124,30 @@ test("a frame makes the same draw calls for 20 and for 5,000 items", async () =>
     return calls;
   }
   expect(await recordCalls(5000)).toEqual(await recordCalls(20));
+});
+
+describe("a photo with 1,200 items", () => {
+  const dots = Array.from({ length: 1200 }, (_, index) => createStrokeData([[index * 3, 2048]]));
+
+  test("shows its first items before all are drawn", async () => {
+    const { renderScene, published } = await createRenderer();
+    await renderScene(dots);
+    expect(published.map(({ isComplete }) => isComplete)).toEqual([false, false, true]);
+  });
+
+  test("is not drawn further once its renderer is disposed of", async () => {
+    const { renderScene, published } = await createRenderer(
+      jest.fn().mockImplementationOnce((renderer) => renderer.dispose()),
+    );
+    await renderScene(dots);
+    expect(published.filter(({ scene }) => scene !== EMPTY_SCENE)).toHaveLength(1);
+  });
+
+  test("gets a detail tile only when that is complete", async () => {
+    const { renderScene, published } = await createRenderer();
+    await renderScene(dots, { zoom: { x: 0, y: 0, scale: 2 } });
+    expect(published.map(({ scene }) => scene.detailTile !== null)).toEqual([false, false, true]);
+  });
 });
 
 describe("a long stroke", () => {

@@ -5,7 +5,7 @@ import { decodePoints } from "@/utils/point-codec";
 import type { Artwork } from "./artwork";
 import type { DoodleBounds } from "./bounds";
 import { createArtwork } from "./create-artwork";
-import { DoodleRaster, type RasterTile } from "./raster";
+import { type CheckpointStore, DoodleRaster, type RasterTile, type RasterView } from "./raster";
 import { EMPTY_SCENE, type FloatingItem, type RetiredObjects, type Scene } from "./scene";
 
 export interface SceneItem {
@@ -30,42 +30,49 @@ export interface SceneRequest extends SceneContent {
 }
 
 interface SceneListener {
-  /** `request` is null for the empty scene that follows `dispose`. */
+  /** `request` is null when `scene` lacks some of its items, and for the empty scene that follows `dispose`. */
   onScene(scene: Scene, retiredObjects: RetiredObjects, request: SceneRequest | null): void;
   onError(error: unknown): void;
 }
 
-/** Turns requests into scenes, one at a time. Of the requests that arrive meanwhile, only the latest is rendered. */
+function isFloatingItem({ id }: SceneItem, { selection, animation }: SceneContent): boolean {
+  return id === animation?.itemId || (id === selection?.itemId && selection.isMovable);
+}
+
+function getRasterView({ layout, pixelRatio }: SceneRequest, zoom: Zoom): RasterView {
+  return {
+    region: zoom === NO_ZOOM ? { x: 0, y: 0, ...layout.space } : getVisibleRect(layout, zoom),
+    pixelScale: getViewScale(layout, zoom) * pixelRatio,
+  };
+}
+
+/** Turns requests into scenes, one at a time. A new request interrupts the previous one after its current step. */
 export class SceneRenderer {
-  private readonly bounds: DoodleBounds;
-  private readonly listener: SceneListener;
-  private rastersByView = new Map<string, DoodleRaster>();
+  private baseRaster: DoodleRaster | null = null;
+  private detailRaster: DoodleRaster | null = null;
   private artworksByData = new Map<DoodleData, Artwork>();
   private scene = EMPTY_SCENE;
-  private nextRequest: SceneRequest | null = null;
+  private latestRequest: SceneRequest | null = null;
   private queue = Promise.resolve();
 
-  constructor(bounds: DoodleBounds, listener: SceneListener) {
-    this.bounds = bounds;
-    this.listener = listener;
-  }
+  constructor(
+    private readonly bounds: DoodleBounds,
+    private readonly listener: SceneListener,
+    private readonly checkpointStore?: CheckpointStore,
+  ) {}
 
-  /** Resolves once `request`, or a later one, has been published. */
+  /** Resolves once `request` has been published or superseded. */
   requestScene(request: SceneRequest): Promise<void> {
-    this.nextRequest = request;
-    return this.enqueueTask(async () => {
-      const latestRequest = this.nextRequest;
-      this.nextRequest = null;
-      if (latestRequest) {
-        await this.renderScene(latestRequest);
-      }
-    });
+    this.latestRequest = request;
+    return this.enqueueTask(() => this.renderScene(request));
   }
 
   dispose(): Promise<void> {
-    this.nextRequest = null;
+    this.latestRequest = null;
     return this.enqueueTask(() => {
-      this.keepRasters(new Map());
+      this.baseRaster?.dispose();
+      this.baseRaster = null;
+      this.disposeDetailRaster();
       this.publishScene(EMPTY_SCENE, new Map(), null);
     });
   }
@@ -76,34 +83,61 @@ export class SceneRenderer {
   }
 
   private async renderScene(request: SceneRequest): Promise<void> {
-    const { items, selection, animation, zoom } = request;
-    const isFloating = ({ id }: SceneItem) =>
-      id === animation?.itemId || (selection?.isMovable && id === selection.itemId);
-    const tileItems = items.filter((item) => !isFloating(item)).map(({ data }) => data);
-
-    const rasters = new Map(
-      (zoom.scale > 1 ? [NO_ZOOM, zoom] : [NO_ZOOM]).map((view) => this.getRasterEntry(request, view)),
-    );
-    this.keepRasters(rasters);
-    const tiles: RasterTile[] = [];
-    for (const raster of rasters.values()) {
-      tiles.push(await raster.renderItems(tileItems));
-    }
-
-    const artworks = new Map<DoodleData, Artwork>();
-    const floatingItems = items.filter(isFloating).map(({ id, data }): FloatingItem => {
-      if (data.type === "stroke") {
-        return { id, stroke: { ...data, points: decodePoints(data.points) } };
+    const tileItems = request.items.filter((item) => !isFloatingItem(item, request)).map(({ data }) => data);
+    while (request === this.latestRequest) {
+      this.baseRaster = this.ensureRaster(this.baseRaster, getRasterView(request, NO_ZOOM), this.checkpointStore);
+      const isBaseComplete = await this.baseRaster.renderStep(tileItems);
+      if (isBaseComplete && request.zoom.scale > 1) {
+        this.detailRaster = this.ensureRaster(this.detailRaster, getRasterView(request, request.zoom));
+        // An incomplete detail tile would hide ink of the base tile.
+        if (!(await this.detailRaster.renderStep(tileItems))) {
+          continue;
+        }
+      } else {
+        this.disposeDetailRaster();
       }
-      const artwork = this.artworksByData.get(data) ?? createArtwork(data, this.bounds.space, this.bounds.resources);
-      artworks.set(data, artwork);
-      return { id, artwork, transform: data.transform, isTraced: data.type === "ai" };
-    });
-    const [baseTile = null, detailTile = null] = tiles;
+      this.publishTiles(request, this.baseRaster.getTile(), this.detailRaster?.getTile() ?? null, isBaseComplete);
+      if (isBaseComplete) {
+        return;
+      }
+    }
+  }
+
+  private ensureRaster(raster: DoodleRaster | null, view: RasterView, store?: CheckpointStore): DoodleRaster {
+    if (raster && JSON.stringify(raster.view) === JSON.stringify(view)) {
+      return raster;
+    }
+    const nextRaster = new DoodleRaster(this.bounds, view, store);
+    raster?.dispose();
+    return nextRaster;
+  }
+
+  private disposeDetailRaster(): void {
+    this.detailRaster?.dispose();
+    this.detailRaster = null;
+  }
+
+  private publishTiles(
+    request: SceneRequest,
+    baseTile: RasterTile,
+    detailTile: RasterTile | null,
+    isComplete: boolean,
+  ): void {
+    const artworks = new Map<DoodleData, Artwork>();
+    const floatingItems = request.items
+      .filter((item) => isFloatingItem(item, request))
+      .map(({ id, data }): FloatingItem => {
+        if (data.type === "stroke") {
+          return { id, stroke: { ...data, points: decodePoints(data.points) } };
+        }
+        const artwork = this.artworksByData.get(data) ?? createArtwork(data, this.bounds.space, this.bounds.resources);
+        artworks.set(data, artwork);
+        return { id, artwork, transform: data.transform, isTraced: data.type === "ai" };
+      });
     this.publishScene(
-      { baseTile, detailTile, floatingItems, animation, selection: this.getSelection(request) },
+      { baseTile, detailTile, floatingItems, animation: request.animation, selection: this.getSelection(request) },
       artworks,
-      request,
+      isComplete ? request : null,
     );
   }
 
@@ -114,22 +148,6 @@ export class SceneRenderer {
     }
     const transform = data.type === "stroke" ? null : data.transform;
     return { itemId: selection.itemId, color: selection.color, bounds: this.bounds.getOwnBounds(data), transform };
-  }
-
-  private getRasterEntry({ layout, pixelRatio }: SceneRequest, zoom: Zoom): [string, DoodleRaster] {
-    const region = zoom === NO_ZOOM ? { x: 0, y: 0, ...layout.space } : getVisibleRect(layout, zoom);
-    const pixelScale = getViewScale(layout, zoom) * pixelRatio;
-    const view = JSON.stringify([region, pixelScale]);
-    return [view, this.rastersByView.get(view) ?? new DoodleRaster(this.bounds, region, pixelScale)];
-  }
-
-  private keepRasters(rastersByView: Map<string, DoodleRaster>): void {
-    for (const [view, raster] of this.rastersByView) {
-      if (!rastersByView.has(view)) {
-        raster.dispose();
-      }
-    }
-    this.rastersByView = rastersByView;
   }
 
   private publishScene(scene: Scene, artworksByData: Map<DoodleData, Artwork>, request: SceneRequest | null): void {
