@@ -4,20 +4,17 @@ import asyncio
 
 from alembic import command
 
-from dev.database import create_database_if_missing, create_temporary_database_url, drop_database
+from dev.database import create_temporary_database
 from dev.settings import DevSettings
 from gridoodle.migrate import create_alembic_config, migrate_database
 
 
-def main() -> None:
-    database_url = create_temporary_database_url(DevSettings().database_url)
-    asyncio.run(create_database_if_missing(database_url))
-    try:
-        migrate_database(database_url)
-        command.check(create_alembic_config(database_url))
-    finally:
-        asyncio.run(drop_database(database_url))
+async def check_migrations() -> None:
+    async with create_temporary_database(DevSettings().database_url) as database_url:
+        # Alembic starts its own event loop.
+        await asyncio.to_thread(migrate_database, database_url)
+        await asyncio.to_thread(command.check, create_alembic_config(database_url))
 
 
 if __name__ == "__main__":
-    main()
+    asyncio.run(check_migrations())

@@ -44,3 +44,14 @@ async def create_database_if_missing(database_url: str) -> None:
 async def drop_database(database_url: str) -> None:
     async with connect_to_server(database_url) as connection:
         await connection.exec_driver_sql(f"DROP DATABASE {quote_database_name(connection, database_url)} WITH (FORCE)")
+
+
+@asynccontextmanager
+async def create_temporary_database(database_url: str) -> AsyncIterator[str]:
+    """Yield the URL of a new, empty database on the server of `database_url`, and drop the database on exit."""
+    temporary_url = create_temporary_database_url(database_url)
+    await create_database_if_missing(temporary_url)
+    try:
+        yield temporary_url
+    finally:
+        await drop_database(temporary_url)

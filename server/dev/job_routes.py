@@ -1,10 +1,9 @@
 """Dev routes that move the clock, run the jobs, change plans and show the recorded notifications."""
 
 from datetime import UTC, timedelta
-from typing import Annotated
 
-from fastapi import APIRouter, status
-from pydantic import AfterValidator, AwareDatetime, Field
+from fastapi import APIRouter
+from pydantic import AwareDatetime, Field
 from sqlalchemy import select
 
 from dev.clock import AdjustableClock
@@ -18,7 +17,7 @@ from gridoodle.posters.weeks import get_local_day
 from gridoodle.scheduler import run_all_jobs
 from gridoodle.schemas import ApiModel
 from gridoodle.users.models import User
-from gridoodle.users.schemas import validate_timezone
+from gridoodle.users.timezones import TimezoneName
 
 
 class ClockTime(ApiModel):
@@ -26,7 +25,7 @@ class ClockTime(ApiModel):
 
 
 class SundayRequest(ApiModel):
-    timezone: Annotated[str, AfterValidator(validate_timezone)] = "UTC"
+    timezone: TimezoneName = "UTC"
 
 
 class PremiumRequest(ApiModel):
@@ -60,7 +59,7 @@ def create_job_router(
         await run_all_jobs(context)
         return ClockTime(now=clock.now())
 
-    @router.post("/jobs/run", status_code=status.HTTP_204_NO_CONTENT)
+    @router.post("/jobs/run", status_code=204)
     async def run_jobs(context: Context) -> None:
         await run_all_jobs(context)
 

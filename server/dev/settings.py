@@ -34,7 +34,7 @@ class DevSettings(BaseSettings):
         return self.public_url or f"http://{host}:{port}"
 
     def get_object_directory(self) -> Path:
-        """Each database has its own directory, because the daily sweep deletes objects that it does not refer to."""
+        """Each database has its own directory, because the daily sweep deletes objects that no row references."""
         return self.dev_data_directory / str(make_url(self.database_url).database)
 
 

@@ -5,7 +5,7 @@ import httpx
 import pytest
 import structlog
 
-from dev.database import DEFAULT_DATABASE_URL, create_database_if_missing, create_temporary_database_url, drop_database
+from dev.database import DEFAULT_DATABASE_URL, create_temporary_database
 from dev.disk_storage import DiskStorage
 from dev.google import CLIENT_ID, FakeGoogle
 from dev.purchases import FakePurchaseVerifier
@@ -30,13 +30,9 @@ structlog.configure(processors=[structlog.processors.format_exc_info, structlog.
 
 @pytest.fixture(scope="session")
 async def migrated_database_url():
-    url = create_temporary_database_url(os.environ.get("DATABASE_URL", DEFAULT_DATABASE_URL))
-    await create_database_if_missing(url)
-    try:
+    async with create_temporary_database(os.environ.get("DATABASE_URL", DEFAULT_DATABASE_URL)) as url:
         await asyncio.to_thread(migrate_database, url)
         yield url
-    finally:
-        await drop_database(url)
 
 
 @pytest.fixture

@@ -1,4 +1,4 @@
-"""Every HTTP route, called by people who are not members of the album. A new route fails here until it is listed."""
+"""Every HTTP route, called by users who are not members of the album. A new route fails here until it is listed."""
 
 import re
 from dataclasses import dataclass, field
@@ -7,11 +7,10 @@ from uuid import uuid4
 import pytest
 from fastapi.routing import iter_route_contexts
 
-from gridoodle.ai.models import AiJob, AiJobState
 from gridoodle.doodles.points import encode_points
 from gridoodle.posters.generation import generate_posters
 from gridoodle.routes import create_api_router
-from tests.support.api import get_album
+from tests.support.api import get_album, list_posters
 from tests.support.images import create_jpeg
 
 PUBLIC_ROUTES = {
@@ -35,7 +34,7 @@ class Case:
     """The expected statuses of one route. Paths and bodies refer to the `resources` fixture as `{name}`."""
 
     owner: int
-    stranger: int = 404
+    unrelated_user: int = 404
     removed_member: int = 404
     link_guest: int = 404
     body: dict | None = None
@@ -86,7 +85,7 @@ CASES = {
     "GET /photos/{photoId}/doodles": Case(200, link_guest=200),
     "POST /photos/{photoId}/link": Case(200),
     "DELETE /photos/{photoId}/link": Case(204),
-    "POST /links/accept": Case(200, stranger=200, link_guest=200, body={"token": "{linkToken}"}),
+    "POST /links/accept": Case(200, unrelated_user=200, link_guest=200, body={"token": "{linkToken}"}),
     "GET /shared-photos": expect_for_everyone(200),
     "DELETE /shared-photos/{photoId}": expect_for_everyone(204),
     "POST /media/urls": expect_for_everyone(200, {"keys": ["{otherPreviewKey}"]}),
@@ -97,38 +96,37 @@ CASES = {
     "POST /ai/jobs": Case(202, link_guest=202, body={"id": "{newId}", "photoId": "{photoId}", "traceData": TRACE}),
     "GET /ai/jobs/{jobId}": Case(200),
 }
-OUTSIDER_ROLES = ("stranger", "removed_member", "link_guest")
-SHARED_PHOTO_ROUTES = [route for route, case in CASES.items() if case.stranger == 404 and case.link_guest != 404]
+NON_MEMBER_ROLES = ("unrelated_user", "removed_member", "link_guest")
+SHARED_PHOTO_ROUTES = [route for route, case in CASES.items() if case.unrelated_user == 404 and case.link_guest != 404]
 
 
 @pytest.fixture
-async def people(factory):
+async def users(factory):
     """All are premium, so that no refusal is due to the plan."""
-    return {role: await factory.create_user(role, is_premium=True) for role in ("owner", "member", *OUTSIDER_ROLES)}
+    return {role: await factory.create_user(role, is_premium=True) for role in ("owner", "member", *NON_MEMBER_ROLES)}
 
 
 @pytest.fixture
-async def album(factory, people):
-    return await factory.create_album(people["owner"], members=[people["member"], people["removed_member"]])
+async def album(factory, users):
+    return await factory.create_album(users["owner"], members=[users["member"], users["removed_member"]])
 
 
 @pytest.fixture
-async def resources(client, context, factory, clock, album, people):
-    owner, last_week = people["owner"], clock.now().replace(month=2, day=24)
+async def resources(client, context, factory, clock, album, users):
+    owner, last_week = users["owner"], clock.now().replace(month=2, day=24)
     photo, other_photo = [await factory.create_photo(album, owner, added_at=last_week) for _ in range(2)]
-    await factory.create_doodle(other_photo, people["member"])
-    link = await factory.create_link(photo, owner, guests=[people["link_guest"]])
-    await client.delete(f"/albums/{album.id}/members/{people['removed_member'].id}", headers=owner.headers)
-    job = AiJob(id=uuid4(), user_id=owner.id, trace_points="", state=AiJobState.DONE, created_at=clock.now())
-    await factory.add_rows(job)
+    await factory.create_doodle(other_photo, users["member"])
+    link = await factory.create_link(photo, owner, guests=[users["link_guest"]])
+    await client.delete(f"/albums/{album.id}/members/{users['removed_member'].id}", headers=owner.headers)
+    job = await factory.create_ai_job(owner)
     await generate_posters(context)
-    [poster] = (await client.get("/posters", headers=owner.headers)).json()["items"]
+    [poster] = await list_posters(client, owner)
     return {
         "albumId": album.id,
         "photoId": photo.id,
         "otherPhotoId": other_photo.id,
         "otherPreviewKey": other_photo.preview_key,
-        "userId": people["member"].id,
+        "userId": users["member"].id,
         "linkToken": link.token,
         "posterId": poster["id"],
         "jobId": job.id,
@@ -136,18 +134,18 @@ async def resources(client, context, factory, clock, album, people):
     }
 
 
-def fill_template(template, resources):
+def format_template(template, resources):
     if isinstance(template, dict):
-        return {name: fill_template(value, resources) for name, value in template.items()}
+        return {name: format_template(value, resources) for name, value in template.items()}
     if isinstance(template, list):
-        return [fill_template(value, resources) for value in template]
+        return [format_template(value, resources) for value in template]
     return template.format(**resources) if isinstance(template, str) else template
 
 
 async def call_route(client, route, resources, headers):
-    method, path = fill_template(route, resources).split()
+    method, path = format_template(route, resources).split()
     case = CASES[route]
-    body = fill_template(case.body, resources)
+    body = format_template(case.body, resources)
     content = {"data": body, "files": case.files} if case.files else {"json": body}
     return await client.request(method, path, headers=headers, **content)
 
@@ -167,28 +165,28 @@ async def test_every_other_route_needs_an_access_token(client, resources):
 
 
 @pytest.mark.parametrize("route", CASES)
-async def test_only_the_owner_gets_or_changes_the_album(client, album, people, resources, route):
+async def test_only_the_owner_gets_or_changes_the_album(client, album, users, resources, route):
     async def get_album_content():
-        return await get_album(client, people["owner"], album) | {"sequence": None}
+        return await get_album(client, users["owner"], album) | {"sequence": None}
 
     content_before = await get_album_content()
-    secrets = [album.title, album.invite_code, str(resources["otherPhotoId"]), str(people["member"].id)]
+    secrets = [album.title, album.invite_code, str(resources["otherPhotoId"]), str(users["member"].id)]
 
-    for role in OUTSIDER_ROLES:
-        response = await call_route(client, route, resources, people[role].headers)
+    for role in NON_MEMBER_ROLES:
+        response = await call_route(client, route, resources, users[role].headers)
         assert (role, response.status_code) == (role, getattr(CASES[route], role))
         assert not re.search("|".join(secrets), response.text)
 
     assert await get_album_content() == content_before
     # The same request succeeds for the owner, so the refusals above are not due to a malformed request.
-    owner_response = await call_route(client, route, resources | {"newId": uuid4()}, people["owner"].headers)
+    owner_response = await call_route(client, route, resources | {"newId": uuid4()}, users["owner"].headers)
     assert owner_response.status_code == CASES[route].owner
 
 
 @pytest.mark.parametrize("route", SHARED_PHOTO_ROUTES)
-async def test_link_guest_is_a_stranger_to_the_albums_other_photos(client, people, resources, route):
+async def test_link_guest_cannot_access_the_albums_other_photos(client, users, resources, route):
     other_resources = resources | {"photoId": resources["otherPhotoId"]}
 
-    response = await call_route(client, route, other_resources, people["link_guest"].headers)
+    response = await call_route(client, route, other_resources, users["link_guest"].headers)
 
     assert response.status_code == 404

@@ -4,14 +4,10 @@ import json
 from alembic import command
 from typer.testing import CliRunner
 
-from dev.database import create_database_if_missing, create_temporary_database_url, drop_database
+from dev.database import create_temporary_database
 from gridoodle.cli import cli
 from gridoodle.migrate import create_alembic_config
-
-
-async def run_command(database_url, *arguments, answer=None):
-    # Each command starts its own event loop.
-    return await asyncio.to_thread(CliRunner().invoke, cli, arguments, answer, {"DATABASE_URL": database_url})
+from tests.support.cli import run_command
 
 
 async def test_list_reports_prints_one_escaped_json_line_for_each_report(client, database_url, album, mia):
@@ -25,32 +21,28 @@ async def test_list_reports_prints_one_escaped_json_line_for_each_report(client,
 
 
 async def test_delete_account_deletes_it_after_a_confirmation(client, database_url, mia):
-    await run_command(database_url, "delete-account", "mia@example.com", answer="y")
+    await run_command(database_url, "delete-account", "mia@example.com", stdin="y")
 
     assert (await client.get("/me", headers=mia.headers)).status_code == 401
 
 
 async def test_delete_account_keeps_it_without_a_confirmation(client, database_url, mia):
-    await run_command(database_url, "delete-account", "mia@example.com", answer="n")
+    await run_command(database_url, "delete-account", "mia@example.com", stdin="n")
 
     assert (await client.get("/me", headers=mia.headers)).status_code == 200
 
 
 async def test_migrate_after_a_full_downgrade_matches_the_models(migrated_database_url):
-    database_url = create_temporary_database_url(migrated_database_url)
-    config = create_alembic_config(database_url)
-    await create_database_if_missing(database_url)
-    try:
+    async with create_temporary_database(migrated_database_url) as database_url:
+        config = create_alembic_config(database_url)
         await run_command(database_url, "migrate")
         await asyncio.to_thread(command.downgrade, config, "base")
 
         assert (await run_command(database_url, "migrate")).exit_code == 0
         await asyncio.to_thread(command.check, config)
-    finally:
-        await drop_database(database_url)
 
 
-async def test_exported_openapi_document_includes_the_websocket_messages(tmp_path):
+def test_exported_openapi_document_includes_the_websocket_messages(tmp_path):
     CliRunner().invoke(cli, ["export-openapi", str(tmp_path / "openapi.json")])
 
     schemas = json.loads((tmp_path / "openapi.json").read_text())["components"]["schemas"]

@@ -7,7 +7,7 @@ MULTIPART = {"Content-Type": "multipart/form-data; boundary=x"}
 
 
 class CountingBody:
-    """An endless request body that counts the megabytes read from it."""
+    """An infinite request body that counts the megabytes read from it."""
 
     def __init__(self):
         self.megabyte_count = 0
@@ -39,13 +39,13 @@ async def test_upload_that_declares_over_60_megabytes_is_refused_unread(client, 
     assert (get_error(response), body.megabyte_count) == ((413, "request_too_large"), 0)
 
 
-async def test_chunked_upload_is_cut_off_at_60_megabytes(client, mia, body):
+async def test_chunked_upload_is_aborted_at_60_megabytes(client, mia, body):
     response = await client.post("/photos", content=body, headers=MULTIPART | mia.headers)
 
     assert (get_error(response), body.megabyte_count) == ((413, "request_too_large"), 60)
 
 
-async def test_chunked_json_is_cut_off_at_one_megabyte(client, body):
+async def test_chunked_json_is_aborted_at_one_megabyte(client, body):
     response = await client.post("/auth/google", content=body, headers={"Content-Type": "application/json"})
 
     assert (get_error(response), body.megabyte_count) == ((413, "request_too_large"), 1)

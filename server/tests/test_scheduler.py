@@ -57,8 +57,7 @@ async def test_scheduler_runs_a_job_again_after_it_fails(context, monkeypatch):
         assert [await runs.get(), await runs.get()] == [context.clock, context.clock]
 
 
-async def test_one_pass_of_all_jobs_delivers_what_it_finds_due(context, clock, backends, factory):
-    mia = await factory.create_user("Mia")
+async def test_one_pass_of_all_jobs_delivers_what_it_finds_due(context, clock, backends, factory, mia):
     await factory.create_push_token(mia)
     album = await factory.create_album(mia, last_edit_at=clock.now() - timedelta(days=38))
     await factory.create_photo(album, mia, added_at=clock.now() - timedelta(days=7))

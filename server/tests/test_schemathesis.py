@@ -3,7 +3,6 @@
 import asyncio
 import json
 from dataclasses import replace
-from uuid import uuid4
 
 import httpx
 import hypothesis
@@ -15,9 +14,9 @@ from schemathesis.checks import not_a_server_error
 from schemathesis.specs.openapi.checks import response_schema_conformance
 
 from dev.settings import SERVER_DIRECTORY
-from gridoodle.ai.models import AiJob, AiJobState
 from gridoodle.doodles.points import encode_points
 from gridoodle.posters.generation import generate_posters
+from tests.support.api import list_posters
 from tests.support.images import create_jpeg
 
 EXAMPLE_COUNT_PER_MODE = 8
@@ -53,8 +52,7 @@ async def real_values(client, context, factory, clock, google, album, mia, jun):
     """Values that generation cannot guess, by field name."""
     last_week = clock.now().replace(month=2, day=24)
     photo, other_photo = [await factory.create_photo(album, mia, added_at=last_week) for _ in range(2)]
-    job = AiJob(id=uuid4(), user_id=mia.id, trace_points="", state=AiJobState.DONE, created_at=clock.now())
-    await factory.add_rows(job)
+    job = await factory.create_ai_job(mia)
     await generate_posters(context)
     id_token = google.create_id_token("sam", "Sam")
     return {
@@ -64,7 +62,7 @@ async def real_values(client, context, factory, clock, google, album, mia, jun):
         "userId": str(jun.id),
         "reportedUserId": str(jun.id),
         "jobId": str(job.id),
-        "posterId": (await client.get("/posters", headers=mia.headers)).json()["items"][0]["id"],
+        "posterId": (await list_posters(client, mia))[0]["id"],
         "title": "Porto",
         "inviteCode": album.invite_code,
         "token": (await factory.create_link(photo, jun)).token,

@@ -54,7 +54,7 @@ class Sample:
 
 
 def render_scene(paint: Callable[[], Painter]) -> bytes:
-    return encode_jpeg(paint().render(), ORIGINAL_QUALITY).content
+    return encode_jpeg(paint().render_image(), ORIGINAL_QUALITY).content
 
 
 def list_samples(photo_directory: Path | None) -> list[Sample]:

@@ -123,7 +123,7 @@ class Painter:
         for x, y in ridge[::6]:
             self.draw_pine(x, y + 1.5, height * self.random.uniform(0.55, 1.1), color)
 
-    def render(self) -> Image.Image:
+    def render_image(self) -> Image.Image:
         """Downscale to smooth the edges, and add film grain, which also hides banding in the gradients."""
         image = self._image.resize(OUTPUT_SIZE, Image.Resampling.HAMMING)
         grain = Image.fromarray(self.random.integers(0, 9, OUTPUT_SIZE[::-1], np.uint8)).convert("RGB")

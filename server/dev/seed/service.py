@@ -1,5 +1,4 @@
 import asyncio
-import secrets
 from collections.abc import Sequence
 from datetime import datetime, timedelta
 from itertools import cycle
@@ -18,7 +17,6 @@ from gridoodle.albums.models import Album
 from gridoodle.context import AppContext
 from gridoodle.doodles.models import DoodleItem
 from gridoodle.links.models import DoodleLink, LinkGuest
-from gridoodle.links.service import TOKEN_BYTE_COUNT
 from gridoodle.photos.models import Photo, PhotoSource
 from gridoodle.posters.generation import generate_posters
 from gridoodle.storage.base import ObjectStorage
@@ -29,11 +27,11 @@ async def seed_once(context: AppContext, samples: Sequence[Sample]) -> None:
     """Seed a database that has no users. Also store the images again if the database has outlived its directory."""
     samples_by_album = assign_samples(samples)
     if await anext(context.storage.list_objects(), None) is None:
-        await store_images(context.storage, samples_by_album)
+        await store_sample_images(context.storage, samples_by_album)
     async with context.session_factory.begin() as session:
         if await session.scalar(select(User.id).limit(1)) is not None:
             return
-        await store_images(context.storage, samples_by_album)
+        await store_sample_images(context.storage, samples_by_album)
         now = context.clock.now()
         users = await add_users(session, now)
         for plan in ALBUMS:
@@ -58,7 +56,7 @@ def get_image_key(photo_id: UUID, name: str) -> str:
     return f"photos/{photo_id}/{name}.jpg"
 
 
-async def store_images(storage: ObjectStorage, samples_by_album: dict[str, list[Sample]]) -> None:
+async def store_sample_images(storage: ObjectStorage, samples_by_album: dict[str, list[Sample]]) -> None:
     async def store_sample(photo_id: UUID, sample: Sample) -> None:
         images = await asyncio.to_thread(lambda: sample.images)
         for name, image in (("thumbnail", images.thumbnail), ("preview", images.preview), ("original", images.preview)):
@@ -152,8 +150,7 @@ def add_doodles(session: AsyncSession, album: Album, photo: Photo, sample: Sampl
 
 
 async def add_link(session: AsyncSession, album: Album, guests: Sequence[User], now: datetime) -> None:
-    token = secrets.token_hex(TOKEN_BYTE_COUNT)
-    link = DoodleLink(token=token, photo_id=get_photo_id(album.title, 0), created_by=album.owner_id, created_at=now)
+    link = DoodleLink(photo_id=get_photo_id(album.title, 0), created_by=album.owner_id, created_at=now)
     session.add(link)
     await session.flush()
     session.add_all(LinkGuest(link_id=link.id, user_id=guest.id, joined_at=now) for guest in guests)

@@ -15,7 +15,8 @@ from gridoodle.cleanup.originals import expire_originals
 from gridoodle.cleanup.stale_rows import delete_stale_rows
 from gridoodle.context import AppContext, create_context
 from gridoodle.metrics import JOB_FAILURES, JOB_SECONDS
-from gridoodle.notifications.delivery import check_receipts, send_mails, send_pushes
+from gridoodle.notifications.delivery import send_mails, send_pushes
+from gridoodle.notifications.receipts import check_receipts
 from gridoodle.posters.cutouts import compute_cutouts
 from gridoodle.posters.generation import generate_posters
 

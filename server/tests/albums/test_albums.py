@@ -22,6 +22,11 @@ async def test_new_album_is_empty_and_owned_by_its_creator(client, mia):
 
     assert (album["title"], album["photoCount"], album["layout"], album["state"]) == ("Porto", 0, 1, "active")
     assert [(member["displayName"], member["role"]) for member in album["members"]] == [("Mia", "owner")]
+
+
+async def test_invite_url_ends_with_the_invite_code(client, mia):
+    album = (await create_album(client, mia)).json()
+
     assert album["inviteUrl"] == f"https://gridoodle.test/join/{album['inviteCode']}"
 
 

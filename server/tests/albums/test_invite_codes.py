@@ -1,7 +1,7 @@
 import pytest
 
+from gridoodle.albums.invite_attempts import normalize_address
 from gridoodle.albums.invite_codes import generate_invite_code, parse_invite_codes
-from gridoodle.albums.invites import normalize_address
 
 
 def test_generated_codes_use_32_unambiguous_symbols():

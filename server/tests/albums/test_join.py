@@ -19,7 +19,7 @@ async def client_at_other_address(settings, backends):
     await app.state.context.engine.dispose()
 
 
-async def fail_attempts(client, user, count):
+async def send_invalid_codes(client, user, count):
     return await asyncio.gather(*(join_album(client, user, "22222222") for _ in range(count)))
 
 
@@ -72,27 +72,27 @@ async def test_reset_replaces_the_code(client, album, mia, sam):
     assert (await join_album(client, sam, new_code)).status_code == 200
 
 
-async def test_exactly_20_of_30_concurrent_guesses_are_answered(client, sam):
-    responses = await fail_attempts(client, sam, 30)
+async def test_exactly_20_of_30_concurrent_guesses_are_checked(client, sam):
+    responses = await send_invalid_codes(client, sam, 30)
 
     assert Counter(map(get_error, responses)) == {(404, "invalid_invite"): 20, (429, "too_many_invite_attempts"): 10}
 
 
 async def test_limit_follows_the_user_to_another_address_and_process(client, client_at_other_address, album, sam):
-    await fail_attempts(client, sam, 20)
+    await send_invalid_codes(client, sam, 20)
 
     assert (await join_album(client_at_other_address, sam, album.invite_code)).status_code == 429
 
 
 async def test_limit_applies_to_other_users_only_at_the_same_address(client, client_at_other_address, album, jun, sam):
-    await fail_attempts(client, jun, 20)
+    await send_invalid_codes(client, jun, 20)
 
     assert (await join_album(client, sam, album.invite_code)).status_code == 429
     assert (await join_album(client_at_other_address, sam, album.invite_code)).status_code == 200
 
 
 async def test_limit_ends_after_an_hour(client, clock, album, sam):
-    await fail_attempts(client, sam, 20)
+    await send_invalid_codes(client, sam, 20)
     clock.advance(timedelta(hours=1))
 
     assert (await join_album(client, sam, album.invite_code)).status_code == 200

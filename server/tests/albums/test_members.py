@@ -5,7 +5,7 @@ async def remove_member(client, actor, album, member):
     return await client.delete(f"/albums/{album.id}/members/{member.id}", headers=actor.headers)
 
 
-async def test_removed_member_keeps_credit_for_photos(client, factory, album, mia, jun):
+async def test_removed_member_remains_an_author_of_photos(client, factory, album, mia, jun):
     await factory.create_photo(album, jun)
 
     response = (await remove_member(client, mia, album, jun)).json()
@@ -64,7 +64,7 @@ async def test_member_who_left_can_rejoin(client, album, jun):
     assert (await join_album(client, jun, album.invite_code)).status_code == 200
 
 
-async def test_leaving_owner_hands_the_album_to_the_earliest_member(client, factory, mia, jun, sam):
+async def test_leaving_owner_transfers_ownership_to_the_earliest_member(client, factory, mia, jun, sam):
     album = await factory.create_album(mia, members=[jun, sam])
 
     await remove_member(client, mia, album, mia)

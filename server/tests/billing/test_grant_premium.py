@@ -1,25 +1,18 @@
-import asyncio
 from datetime import UTC, datetime, timedelta
+from functools import partial
 
 import pytest
-from typer.testing import CliRunner
 
-from gridoodle.cli import cli
 from gridoodle.users.models import User
+from tests.support.cli import run_command
 
 
 @pytest.fixture
 def grant_premium(database_url):
-    async def invoke(*arguments):
-        environment = {"DATABASE_URL": database_url}
-        return await asyncio.to_thread(CliRunner().invoke, cli, ["grant-premium", *arguments], env=environment)
-
-    return invoke
+    return partial(run_command, database_url, "grant-premium")
 
 
-async def test_free_user_gets_a_plan_that_starts_now(session_factory, factory, grant_premium):
-    mia = await factory.create_user("Mia")
-
+async def test_free_user_gets_a_plan_that_starts_now(session_factory, mia, grant_premium):
     await grant_premium("MIA@example.com", "--days", "7")
 
     async with session_factory() as session:

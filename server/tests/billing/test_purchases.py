@@ -62,20 +62,20 @@ async def test_restoring_a_purchase_adds_no_time(client, clock, mia):
     assert (await submit_receipt(client, mia, "dev:premium:1")).json() == PREMIUM_STATUS
 
 
-async def test_one_receipt_serves_one_account(client, factory):
-    users = [await factory.create_user(name) for name in ("Mia", "Jun", "Sam")]
-
-    responses = await asyncio.gather(*(submit_receipt(client, user, "dev:premium:1") for user in users))
+async def test_one_receipt_serves_one_account(client, mia, jun, sam):
+    responses = await asyncio.gather(*(submit_receipt(client, user, "dev:premium:1") for user in (mia, jun, sam)))
 
     assert sorted(response.status_code for response in responses) == [200, 409, 409]
 
 
-@pytest.mark.parametrize(("day_count", "resets_at"), [(29, "2027-04-03T12:00:00Z"), (40, "2027-05-12T12:00:00Z")])
-async def test_ai_period_restarts_only_after_a_lapse(client, clock, mia, day_count, resets_at):
+@pytest.mark.parametrize(
+    ("day_count", "expected_reset_time"), [(29, "2027-04-03T12:00:00Z"), (40, "2027-05-12T12:00:00Z")]
+)
+async def test_ai_period_restarts_only_after_a_lapse(client, clock, mia, day_count, expected_reset_time):
     await submit_receipt(client, mia, "dev:premium:1")
     clock.advance(timedelta(days=day_count))
 
-    assert (await submit_receipt(client, mia, "dev:premium:2")).json()["aiUsesResetAt"] == resets_at
+    assert (await submit_receipt(client, mia, "dev:premium:2")).json()["aiUsesResetAt"] == expected_reset_time
 
 
 class TestProductionVerifier:

@@ -24,7 +24,7 @@ def get_json(client, google):
     return get_json_as_user
 
 
-async def test_default_seed_shows_albums_a_shared_photo_and_a_poster(context, get_json):
+async def test_default_seed_has_the_planned_albums_with_doodles(context, get_json):
     await seed_once(context, list_samples(None))
 
     albums = (await get_json("jun", "/albums"))["items"]
@@ -35,8 +35,23 @@ async def test_default_seed_shows_albums_a_shared_photo_and_a_poster(context, ge
         ("Slow Sundays", 3, "2027-03-08T12:00:00Z"),
     ]
     assert all(photo["doodleCount"] > 0 for album in albums for photo in album["photos"])
+
+
+async def test_seed_has_a_shared_photo(context, samples, get_json):
+    await seed_once(context, samples)
+
     assert len(await get_json("mia", "/shared-photos")) == 1
+
+
+async def test_seed_has_last_weeks_poster(context, samples, get_json):
+    await seed_once(context, samples)
+
     assert [poster["weekStart"] for poster in (await get_json("mia", "/posters"))["items"]] == ["2027-02-22"]
+
+
+async def test_seed_has_an_account_without_albums(context, samples, get_json):
+    await seed_once(context, samples)
+
     assert (await get_json("noor", "/albums"))["items"] == []
 
 

@@ -57,14 +57,14 @@ async def test_concurrent_uploads_of_one_id_leave_only_its_objects(client, stora
     assert await list_object_keys(storage) == {response.json()["imageKey"], response.json()["thumbnailKey"]}
 
 
-async def test_account_deleted_during_the_upload_leaves_no_object(client, storage, jun, album):
+async def test_account_deleted_during_the_upload_leaves_no_object(client, storage, jun, album, monkeypatch):
     put_object = storage.put_object
 
     async def delete_account_and_put(*arguments):
         await client.delete("/me", headers=jun.headers)
         await put_object(*arguments)
 
-    storage.put_object = delete_account_and_put
+    monkeypatch.setattr(storage, "put_object", delete_account_and_put)
 
     response = await upload_export(client, jun, album)
 
@@ -86,12 +86,11 @@ async def test_non_member_can_neither_add_nor_list_exports(client, album, sam):
     assert (upload_response.status_code, list_response.status_code) == (404, 404)
 
 
-async def test_only_members_can_sign_an_exports_keys(client, factory, mia, jun, album):
+async def test_only_members_can_sign_an_exports_keys(client, mia, jun, sam, album):
     export = (await upload_export(client, mia, album)).json()
     body = {"keys": [export["imageKey"], export["thumbnailKey"]]}
-    users = [jun, await factory.create_user("Sam")]
 
-    responses = [await client.post("/media/urls", json=body, headers=user.headers) for user in users]
+    responses = [await client.post("/media/urls", json=body, headers=user.headers) for user in (jun, sam)]
 
     assert [len(response.json()) for response in responses] == [2, 0]
 
@@ -112,7 +111,7 @@ async def test_high_resolution_needs_a_plan_that_ended_under_30_days_ago(
     [(create_jpeg(2049, 64), 422), (create_jpeg(640, 480)[:2000], 422), (b"plain text", 415)],
     ids=["too_large", "truncated", "not_an_image"],
 )
-async def test_bad_image_is_refused_and_changes_nothing(client, context, mia, album, content, expected_status):
+async def test_invalid_image_is_refused_and_changes_nothing(client, context, mia, album, content, expected_status):
     response = await upload_export(client, mia, album, content)
 
     assert response.status_code == expected_status

@@ -23,12 +23,15 @@ async def list_shared_photos(client, user):
     return (await client.get("/shared-photos", headers=user.headers)).json()
 
 
-async def test_link_has_a_128_bit_token_and_is_stable(client, photo, mia):
+async def test_link_has_a_128_bit_token(client, photo, mia):
     link = await create_link(client, mia, photo)
 
     assert re.fullmatch("[0-9a-f]{32}", link["token"])
     assert link["url"] == f"https://gridoodle.test/d/{link['token']}"
-    assert await create_link(client, mia, photo) == link
+
+
+async def test_repeated_request_returns_the_same_link(client, photo, mia):
+    assert await create_link(client, mia, photo) == await create_link(client, mia, photo)
 
 
 async def test_guest_finds_the_photo_once_after_accepting_several_links(client, photo, mia, jun, sam):

@@ -4,9 +4,10 @@ from unittest.mock import AsyncMock
 
 import pytest
 
-from gridoodle.notifications.delivery import check_receipts, send_mails, send_pushes
+from gridoodle.notifications.delivery import send_mails, send_pushes
 from gridoodle.notifications.models import PushToken
 from gridoodle.notifications.queue import NotificationDraft, queue_mails, queue_pushes
+from gridoodle.notifications.receipts import check_receipts
 from gridoodle.notifications.senders import DeliveryStatus, DeliveryTicket
 from gridoodle.notifications.service import delete_push_token
 from gridoodle.users.models import User
@@ -32,29 +33,29 @@ def sender(backends, monkeypatch):
 
 @pytest.fixture
 def queue_notifications(session_factory, clock):
-    async def queue_for(user, count=1):
+    async def queue_for_user(user, count=1):
         drafts = [NotificationDraft(user.id, "Title", "Body", "/week")] * count
         async with session_factory.begin() as session:
             await queue_pushes(session, drafts, clock.now())
             await queue_mails(session, drafts[:1], clock.now())
 
-    return queue_for
+    return queue_for_user
 
 
 @pytest.fixture
 def count_attempts(context, clock, sender):
-    """Runs the push jobs after each delay, and returns the running number of send requests."""
+    """Runs the push jobs after each delay in minutes, and returns the running number of send requests."""
 
-    async def run_after(*delays):
+    async def run_jobs_after(*minute_delays):
         counts = []
-        for delay in delays:
-            clock.advance(delay * MINUTE)
+        for minute_count in minute_delays:
+            clock.advance(minute_count * MINUTE)
             await check_receipts(context)
             await send_pushes(context)
             counts.append(sender.send_messages.call_count)
         return counts
 
-    return run_after
+    return run_jobs_after
 
 
 async def test_push_goes_to_every_device_once(client, context, mia, sender, queue_notifications):

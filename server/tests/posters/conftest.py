@@ -29,12 +29,12 @@ def pushes(backends):
 def run_poster_job(context, clock):
     """Runs at the given time, by default Sunday 19:00 UTC of the test clock's first week."""
 
-    async def run_at(time="2027-03-07T19:00"):
+    async def run_job_at(time="2027-03-07T19:00"):
         clock.set(datetime.fromisoformat(time).replace(tzinfo=UTC))
         await generate_posters(context)
         await send_pushes(context)
 
-    return run_at
+    return run_job_at
 
 
 @pytest.fixture

@@ -39,11 +39,9 @@ async def test_poster_is_readable_by_id(client, mia, poster):
     assert (await client.get(f"/posters/{poster['id']}", headers=mia.headers)).json() == poster
 
 
-async def test_another_user_can_neither_read_nor_replace_the_poster(client, factory, poster):
-    stranger = await factory.create_user("Sam")
-
-    read_response = await client.get(f"/posters/{poster['id']}", headers=stranger.headers)
-    upload_response = await upload_poster_image(client, stranger, poster)
+async def test_another_user_can_neither_read_nor_replace_the_poster(client, sam, poster):
+    read_response = await client.get(f"/posters/{poster['id']}", headers=sam.headers)
+    upload_response = await upload_poster_image(client, sam, poster)
 
     assert (read_response.status_code, upload_response.status_code) == (404, 404)
 
@@ -71,10 +69,9 @@ async def test_image_that_is_not_story_sized_is_refused(client, mia, poster):
     assert get_error(response) == (422, "invalid_poster_size")
 
 
-async def test_only_the_posters_user_can_sign_its_image_key(client, factory, mia, poster):
+async def test_only_the_posters_user_can_sign_its_image_key(client, mia, sam, poster):
     key = (await upload_poster_image(client, mia, poster)).json()["image"]["key"]
-    users = [mia, await factory.create_user("Sam")]
 
-    responses = [await client.post("/media/urls", json={"keys": [key]}, headers=user.headers) for user in users]
+    responses = [await client.post("/media/urls", json={"keys": [key]}, headers=user.headers) for user in (mia, sam)]
 
     assert [len(response.json()) for response in responses] == [1, 0]

@@ -67,15 +67,15 @@ async def test_late_photo_revises_the_poster_without_a_second_notification(
 
 
 async def test_removing_the_hero_promotes_the_next_photo(client, context, clock, factory, mia, album, run_poster_job):
-    hero, runner_up = [await factory.create_photo(album, mia) for _ in range(2)]
-    *_, stroke = [await factory.create_doodle(photo, mia) for photo in (hero, hero, runner_up)]
+    hero, next_hero = [await factory.create_photo(album, mia) for _ in range(2)]
+    *_, stroke = [await factory.create_doodle(photo, mia) for photo in (hero, hero, next_hero)]
     await run_poster_job()
     await update_row(context, Photo, hero.id, removed_at=clock.now())
 
     await run_poster_job()
 
     [poster] = await list_posters(client, mia)
-    assert (poster["revision"], [photo["id"] for photo in poster["photos"]]) == (2, [str(runner_up.id)])
+    assert (poster["revision"], [photo["id"] for photo in poster["photos"]]) == (2, [str(next_hero.id)])
     assert [doodle["id"] for doodle in poster["heroDoodles"]] == [str(stroke.id)]
 
 

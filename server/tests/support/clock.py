@@ -2,7 +2,7 @@ from datetime import UTC, datetime
 
 
 class FrozenClock:
-    """Stands still, by default on a Wednesday, until a test moves it."""
+    """Returns a constant time, by default on a Wednesday, until a test changes it."""
 
     def __init__(self, now=datetime(2027, 3, 3, 12, tzinfo=UTC)):
         self._now = now

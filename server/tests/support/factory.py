@@ -1,10 +1,10 @@
-import secrets
 from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID, uuid4
 
 from sqlalchemy import func, inspect, select
 
+from gridoodle.ai.models import AiJob, AiJobState
 from gridoodle.albums.invite_codes import generate_invite_code
 from gridoodle.albums.models import Album, Membership
 from gridoodle.auth.refresh_tokens import start_family
@@ -119,13 +119,19 @@ class Factory:
         await update_row(self.context, Photo, photo.id, doodle_count=Photo.doodle_count + 1)
         return item
 
+    async def create_ai_job(self, user):
+        job = AiJob(
+            id=uuid4(), user_id=user.id, trace_points="", state=AiJobState.DONE, created_at=self.context.clock.now()
+        )
+        await self.add_rows(job)
+        return job
+
     async def create_push_token(self, user, token="ExponentPushToken[phone]"):
         now = self.context.clock.now()
         await self.add_rows(PushToken(token=token, user_id=user.id, family_id=user.family_id, registered_at=now))
 
     async def create_link(self, photo, creator, *, guests=()):
         now = self.context.clock.now()
-        token = secrets.token_hex(16)
-        link = DoodleLink(id=uuid4(), token=token, photo_id=photo.id, created_by=creator.id, created_at=now)
+        link = DoodleLink(id=uuid4(), photo_id=photo.id, created_by=creator.id, created_at=now)
         await self.add_rows(link, *(LinkGuest(link_id=link.id, user_id=guest.id, joined_at=now) for guest in guests))
         return link

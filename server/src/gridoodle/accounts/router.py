@@ -1,4 +1,4 @@
-from fastapi import APIRouter, status
+from fastapi import APIRouter
 
 from gridoodle.accounts.service import delete_user_data
 from gridoodle.auth.dependencies import CurrentUserId
@@ -8,7 +8,7 @@ from gridoodle.dependencies import Context, Now
 router = APIRouter(tags=["users"])
 
 
-@router.delete("/me", status_code=status.HTTP_204_NO_CONTENT)
+@router.delete("/me", status_code=204)
 async def delete_account(user_id: CurrentUserId, context: Context, now: Now) -> None:
     """Succeeds again for an account that is already deleted, so that a lost response can be retried."""
     async with context.session_factory.begin() as session:

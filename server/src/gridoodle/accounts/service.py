@@ -21,7 +21,7 @@ from gridoodle.users.models import User
 
 
 async def delete_user_data(session: AsyncSession, user_id: UUID, now: datetime) -> list[str | None]:
-    """Delete the user and everything that they made. Return the object keys to delete after the commit."""
+    """Delete the user and all of the user's content. Return the object keys to delete after the commit."""
     # Every writer locks its album before it references the user, so this takes the locks in the same order.
     await lock_affected_albums(session, user_id)
     await session.execute(select(User.id).where(User.id == user_id).with_for_update())

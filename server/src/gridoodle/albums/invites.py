@@ -1,30 +1,14 @@
-from datetime import datetime, timedelta
-from ipaddress import IPv6Address, ip_address, ip_network
+from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from gridoodle.albums.changes import lock_album, record_album_change
-from gridoodle.albums.errors import TooManyInviteAttemptsError
+from gridoodle.albums.invite_attempts import ensure_attempt_allowed, normalize_address
 from gridoodle.albums.invite_codes import generate_invite_code, parse_invite_codes
 from gridoodle.albums.members import add_membership, is_banned
 from gridoodle.albums.models import Album, AlbumBan, FailedInviteAttempt
-from gridoodle.database import acquire_transaction_lock
-
-MAX_FAILED_ATTEMPT_COUNT = 20
-FAILED_ATTEMPT_WINDOW = timedelta(hours=1)
-
-
-def normalize_address(host: str) -> str:
-    """One IPv6 subscriber controls a whole /64 network, which therefore counts as one address."""
-    try:
-        address = ip_address(host)
-    except ValueError:
-        return host
-    if isinstance(address, IPv6Address):
-        return str(address.ipv4_mapped or ip_network((int(address), 64), strict=False))
-    return host
 
 
 async def join_by_invite(session: AsyncSession, *, user_id: UUID, text: str, host: str, now: datetime) -> Album | None:
@@ -38,16 +22,6 @@ async def join_by_invite(session: AsyncSession, *, user_id: UUID, text: str, hos
             return album
     session.add(FailedInviteAttempt(user_id=user_id, address=address, attempted_at=now))
     return None
-
-
-async def ensure_attempt_allowed(session: AsyncSession, user_id: UUID, address: str, now: datetime) -> None:
-    for column, value in ((FailedInviteAttempt.user_id, user_id), (FailedInviteAttempt.address, address)):
-        # Without the lock, concurrent guesses would all read the same count.
-        await acquire_transaction_lock(session, f"invite-attempts:{value}")
-        is_recent = FailedInviteAttempt.attempted_at > now - FAILED_ATTEMPT_WINDOW
-        failure_count = (await session.scalars(select(func.count()).where(column == value, is_recent))).one()
-        if failure_count >= MAX_FAILED_ATTEMPT_COUNT:
-            raise TooManyInviteAttemptsError(f"{failure_count} invite codes failed within the last hour")
 
 
 async def lock_invited_album(session: AsyncSession, invite_code: str) -> Album | None:

@@ -4,7 +4,8 @@ from pydantic import AfterValidator
 
 from gridoodle.schemas import ApiModel
 from gridoodle.text import OpaqueString
-from gridoodle.users.schemas import UserResponse, discard_unknown_timezone
+from gridoodle.users.schemas import UserResponse
+from gridoodle.users.timezones import discard_unknown_timezone
 
 
 class CodeExchangeRequest(ApiModel):

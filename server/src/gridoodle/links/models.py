@@ -5,6 +5,7 @@ from sqlalchemy import ForeignKey, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from gridoodle.database import Base
+from gridoodle.links.tokens import generate_link_token
 
 
 class DoodleLink(Base):
@@ -14,7 +15,7 @@ class DoodleLink(Base):
     __table_args__ = (UniqueConstraint("photo_id", "created_by"),)
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
-    token: Mapped[str] = mapped_column(unique=True)
+    token: Mapped[str] = mapped_column(unique=True, default=generate_link_token)
     photo_id: Mapped[UUID] = mapped_column(ForeignKey("photos.id", ondelete="CASCADE"))
     created_by: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
     created_at: Mapped[datetime]

@@ -59,19 +59,19 @@ async def build_shared_photos(
     session: AsyncSession, context: AppContext, user: User, statement: LinkRows
 ) -> list[SharedPhoto]:
     # A guest can hold several members' links to one photo.
-    rows = {row[0].id: row for row in await session.execute(statement)}
-    authors = defaultdict(list)
-    for photo_id, author, color_index in await session.execute(select_authors(list(rows))):
-        authors[photo_id].append(Person.from_user(author, color_index))
+    row_by_photo_id = {row[0].id: row for row in await session.execute(statement)}
+    authors_by_photo_id = defaultdict(list)
+    for photo_id, author, color_index in await session.execute(select_authors(list(row_by_photo_id))):
+        authors_by_photo_id[photo_id].append(Person.from_user(author, color_index))
     is_premium = user.is_premium(context.clock.now())
     return [
         SharedPhoto(
             photo=PhotoResponse.from_photo(photo, context.storage, is_for_guest=True),
             shared_by=Person.from_user(creator, color_index),
-            authors=authors[photo.id],
+            authors=authors_by_photo_id[photo.id],
             sequence=album.sequence,
             is_read_only=is_album_read_only(album, is_premium=is_premium),
             album_id=album.id if is_member else None,
         )
-        async for photo, album, creator, color_index, is_member in iterate_cooperatively(rows.values())
+        async for photo, album, creator, color_index, is_member in iterate_cooperatively(row_by_photo_id.values())
     ]

@@ -4,6 +4,7 @@ from gridoodle.auth.dependencies import CurrentUser
 from gridoodle.dependencies import Context, Now, PhotoId, Session
 from gridoodle.links import responses, service
 from gridoodle.links.schemas import AcceptLinkRequest, DoodleLinkResponse, SharedPhoto
+from gridoodle.links.tokens import create_link_url
 
 router = APIRouter(tags=["links"])
 
@@ -13,7 +14,7 @@ async def create_doodle_link(
     photo_id: PhotoId, user: CurrentUser, session: Session, context: Context, now: Now
 ) -> DoodleLinkResponse:
     link = await service.get_or_create_link(session, user, photo_id, now)
-    return DoodleLinkResponse(token=link.token, url=service.create_link_url(context.settings.public_url, link.token))
+    return DoodleLinkResponse(token=link.token, url=create_link_url(context.settings.public_url, link.token))
 
 
 @router.delete("/photos/{photoId}/link", status_code=204)

@@ -1,5 +1,3 @@
-import re
-import secrets
 from datetime import datetime
 from uuid import UUID
 
@@ -17,21 +15,14 @@ from gridoodle.links.schemas import SharedPhoto
 from gridoodle.photos.access import lock_member_photo, lock_photo_album
 from gridoodle.users.models import User
 
-TOKEN_BYTE_COUNT = 16
-TOKEN_PATTERN = re.compile("[0-9a-f]{32}")
-
-
-def create_link_url(public_url: str, token: str) -> str:
-    return f"{public_url}/d/{token}"
-
 
 async def get_or_create_link(session: AsyncSession, user: User, photo_id: UUID, now: datetime) -> DoodleLink:
     await lock_member_photo(session, photo_id, user.id)
     link = await session.scalar(select(DoodleLink).filter_by(photo_id=photo_id, created_by=user.id))
     if link is None:
-        token = secrets.token_hex(TOKEN_BYTE_COUNT)
-        link = DoodleLink(token=token, photo_id=photo_id, created_by=user.id, created_at=now)
+        link = DoodleLink(photo_id=photo_id, created_by=user.id, created_at=now)
         session.add(link)
+        await session.flush()
     return link
 
 

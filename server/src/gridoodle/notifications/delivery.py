@@ -5,28 +5,27 @@ from collections.abc import Awaitable, Callable, Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, case, delete, select, update
+from sqlalchemy import ColumnElement, and_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from gridoodle.albums.models import Album
 from gridoodle.batches import equals_any, stream_id_batches, update_rows
 from gridoodle.context import AppContext
 from gridoodle.notifications.models import Notification, PushToken
+from gridoodle.notifications.receipts import RECEIPT_DELAY
 from gridoodle.notifications.senders import (
     MAX_PUSH_BATCH_SIZE,
-    MAX_RECEIPT_BATCH_SIZE,
     DeliveryStatus,
     DeliveryTicket,
     MailMessage,
     PushMessage,
 )
+from gridoodle.notifications.service import delete_unregistered_tokens
 from gridoodle.users.models import User
 
 PUSH_TIME_TO_LIVE = timedelta(days=3)
 FIRST_RETRY_DELAY = timedelta(minutes=2)
 MAX_RETRY_EXPONENT = 7
-RECEIPT_DELAY = timedelta(minutes=15)
-RECEIPT_LIFETIME = timedelta(hours=24)
 # Each mail of a batch has its own SMTP connection.
 MAIL_BATCH_SIZE = 5
 
@@ -56,9 +55,9 @@ async def send_mail_batch(context: AppContext, deliveries: Sequence[Delivery]) -
 
 
 async def send_due_notifications(
-    context: AppContext, channel: ColumnElement[bool], batch_size: int, send_batch: SendBatch
+    context: AppContext, is_in_channel: ColumnElement[bool], batch_size: int, send_batch: SendBatch
 ) -> None:
-    is_due = and_(channel, Notification.due_at <= context.clock.now(), Notification.sent_at.is_(None))
+    is_due = and_(is_in_channel, Notification.due_at <= context.clock.now(), Notification.sent_at.is_(None))
     async for ids in stream_id_batches(context.session_factory, select(Notification.id).where(is_due), batch_size):
         deliveries = await claim_deliveries(context, and_(equals_any(Notification.id, ids), is_due))
         if not deliveries:
@@ -124,41 +123,3 @@ async def record_tickets(
         if ticket.status is not DeliveryStatus.RETRYABLE
     ]
     await update_rows(session, Notification, rows)
-
-
-async def check_receipts(context: AppContext) -> None:
-    is_due = and_(Notification.due_at <= context.clock.now(), Notification.sent_at.is_not(None))
-    due_ids = select(Notification.id).where(is_due)
-    async for ids in stream_id_batches(context.session_factory, due_ids, MAX_RECEIPT_BATCH_SIZE):
-        notifications = await claim_receipt_checks(context, and_(equals_any(Notification.id, ids), is_due))
-        if not notifications:
-            continue
-        receipts = await context.backends.push_sender.get_receipts([str(row.receipt_id) for row in notifications])
-        outcomes = [(row, receipts[row.receipt_id]) for row in notifications if row.receipt_id in receipts]
-        # Clearing `sent_at` turns the next receipt check into another send attempt.
-        rows = [
-            {"id": row.id, "sent_at": None, "due_at": context.clock.now() + RECEIPT_DELAY}
-            if status is DeliveryStatus.RETRYABLE
-            else {"id": row.id, "sent_at": row.sent_at, "due_at": None}
-            for row, status in outcomes
-        ]
-        async with context.session_factory.begin() as session:
-            await delete_unregistered_tokens(session, outcomes)
-            await update_rows(session, Notification, rows)
-
-
-async def claim_receipt_checks(context: AppContext, condition: ColumnElement[bool]) -> Sequence[Notification]:
-    """Schedule the next check of each row, unless the push service no longer keeps its receipt."""
-    now = context.clock.now()
-    next_check_at = case((Notification.sent_at > now - RECEIPT_LIFETIME, now + RECEIPT_DELAY))
-    statement = update(Notification).where(condition).values(due_at=next_check_at).returning(Notification)
-    async with context.session_factory.begin() as session:
-        return (await session.scalars(statement)).all()
-
-
-async def delete_unregistered_tokens(
-    session: AsyncSession, outcomes: Sequence[tuple[Notification, DeliveryStatus]]
-) -> None:
-    tokens = [row.push_token for row, status in outcomes if status is DeliveryStatus.DEVICE_NOT_REGISTERED]
-    if tokens:
-        await session.execute(delete(PushToken).where(equals_any(PushToken.token, tokens)))

@@ -1,4 +1,4 @@
-from fastapi import APIRouter, status
+from fastapi import APIRouter
 
 from gridoodle.auth.dependencies import CurrentClaims
 from gridoodle.auth.refresh_tokens import ensure_family_active
@@ -9,7 +9,7 @@ from gridoodle.notifications.schemas import PushTokenRequest
 router = APIRouter(tags=["notifications"])
 
 
-@router.put("/me/push-tokens", status_code=status.HTTP_204_NO_CONTENT)
+@router.put("/me/push-tokens", status_code=204)
 async def register_push_token(body: PushTokenRequest, claims: CurrentClaims, session: Session, now: Now) -> None:
     await ensure_family_active(session, user_id=claims.user_id, family_id=claims.family_id)
     await service.save_push_token(session, body.token, user_id=claims.user_id, family_id=claims.family_id, now=now)

@@ -29,7 +29,7 @@ class PushMessage:
 @dataclass(frozen=True)
 class DeliveryTicket:
     status: DeliveryStatus
-    # Set when `status` is ACCEPTED.
+    # Set for an accepted push.
     receipt_id: str | None = None
 
 

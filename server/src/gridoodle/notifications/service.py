@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
@@ -5,7 +6,9 @@ from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from gridoodle.notifications.models import PushToken
+from gridoodle.batches import equals_any
+from gridoodle.notifications.models import Notification, PushToken
+from gridoodle.notifications.senders import DeliveryStatus
 
 MAX_TOKENS_PER_USER = 20
 
@@ -27,3 +30,11 @@ async def save_push_token(session: AsyncSession, token: str, *, user_id: UUID, f
 async def delete_push_token(session: AsyncSession, user_id: UUID, token: str) -> None:
     """Delete `token` and its unsent messages, unless it has moved to another account."""
     await session.execute(delete(PushToken).where(PushToken.token == token, PushToken.user_id == user_id))
+
+
+async def delete_unregistered_tokens(
+    session: AsyncSession, outcomes: Sequence[tuple[Notification, DeliveryStatus]]
+) -> None:
+    tokens = [row.push_token for row, status in outcomes if status is DeliveryStatus.DEVICE_NOT_REGISTERED]
+    if tokens:
+        await session.execute(delete(PushToken).where(equals_any(PushToken.token, tokens)))

@@ -1,4 +1,4 @@
-"""The few web pages of the server. None of them reads the database, so none can leak or confirm anything."""
+"""The server's web pages. None reads the database, so none reveals whether an album or link exists."""
 
 import re
 from pathlib import Path
@@ -12,7 +12,7 @@ from jinja2 import Environment, FileSystemLoader, StrictUndefined
 from gridoodle.albums.invite_codes import parse_invite_codes
 from gridoodle.auth.google import CALLBACK_PATH
 from gridoodle.dependencies import Context
-from gridoodle.links.service import TOKEN_PATTERN
+from gridoodle.links.tokens import TOKEN_PATTERN
 from gridoodle.settings import Settings
 
 APP_URL_PREFIX = "gridoodle:/"

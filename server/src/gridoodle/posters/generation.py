@@ -36,9 +36,18 @@ class DuePhoto:
     due_at: datetime | None = None
 
 
+@dataclass(frozen=True)
+class SourceState:
+    """The current state of the album photo that a `poster_photos` row copies."""
+
+    is_removed: bool
+    is_album_deleted: bool
+
+
 async def generate_posters(context: AppContext) -> None:
     due_user_ids = select(PosterPhoto.user_id).where(PosterPhoto.due_at <= context.clock.now()).distinct()
-    async for user_ids in stream_id_batches(context.session_factory, due_user_ids):
+    # In ID order, a batch reads adjacent pages of every index on a user ID, which keeps a large run in the cache.
+    async for user_ids in stream_id_batches(context.session_factory, due_user_ids.order_by(PosterPhoto.user_id)):
         async with context.session_factory.begin() as session:
             image_keys = await update_posters(session, user_ids, context.clock.now())
         await try_delete_unreferenced_objects(context, image_keys)
@@ -55,12 +64,17 @@ async def update_posters(session: AsyncSession, user_ids: Sequence[UUID], now: d
     changed_poster_ids: set[UUID] = set()
     new_photos: list[tuple[DuePhoto, LocalDay]] = []
     photos = await lock_due_photos(session, timezone_by_user_id, now)
-    for photo, is_removed, is_album_deleted in photos:
+    # A separate statement sees the removal that the lock may have waited for.
+    source_by_id = await load_source_states(session, photos)
+    for photo in photos:
+        source = source_by_id.get(photo.id)
+        if source is None:
+            continue
         if photo.poster_id is not None:
-            if photo.is_removed != is_removed:
-                photo.is_removed = is_removed
+            if photo.is_removed != source.is_removed:
+                photo.is_removed = source.is_removed
                 changed_poster_ids.add(photo.poster_id)
-        elif not is_removed and not is_album_deleted:
+        elif not source.is_removed and not source.is_album_deleted:
             day = get_local_day(photo.added_at, timezone_by_user_id[photo.user_id])
             if day.poster_due_at <= now:
                 new_photos.append((photo, day))
@@ -68,33 +82,33 @@ async def update_posters(session: AsyncSession, user_ids: Sequence[UUID], now: d
                 photo.due_at = day.poster_due_at
     if new_photos:
         changed_poster_ids |= await assign_photos(session, new_photos, now)
-    await update_rows(session, PosterPhoto, [vars(photo) for photo, *_ in photos])
+    await update_rows(session, PosterPhoto, [vars(photo) for photo in photos])
     return await revise_posters(session, changed_poster_ids) if changed_poster_ids else []
 
 
-async def lock_due_photos(
-    session: AsyncSession, user_ids: Collection[UUID], now: datetime
-) -> list[tuple[DuePhoto, bool, bool]]:
-    """Return each due row, whether its photo is removed, and whether its album is deleted."""
+async def lock_due_photos(session: AsyncSession, user_ids: Collection[UUID], now: datetime) -> list[DuePhoto]:
     rows = await session.execute(
         select(PosterPhoto.id, PosterPhoto.user_id, PosterPhoto.added_at)
         .add_columns(PosterPhoto.poster_id, PosterPhoto.day_index, PosterPhoto.is_removed)
         .where(equals_any(PosterPhoto.user_id, user_ids), PosterPhoto.due_at <= now)
         .with_for_update()
     )
-    photo_by_id = {row.id: DuePhoto(*row) for row in rows}
-    # A second statement sees the removal that the first one may have waited for.
-    sources = await session.execute(
+    return [DuePhoto(*row) for row in rows]
+
+
+async def load_source_states(session: AsyncSession, photos: Sequence[DuePhoto]) -> dict[UUID, SourceState]:
+    """Omit a photo that is permanently deleted, also if another user has since reused its ID."""
+    user_id_by_photo_id = {photo.id: photo.user_id for photo in photos}
+    rows = await session.execute(
         select(Photo.id, Photo.added_by, Photo.removed_at.is_not(None), Album.deleted_at.is_not(None))
         .join(Album, Album.id == Photo.album_id)
-        .where(equals_any(Photo.id, photo_by_id))
+        .where(equals_any(Photo.id, user_id_by_photo_id))
     )
-    state_by_id = {
-        photo_id: (is_removed, is_album_deleted)
-        for photo_id, added_by, is_removed, is_album_deleted in sources
-        if added_by == photo_by_id[photo_id].user_id
+    return {
+        photo_id: SourceState(is_removed, is_album_deleted)
+        for photo_id, added_by, is_removed, is_album_deleted in rows
+        if added_by == user_id_by_photo_id[photo_id]
     }
-    return [(photo, *state_by_id.get(photo.id, (photo.is_removed, True))) for photo in photo_by_id.values()]
 
 
 async def assign_photos(session: AsyncSession, photos: Sequence[tuple[DuePhoto, LocalDay]], now: datetime) -> set[UUID]:

@@ -69,8 +69,8 @@ async def build_poster_response(
 def choose_stickers(ranked_photos: Sequence[PosterPhoto]) -> list[PosterPhoto]:
     """Take the best photo of each day and then the best of the rest. Return them oldest first."""
     best_photo_by_day = {photo.day_index: photo for photo in reversed(ranked_photos)}
-    prioritized = sorted(ranked_photos, key=lambda photo: photo is not best_photo_by_day[photo.day_index])
-    return sorted(prioritized[:MAX_STICKER_COUNT], key=lambda photo: photo.added_at)
+    prioritized_photos = sorted(ranked_photos, key=lambda photo: photo is not best_photo_by_day[photo.day_index])
+    return sorted(prioritized_photos[:MAX_STICKER_COUNT], key=lambda photo: photo.added_at)
 
 
 def build_photo_response(storage: ObjectStorage, photo: PosterPhoto) -> PosterPhotoResponse:

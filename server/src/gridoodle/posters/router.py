@@ -22,13 +22,13 @@ async def begin_snapshot(context: Context) -> AsyncIterator[AsyncSession]:
         yield session
 
 
-Snapshot = Annotated[AsyncSession, Depends(begin_snapshot, scope="function")]
+SnapshotSession = Annotated[AsyncSession, Depends(begin_snapshot, scope="function")]
 PosterId = Annotated[UUID, Path(alias="posterId")]
 
 
 @router.get("/posters")
 async def list_posters(
-    user_id: CurrentUserId, session: Snapshot, storage: Storage, now: Now, cursor: date | None = None
+    user_id: CurrentUserId, session: SnapshotSession, storage: Storage, now: Now, cursor: date | None = None
 ) -> PosterPage:
     """The user's posters, latest week first."""
     user = await get_signed_in_user(session, user_id)
@@ -37,7 +37,7 @@ async def list_posters(
 
 @router.get("/posters/{posterId}")
 async def get_poster(
-    poster_id: PosterId, user_id: CurrentUserId, session: Snapshot, storage: Storage
+    poster_id: PosterId, user_id: CurrentUserId, session: SnapshotSession, storage: Storage
 ) -> PosterResponse:
     poster = await service.get_poster(session, poster_id, user_id)
     [response] = await build_poster_responses(session, storage, user_id, [poster])

@@ -1,31 +1,13 @@
 from datetime import datetime
 from enum import StrEnum
-from functools import cache
-from typing import Annotated, Self
+from typing import Self
 from uuid import UUID
-from zoneinfo import available_timezones
-
-from pydantic import AfterValidator
 
 from gridoodle.schemas import ApiModel
 from gridoodle.users.models import User
+from gridoodle.users.timezones import TimezoneName
 
 DERIVED_COLOR_COUNT = 8
-
-
-@cache
-def get_timezone_names() -> set[str]:
-    return available_timezones() - {"localtime"}
-
-
-def validate_timezone(name: str) -> str:
-    if name not in get_timezone_names():
-        raise ValueError("timezone must be an IANA name such as Europe/Lisbon")
-    return name
-
-
-def discard_unknown_timezone(name: str | None) -> str | None:
-    return name if name in get_timezone_names() else None
 
 
 class Tier(StrEnum):
@@ -81,5 +63,5 @@ class UserResponse(ApiModel):
 
 
 class UpdateUserRequest(ApiModel):
-    timezone: Annotated[str, AfterValidator(validate_timezone)] | None = None
+    timezone: TimezoneName | None = None
     are_notifications_enabled: bool | None = None
