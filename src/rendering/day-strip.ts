@@ -5,7 +5,7 @@ import { getCenteredRect } from "@/utils/doodle-geometry";
 import { POSTER_AREAS } from "@/utils/poster-layout";
 
 import { drawLabel } from "./label";
-import { drawWithPaint, enterPlacement } from "./paint";
+import { drawWithPaint, pushTransform } from "./paint";
 import type { PaperTheme } from "./paper";
 import { drawPhoto } from "./photo";
 import type { SceneContext, ScenePhoto } from "./render-scene";
@@ -27,7 +27,7 @@ export async function drawDayStrip(context: SceneContext, days: readonly StripDa
   const area = POSTER_AREAS.dayStrip;
   for (const [index, day] of days.entries()) {
     const x = area.x + ((index + 0.5) * area.width) / days.length;
-    enterPlacement(context.canvas, { x, y: area.y + RADIUS + 12, rotation: 0 });
+    pushTransform(context.canvas, { x, y: area.y + RADIUS + 12, rotation: 0 });
     if (day.photo) {
       await drawDayPhoto(context, day.photo, day.isHeroDay ? colors.primary : "white");
     } else {

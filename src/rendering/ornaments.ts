@@ -2,8 +2,8 @@ import type { SkCanvas } from "@shopify/react-native-skia";
 
 import type { Ornament } from "@/utils/print-layout";
 
-import { paintPath, parsePath } from "./doodles/shapes";
-import { enterPlacement } from "./paint";
+import { parsePath } from "./doodles/shapes";
+import { pushTransform, paintPath } from "./paint";
 import type { PaperTheme } from "./paper";
 
 /** Paths in a box of this size around the origin. */
@@ -28,7 +28,7 @@ export function drawOrnaments(canvas: SkCanvas, ornaments: readonly Ornament[], 
     const colorIndex = ornament.shape === "sparkle" ? index : COLOR_INDEXES[ornament.shape];
     const color = theme.accents[colorIndex % theme.accents.length] ?? theme.ink;
     const path = parsePath(ORNAMENT_PATHS[ornament.shape]);
-    enterPlacement(canvas, ornament);
+    pushTransform(canvas, ornament);
     canvas.scale(scale, scale);
     paintPath(canvas, path, color, ornament.shape === "sparkle" ? 0 : INK_WIDTH / scale);
     path.dispose();

@@ -14,11 +14,10 @@ import {
 import { formatCount } from "@/utils/text";
 
 import { drawDayStrip, type StripDay } from "./day-strip";
-import { paintPath } from "./doodles/shapes";
 import { drawWithImagePaint } from "./image";
 import { drawLabel } from "./label";
 import { drawOrnaments } from "./ornaments";
-import { drawWithPaint, enterPlacement } from "./paint";
+import { drawWithPaint, pushTransform, paintPath } from "./paint";
 import { drawPaper, PAPER_THEMES } from "./paper";
 import { drawPrint } from "./print";
 import type { Scene, SceneContext, ScenePhoto } from "./render-scene";
@@ -114,13 +113,13 @@ async function drawSticker(
   );
   const borderStrokeWidth = 2 * STICKER_BORDER_WIDTH;
   try {
-    enterPlacement(canvas, { ...transform, y: transform.y + 6 });
+    pushTransform(canvas, { ...transform, y: transform.y + 6 });
     drawWithPaint({ color: THEME.shadow, strokeWidth: borderStrokeWidth + 4, blurSigma: 7 }, (paint) =>
       canvas.drawPath(path, paint),
     );
     canvas.restore();
 
-    enterPlacement(canvas, transform);
+    pushTransform(canvas, transform);
     paintPath(canvas, path, "white", borderStrokeWidth);
     drawWithImagePaint(content, bounds, (paint) => canvas.drawPath(path, paint));
     canvas.restore();

@@ -5,9 +5,8 @@ import { expandRect } from "@/utils/doodle-geometry";
 import type { Rect } from "@/utils/grid-layout";
 import { getPrintParts, type Placement } from "@/utils/print-layout";
 
-import { paintPath } from "./doodles/shapes";
 import { drawLabel } from "./label";
-import { drawWithPaint, enterPlacement } from "./paint";
+import { drawWithPaint, pushTransform, paintPath } from "./paint";
 import type { PaperTheme } from "./paper";
 import { drawPhoto } from "./photo";
 import type { SceneContext, ScenePhoto } from "./render-scene";
@@ -31,7 +30,7 @@ export async function drawPrint(
   const { canvas } = context;
   const { width } = placement;
   const parts = getPrintParts(width);
-  enterPlacement(canvas, placement);
+  pushTransform(canvas, placement);
   drawShadow(canvas, parts.frame, theme.shadow);
   drawWithPaint({ color: colors.print }, (paint) => canvas.drawRect(parts.frame, paint));
   await drawPhoto(context, photo, parts.photo, { isCropped: true });
@@ -65,7 +64,7 @@ function drawTape(canvas: SkCanvas, { y, width, height }: Rect, rotation: number
     [...serratedEdge, ...serratedEdge.map((point) => ({ x: -point.x, y: -point.y }))],
     true,
   );
-  enterPlacement(canvas, { x: 0, y: y + height / 2, rotation });
+  pushTransform(canvas, { x: 0, y: y + height / 2, rotation });
   paintPath(canvas, path, TAPE_COLORS[index % TAPE_COLORS.length] ?? colors.primary, 0, TAPE_OPACITY);
   canvas.restore();
   path.dispose();

@@ -22,16 +22,17 @@ export interface TextOptions {
 }
 
 const ALIGNMENTS = { left: TextAlign.Left, center: TextAlign.Center, right: TextAlign.Right };
-const FIRST_LETTER_IS_RIGHT_TO_LEFT = /^\P{L}*[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/u;
+const RIGHT_TO_LEFT_START_PATTERN = /^\P{L}*[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/u;
 
 /** Lays the text out in a box of `maxWidth`. The caller disposes of the paragraph. */
 export function createParagraph(options: TextOptions, { fonts }: RenderResources): SkParagraph {
   const { text, font, fontSize, color, maxWidth, maxLines, align = "left", lineHeight, letterSpacing } = options;
   const shadow = { color: Skia.Color("#00000059"), blurRadius: fontSize * 0.05, offset: { x: 0, y: fontSize * 0.025 } };
+  // The builder is left to the garbage collector: its type declares `dispose`, but the native object has none.
   const paragraph = Skia.ParagraphBuilder.Make(
     {
       textAlign: ALIGNMENTS[align],
-      textDirection: FIRST_LETTER_IS_RIGHT_TO_LEFT.test(text) ? TextDirection.RTL : TextDirection.LTR,
+      textDirection: RIGHT_TO_LEFT_START_PATTERN.test(text) ? TextDirection.RTL : TextDirection.LTR,
       maxLines,
       ellipsis: maxLines === undefined ? undefined : "…",
     },
@@ -64,15 +65,13 @@ export function measureText(options: TextOptions, resources: RenderResources): S
   return size;
 }
 
-/** `x` and `y` are the top left corner of the box of `maxWidth`. Returns the size of the text. */
+/** `x` and `y` are the top left corner of the box of `maxWidth`. */
 export function drawText(
   canvas: SkCanvas,
   options: TextOptions & { x: number; y: number },
   resources: RenderResources,
-): Size {
+): void {
   const paragraph = createParagraph(options, resources);
-  const size = getParagraphSize(paragraph);
   paragraph.paint(canvas, options.x, options.y);
   paragraph.dispose();
-  return size;
 }

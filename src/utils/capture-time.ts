@@ -1,6 +1,6 @@
 import type { LibraryAsset } from "@/services/interfaces/photo-library";
 
-const DAY_MILLISECONDS = 24 * 60 * 60 * 1000;
+const DAY_MS = 24 * 60 * 60 * 1000;
 /** After 1904, the epoch of QuickTime and HEIF files. */
 const MIN_TIME = Date.UTC(1905, 0, 1);
 /** A zero, or seconds mistaken for milliseconds, lands around January 1970. */
@@ -11,7 +11,7 @@ function isPlausibleTime(time: number | null, now: number): time is number {
     return false;
   }
   // A camera set to another timezone can be up to a day ahead.
-  return time >= MIN_TIME && time <= now + DAY_MILLISECONDS;
+  return time >= MIN_TIME && time <= now + DAY_MS;
 }
 
 /** The creation time if it is plausible, otherwise the modification time, otherwise `now`. */

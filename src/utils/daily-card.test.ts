@@ -8,7 +8,7 @@ test("the window crosses a year's end", () => {
   expect(getSeasonWindow("2027-01-10")).toEqual({ firstDay: "2025-12-26", lastDay: "2026-01-25" });
 });
 
-test("the current month loses to a past month with more visits", () => {
+test("a past month with more visits is preferred to the current month", () => {
   const months = [
     { month: "2024-05", visitCount: 9 },
     { month: "2027-01", visitCount: 0 },
@@ -18,6 +18,6 @@ test("the current month loses to a past month with more visits", () => {
 
 test("a tie is broken differently from day to day", () => {
   const months = ["2020-01", "2021-01", "2022-01"].map((month) => ({ month, visitCount: 0 }));
-  const picks = Array.from({ length: 20 }, (_, index) => pickLeastVisitedMonth(months, `2027-01-${10 + index}`));
-  expect(new Set(picks).size).toBe(3);
+  const pickedMonths = Array.from({ length: 20 }, (_, index) => pickLeastVisitedMonth(months, `2027-01-${10 + index}`));
+  expect(new Set(pickedMonths).size).toBe(3);
 });

@@ -14,7 +14,7 @@ export function getSeasonWindow(day: Day): { firstDay: Day; lastDay: Day } {
   };
 }
 
-/** Ties are broken by a seed from `day`. The current month is no memory yet, so it is the last resort. */
+/** Ties are broken by a seed from `day`. The current month is returned only when `months` has no earlier one. */
 export function pickLeastVisitedMonth(
   months: readonly { month: Month; visitCount: number }[],
   day: Day,
@@ -22,6 +22,6 @@ export function pickLeastVisitedMonth(
   const pastMonths = months.filter(({ month }) => month < day.slice(0, 7));
   const candidates = pastMonths.length > 0 ? pastMonths : months;
   const minVisitCount = Math.min(...candidates.map(({ visitCount }) => visitCount));
-  const leastVisited = candidates.filter(({ visitCount }) => visitCount === minVisitCount);
-  return leastVisited[getSeededIndex(`${day} month`, leastVisited.length)]?.month;
+  const leastVisitedMonths = candidates.filter(({ visitCount }) => visitCount === minVisitCount);
+  return leastVisitedMonths[getSeededIndex(`${day} month`, leastVisitedMonths.length)]?.month;
 }

@@ -1,3 +1,4 @@
+import { clampValue } from "./doodle-geometry";
 import type { Month } from "./local-dates";
 
 /**
@@ -22,10 +23,10 @@ export function getTouchOffset(x: number, y: number, { centerX, radius }: DialGe
   return (Math.atan2(x - centerX, radius - y) * 180) / Math.PI / MONTH_ANGLE_DEGREES;
 }
 
-/** Lets the dial stretch a little past its ends. */
+/** Clamps `position`, but lets it overshoot either end by less than MAX_OVERSHOOT. */
 export function limitPosition(position: number, monthCount: number): number {
   "worklet";
-  const clampedPosition = Math.min(Math.max(position, 0), monthCount - 1);
+  const clampedPosition = clampValue(position, 0, monthCount - 1);
   return clampedPosition + MAX_OVERSHOOT * Math.tanh((position - clampedPosition) / 2);
 }
 
@@ -33,7 +34,7 @@ export function limitPosition(position: number, monthCount: number): number {
 export function getSnapIndex(position: number, monthsPerSecond: number, monthCount: number): number {
   "worklet";
   const distance = monthsPerSecond * (0.12 + 0.04 * Math.abs(monthsPerSecond));
-  return Math.min(Math.max(Math.round(position + distance), 0), monthCount - 1);
+  return clampValue(Math.round(position + distance), 0, monthCount - 1);
 }
 
 /** Converts a horizontal velocity in points per second at the rim. */

@@ -31,10 +31,10 @@ export function getMissingPhotoCount(photoCount: number): number {
 export function getGridLayout(layoutSize: LayoutSize, width: number, gap: number): GridLayout {
   if (layoutSize === 3) {
     const smallCells = getUniformCells(2, 2, width, gap).map((cell) => ({ ...cell, y: width + gap }));
-    return measureCells([{ x: 0, y: 0, width, height: width }, ...smallCells], width);
+    return createGridLayout([{ x: 0, y: 0, width, height: width }, ...smallCells], width);
   }
   const columnCount = layoutSize === 2 ? 1 : Math.sqrt(layoutSize);
-  return measureCells(getUniformCells(layoutSize, columnCount, width, gap), width);
+  return createGridLayout(getUniformCells(layoutSize, columnCount, width, gap), width);
 }
 
 /** The square part of a photo that its cell shows. `cropOffset` runs from 0 to 1 along the long edge. */
@@ -64,6 +64,6 @@ function getUniformCells(cellCount: number, columnCount: number, width: number, 
   }));
 }
 
-function measureCells(cells: Rect[], width: number): GridLayout {
+function createGridLayout(cells: Rect[], width: number): GridLayout {
   return { width, height: Math.max(...cells.map((cell) => cell.y + cell.height)), cells };
 }

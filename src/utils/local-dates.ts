@@ -5,17 +5,17 @@ export type Day = string;
 /** A calendar month, "2025-07". */
 export type Month = string;
 
-const QUARTER_HOUR_MILLISECONDS = 15 * 60 * 1000;
-const MAX_UTC_OFFSET_MILLISECONDS = 14 * 60 * 60 * 1000;
+const QUARTER_HOUR_MS = 15 * 60 * 1000;
+const MAX_UTC_OFFSET_MS = 14 * 60 * 60 * 1000;
 
 // Constructing a formatter costs far more than using it.
-const formatters = new Map<string, Intl.DateTimeFormat>();
+const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
 
 export function getLocalDay(time: number, timeZone: string): Day {
   const formatter =
-    formatters.get(timeZone) ??
+    formattersByTimeZone.get(timeZone) ??
     new Intl.DateTimeFormat("en-US", { timeZone, year: "numeric", month: "2-digit", day: "2-digit" });
-  formatters.set(timeZone, formatter);
+  formattersByTimeZone.set(timeZone, formatter);
   const [month, day, year] = formatter.format(time).split("/");
   return `${year}-${month}-${day}`;
 }
@@ -29,9 +29,9 @@ export function getLocalMonth(time: number, timeZone: string): Month {
 
 /** The first instant of `day`. It is found by search because daylight saving skips midnight in some timezones. */
 export function getDayStartTime(day: Day, timeZone: string): number {
-  let time = Date.parse(day) - MAX_UTC_OFFSET_MILLISECONDS;
+  let time = Date.parse(day) - MAX_UTC_OFFSET_MS;
   while (getLocalDay(time, timeZone) < day) {
-    time += QUARTER_HOUR_MILLISECONDS;
+    time += QUARTER_HOUR_MS;
   }
   return time;
 }

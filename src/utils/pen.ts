@@ -51,7 +51,7 @@ export function isFreeColor(color: string): boolean {
 
 /** Black or white ink, whichever is easier to read on `color` (#RRGGBB). */
 export function getContrastingInk(color: string): string {
-  const readChannel = (index: number) => parseInt(color.slice(1 + index * 2, 3 + index * 2), 16);
-  const luma = 0.299 * readChannel(0) + 0.587 * readChannel(1) + 0.114 * readChannel(2);
+  const parseChannel = (index: number) => parseInt(color.slice(1 + index * 2, 3 + index * 2), 16);
+  const luma = 0.299 * parseChannel(0) + 0.587 * parseChannel(1) + 0.114 * parseChannel(2);
   return luma > 135 ? BLACK_INK : WHITE_INK;
 }

@@ -18,7 +18,7 @@ export interface ScrapbookLayout {
 const PRINT_AREA: Rect = { x: 36, y: 176, width: 928, height: 992 };
 
 /** Fixed instead of random, so that the preview and the export are the same picture. */
-const TILTS = [-1, 0.9, -0.5, 0.7, 0.8, -0.9, 1, -0.6, -0.7, 0.6, -1, 0.9, 0.5, -0.8, 0.7, -0.9];
+const ROTATION_FACTORS = [-1, 0.9, -0.5, 0.7, 0.8, -0.9, 1, -0.6, -0.7, 0.6, -1, 0.9, 0.5, -0.8, 0.7, -0.9];
 
 const TITLE_ORNAMENTS: Ornament[] = [
   { shape: "sparkle", x: 918, y: 82, width: 58, rotation: 0 },
@@ -70,10 +70,10 @@ export function getScrapbookLayout(photoCount: number): ScrapbookLayout {
 function getPrintGrid(columnCount: number): Placement[] {
   const columnWidth = PRINT_AREA.width / columnCount;
   const rowHeight = PRINT_AREA.height / columnCount;
-  return TILTS.slice(0, columnCount ** 2).map((tilt, index) => ({
+  return ROTATION_FACTORS.slice(0, columnCount ** 2).map((rotationFactor, index) => ({
     x: PRINT_AREA.x + ((index % columnCount) + 0.5) * columnWidth,
     y: PRINT_AREA.y + (Math.floor(index / columnCount) + 0.5) * rowHeight,
     width: rowHeight * 0.835,
-    rotation: tilt * 3.2,
+    rotation: rotationFactor * 3.2,
   }));
 }

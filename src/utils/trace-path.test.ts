@@ -44,14 +44,20 @@ test("going over the same half twice does not open the card", () => {
   expect(isTraceComplete(traceStroke([...path.slice(0, 50), ...path.slice(0, 50).toReversed()]))).toBe(false);
 });
 
-test("the handle waits where the traced stretch ends", () => {
+test("the resume point is the end of the covered range", () => {
   expect(getResumePoint(path, traceStroke(path.slice(0, 30)))).toEqual(path[29]);
 });
 
-test("every day of a year has its own path of 100 points", () => {
+describe("the paths of a year", () => {
   const paths = Array.from({ length: 365 }, (_, index) =>
     createTracePath(addToDay("2027-01-01", index, "day"), BOUNDS),
   );
-  expect(new Set(paths.map((points) => points[50].y)).size).toBe(365);
-  expect(new Set(paths.map((points) => points.length))).toEqual(new Set([100]));
+
+  test("all differ", () => {
+    expect(new Set(paths.map((points) => points[50].y)).size).toBe(365);
+  });
+
+  test("have 100 points each", () => {
+    expect(new Set(paths.map((points) => points.length))).toEqual(new Set([100]));
+  });
 });

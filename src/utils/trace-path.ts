@@ -1,3 +1,4 @@
+import { getDistance } from "./doodle-geometry";
 import type { Rect } from "./grid-layout";
 import type { Point } from "./point-codec";
 import { getSeededFraction } from "./seeded-fraction";
@@ -23,12 +24,11 @@ export function createTracePath(seed: string, bounds: Rect): Point[] {
 
 function resampleCurve(curve: Point[]): Point[] {
   let length = 0;
-  const intervalStarts = curve.map((point, index) => {
-    const previous = curve[index - 1] ?? point;
-    length += Math.hypot(point.x - previous.x, point.y - previous.y);
+  const arcLengths = curve.map((point, index) => {
+    length += getDistance(curve[index - 1] ?? point, point);
     return length;
   });
-  const intervalIndexes = intervalStarts.map((distance) => Math.floor((distance / length) * (POINT_COUNT - 1)));
+  const intervalIndexes = arcLengths.map((distance) => Math.floor((distance / length) * (POINT_COUNT - 1)));
   return curve.filter((_, index) => intervalIndexes[index] !== intervalIndexes[index - 1]);
 }
 
@@ -60,7 +60,7 @@ export function isTraceComplete(coverage: readonly boolean[]): boolean {
   return coverage.filter(Boolean).length / POINT_COUNT >= REQUIRED_COVERAGE;
 }
 
-/** SVG path data for the covered stretches of `path`. */
+/** SVG path data for the covered ranges of `path`. */
 export function getCoveredPathData(path: readonly Point[], coverage: readonly boolean[]): string {
   "worklet";
   const commands = path.map(({ x, y }, index) =>
@@ -69,7 +69,7 @@ export function getCoveredPathData(path: readonly Point[], coverage: readonly bo
   return `M0 0${commands.join("")}`;
 }
 
-/** The end of the first covered stretch, where tracing should go on. */
+/** The end of the first covered range, where tracing resumes. */
 export function getResumePoint(path: readonly Point[], coverage: readonly boolean[]): Point | undefined {
   "worklet";
   return path.find((_, index) => coverage[index] && !coverage[index + 1]) ?? path[0];

@@ -8,7 +8,7 @@ import { getScrapbookLayout, SCRAPBOOK_AREAS } from "@/utils/scrapbook-layout";
 
 type NamedPolygons = [string, Polygon][];
 
-function placeRect(rect: Rect, placement: Placement): Polygon {
+function transformRect(rect: Rect, placement: Placement): Polygon {
   return transformPolygon(getCorners(rect), { ...placement, scale: 1 });
 }
 
@@ -29,7 +29,7 @@ function findOverlaps(polygons: NamedPolygons, otherPolygons: NamedPolygons): st
 describe.each([2, 3, 4, 9, 16])("a scrapbook of %d photos", (photoCount) => {
   const { prints } = getScrapbookLayout(photoCount);
   const getParts = (index: number, names: ("frame" | "tape" | "photo" | "caption")[]): NamedPolygons =>
-    names.map((name) => [`${name} ${index}`, placeRect(getPrintParts(prints[index]!.width)[name], prints[index]!)]);
+    names.map((name) => [`${name} ${index}`, transformRect(getPrintParts(prints[index]!.width)[name], prints[index]!)]);
   const outerParts = prints.flatMap((_, index) => getParts(index, ["frame", "tape"]));
 
   test("has one print for each photo", () => {
@@ -91,8 +91,8 @@ describe("poster", () => {
       const { photo, caption } = getPrintParts(hero.width);
       const center = expandRect(photo, -0.15 * photo.width);
       return findOverlaps(borders, [
-        ["centre", placeRect(center, hero)],
-        ["caption", placeRect(caption, hero)],
+        ["centre", transformRect(center, hero)],
+        ["caption", transformRect(caption, hero)],
       ]);
     });
 
@@ -102,7 +102,7 @@ describe("poster", () => {
   test("neither the hero nor a sticker covers the title or the day strip", () => {
     const overlaps = layouts.flatMap(({ hero, borders }) =>
       findOverlaps(
-        [...borders, ["hero", placeRect(getPrintParts(hero.width).frame, hero)]],
+        [...borders, ["hero", transformRect(getPrintParts(hero.width).frame, hero)]],
         getAreaPolygons(POSTER_AREAS),
       ),
     );

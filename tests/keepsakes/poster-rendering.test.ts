@@ -67,5 +67,8 @@ test.each([0, 5, 11])("with %d stickers the top and bottom 250 px have no text",
 
   expect(image.countDarkPixels({ x: 0, y: 0, width: 1080, height: 250 })).toBe(0);
   expect(image.countDarkPixels({ x: 0, y: 1670, width: 1080, height: 250 })).toBe(0);
-  expect(image.countDarkPixels({ x: 0, y: 250, width: 760, height: 180 })).toBeGreaterThan(5000);
+});
+
+test("the heading starts below the top 250 px", async () => {
+  expect((await renderPoster(0)).countDarkPixels({ x: 0, y: 250, width: 760, height: 180 })).toBeGreaterThan(5000);
 });

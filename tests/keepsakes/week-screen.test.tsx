@@ -19,7 +19,7 @@ async function setTime(now: string): Promise<void> {
   await server.callDevRoute("/dev/clock", { now });
 }
 
-async function passSundayEvening(): Promise<void> {
+async function advanceClockToSundayEvening(): Promise<void> {
   const { now } = await server.callDevRoute<{ now: string }>("/dev/clock/sunday", { timezone: "Europe/Lisbon" });
   currentTime = Date.parse(now);
 }
@@ -42,7 +42,7 @@ async function createTwoPosters() {
   await setTime("2027-03-10T12:00Z");
   await phone.addPhoto(album.id);
   await phone.waitUntilDrained();
-  await passSundayEvening();
+  await advanceClockToSundayEvening();
   return phone;
 }
 
@@ -65,7 +65,7 @@ test("acceptance check 10: after Sunday 19:00 the most-doodled photo is the pola
   const { phone, photoIds } = await createWeek(["red", "blue", "lime"]);
   await phone.drawStroke(photoIds[1]!);
   await phone.waitUntilDrained();
-  await passSundayEvening();
+  await advanceClockToSundayEvening();
   await openWeekTab(phone);
 
   const image = await shareStory(phone);
@@ -85,7 +85,7 @@ test("before Sunday the tab shows the empty state and the count so far", async (
 
 test("a render that the server refuses as stale is replaced by one of the new revision", async () => {
   const { phone, photoIds } = await createWeek(["red", "blue"]);
-  await passSundayEvening();
+  await advanceClockToSundayEvening();
   const uploadStatuses: number[] = [];
   phone.network.interceptRequest = async ({ method, path }, send) => {
     const isUpload = method === "PUT" && path.startsWith("/posters/");
@@ -108,7 +108,7 @@ test("a render that the server refuses as stale is replaced by one of the new re
 
 test("a poster that was opened once can be shared offline after a restart", async () => {
   const { phone } = await createWeek(["blue"]);
-  await passSundayEvening();
+  await advanceClockToSundayEvening();
   await openWeekTab(phone);
   await waitUntil(async () => expect((await fetchPosters(phone))[0]!.image).not.toBeNull());
   await screen.unmount();

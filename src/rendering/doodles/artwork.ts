@@ -18,7 +18,7 @@ export interface Artwork {
   subjectPath: SkPath | null;
 }
 
-/** The share of the whole animation during which one shape draws itself. */
+/** The fraction of the whole animation during which one shape draws itself. */
 const SHAPE_DURATION = 0.3;
 
 function getShapeProgress(index: number, shapeCount: number, progress: number): number {
@@ -44,7 +44,7 @@ export function drawArtwork(
   progress = 1,
 ): void {
   "worklet";
-  const enterItemSpace = (isBehindSubject: boolean) => {
+  const pushItemTransform = (isBehindSubject: boolean) => {
     canvas.save();
     if (isBehindSubject && subjectPath) {
       canvas.clipPath(subjectPath, ClipOp.Difference, true);
@@ -55,7 +55,7 @@ export function drawArtwork(
 
   // An antialiased clip is costly, so consecutive shapes on the same side of the subject share one.
   let isClipped = false;
-  enterItemSpace(isClipped);
+  pushItemTransform(isClipped);
   shapes.forEach((shape, index) => {
     const shapeProgress = getShapeProgress(index, shapes.length, progress);
     if (shapeProgress === 0) {
@@ -64,7 +64,7 @@ export function drawArtwork(
     if (isClipped !== (shape.isBehindSubject ?? false)) {
       isClipped = !isClipped;
       canvas.restore();
-      enterItemSpace(isClipped);
+      pushItemTransform(isClipped);
     }
     drawShape(canvas, shape, shapeProgress);
   });

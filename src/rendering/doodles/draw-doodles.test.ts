@@ -13,7 +13,7 @@ import { drawDoodles } from "./draw-doodles";
 const PHOTO = { width: 256, height: 256 };
 const SPACE = { width: 4096, height: 4096 };
 const RED = "#FF0000FF";
-const CLEAR = "#00000000";
+const TRANSPARENT = "#00000000";
 
 let resources: RenderResources;
 beforeAll(async () => {
@@ -47,7 +47,7 @@ describe("ink", () => {
       pixels.getColor(256, 140),
       pixels.getColor(272, 128),
       pixels.getColor(256, 144),
-    ]).toEqual([RED, RED, CLEAR, CLEAR]);
+    ]).toEqual([RED, RED, TRANSPARENT, TRANSPARENT]);
   });
 
   test("a fast stroke is thinner than a slow one", () => {
@@ -84,11 +84,15 @@ describe("ink", () => {
 
   test("ink stops at the photo's edge", () => {
     const pixels = renderItems([createStrokeData([[4096, 2048]], "#FF0000", 512)], PHOTO, { width: 300, height: 256 });
-    expect([pixels.getColor(255, 128), pixels.getColor(256, 128)]).toEqual([RED, CLEAR]);
+    expect([pixels.getColor(255, 128), pixels.getColor(256, 128)]).toEqual([RED, TRANSPARENT]);
   });
 
-  test("a later item covers an earlier one, and a deleted one is skipped", () => {
-    const items = [createStrokeData([[2048, 2048]]), null, createStrokeData([[2048, 2048]], "#0000FF")];
+  test("a deleted item is skipped", () => {
+    expect(renderItems([null, createStrokeData([[2048, 2048]])]).getColor(128, 128)).toBe(RED);
+  });
+
+  test("a later item covers an earlier one", () => {
+    const items = [createStrokeData([[2048, 2048]]), createStrokeData([[2048, 2048]], "#0000FF")];
     expect(renderItems(items).getColor(128, 128)).toBe("#0000FFFF");
   });
 });
@@ -109,13 +113,18 @@ describe("text, emoji and stickers", () => {
     expect([pixels.countInk(128), pixels.countInk(170)]).toEqual([102, 0]);
   });
 
-  test("there are 96 stickers, and each draws something", () => {
-    const stickerIds = new Set(STICKER_PACKS.flatMap(({ stickers }) => stickers.map(({ id }) => id)));
+  const stickerIds = new Set(STICKER_PACKS.flatMap(({ stickers }) => stickers.map(({ id }) => id)));
+
+  test("there are 96 distinct sticker IDs", () => {
+    expect(stickerIds.size).toBe(96);
+  });
+
+  test("every sticker draws something", () => {
     const blankIds = [...stickerIds].filter(
       (stickerId) =>
         renderItems([{ type: "sticker", stickerId, transform: CENTER }], { width: 64, height: 64 }).countInk() < 50,
     );
-    expect([stickerIds.size, blankIds]).toEqual([96, []]);
+    expect(blankIds).toEqual([]);
   });
 
   test("a sticker from a newer version of the app draws nothing", () => {
@@ -128,17 +137,17 @@ describe("AI doodles", () => {
 
   test("a shape passes behind the subject", () => {
     const pixels = renderItems([createAiData({ subjectPath })]);
-    expect([pixels.getColor(100, 128), pixels.getColor(150, 128)]).toEqual([RED, CLEAR]);
+    expect([pixels.getColor(100, 128), pixels.getColor(150, 128)]).toEqual([RED, TRANSPARENT]);
   });
 
   test("the subject stays in place when the doodle moves", () => {
     const pixels = renderItems([createAiData({ subjectPath, transform: { ...CENTER, x: 1400 } })]);
-    expect([pixels.getColor(120, 128), pixels.getColor(135, 128)]).toEqual([RED, CLEAR]);
+    expect([pixels.getColor(120, 128), pixels.getColor(135, 128)]).toEqual([RED, TRANSPARENT]);
   });
 
   test.each([
-    [0, [CLEAR, CLEAR]],
-    [0.15, [RED, CLEAR]],
+    [0, [TRANSPARENT, TRANSPARENT]],
+    [0.15, [RED, TRANSPARENT]],
     [1, [RED, RED]],
   ])("at progress %d an outline has grown to %j", (progress, expectedColors) => {
     const line = { path: "M-1600 0l3200 0", fill: null, stroke: "#FF0000", strokeWidth: 200, isBehindSubject: false };

@@ -1,5 +1,6 @@
 import { type SkCanvas, Skia, type SkPath } from "@shopify/react-native-skia";
 
+import { paintPath } from "@/rendering/paint";
 import type { ItemDrag } from "@/utils/canvas/item-transform";
 import { colors } from "@/utils/colors";
 import { type DoodleTransform, expandRect } from "@/utils/doodle-geometry";
@@ -7,7 +8,6 @@ import type { Rect, Size } from "@/utils/grid-layout";
 
 import { applyTransform } from "./artwork";
 import type { SceneSelection } from "./scene";
-import { paintPath } from "./shapes";
 
 // Guides are drawn in length units, but keep these sizes in points at any zoom. `pointSize` converts.
 const LINE_WIDTH = 1.75;

@@ -1,10 +1,10 @@
 import type { SkCanvas, SkPath } from "@shopify/react-native-skia";
 
+import { paintPath } from "@/rendering/paint";
 import type { Stroke } from "@/utils/doodle-geometry";
 import type { Size } from "@/utils/grid-layout";
 
 import { INK_LOOKAHEAD } from "./ink";
-import { paintPath } from "./shapes";
 import { createStrokePath } from "./stroke";
 
 /** A stroke that is not in a tile yet. Under one `id`, points are only ever appended. */

@@ -35,11 +35,11 @@ async function createBounds() {
 }
 
 async function createRenderer(onScene?: (renderer: SceneRenderer) => void) {
-  const published: { scene: Scene; retiredObjects: RetiredObjects; isComplete: boolean }[] = [];
+  const publishedScenes: { scene: Scene; retiredObjects: RetiredObjects; isComplete: boolean }[] = [];
   const renderer: SceneRenderer = new SceneRenderer(await createBounds(), {
     onScene(scene, retiredObjects, request) {
       disposeRetiredObjects(retiredObjects);
-      published.push({ scene, retiredObjects, isComplete: request !== null });
+      publishedScenes.push({ scene, retiredObjects, isComplete: request !== null });
       onScene?.(renderer);
     },
     onError(error) {
@@ -58,9 +58,9 @@ async function createRenderer(onScene?: (renderer: SceneRenderer) => void) {
       touchSerial: 0,
       ...overrides,
     });
-    return published.at(-1)!.scene;
+    return publishedScenes.at(-1)!.scene;
   }
-  return { renderer, renderScene, published };
+  return { renderer, renderScene, publishedScenes };
 }
 
 function createFrame(overrides: Partial<Frame>): Frame {
@@ -105,9 +105,9 @@ test.each<[string, DoodleData[]]>([
 test("appending an item does not draw the earlier ones again", async () => {
   const { renderScene } = await createRenderer();
   const readColor = jest.fn(() => "#FF0000");
-  const observed = Object.defineProperty({ ...diagonal }, "color", { get: readColor });
-  await renderScene([observed]);
-  await renderScene([observed, horizontal]);
+  const observedStroke = Object.defineProperty({ ...diagonal }, "color", { get: readColor });
+  await renderScene([observedStroke]);
+  await renderScene([observedStroke, horizontal]);
   expect(readColor).toHaveBeenCalledTimes(1);
 });
 
@@ -130,23 +130,23 @@ describe("a photo with 1,200 items", () => {
   const dots = Array.from({ length: 1200 }, (_, index) => createStrokeData([[index * 3, 2048]]));
 
   test("shows its first items before all are drawn", async () => {
-    const { renderScene, published } = await createRenderer();
+    const { renderScene, publishedScenes } = await createRenderer();
     await renderScene(dots);
-    expect(published.map(({ isComplete }) => isComplete)).toEqual([false, false, true]);
+    expect(publishedScenes.map(({ isComplete }) => isComplete)).toEqual([false, false, true]);
   });
 
   test("is not drawn further once its renderer is disposed of", async () => {
-    const { renderScene, published } = await createRenderer(
+    const { renderScene, publishedScenes } = await createRenderer(
       jest.fn().mockImplementationOnce((renderer) => renderer.dispose()),
     );
     await renderScene(dots);
-    expect(published.filter(({ scene }) => scene !== EMPTY_SCENE)).toHaveLength(1);
+    expect(publishedScenes.filter(({ scene }) => scene !== EMPTY_SCENE)).toHaveLength(1);
   });
 
   test("gets a detail tile only when that is complete", async () => {
-    const { renderScene, published } = await createRenderer();
+    const { renderScene, publishedScenes } = await createRenderer();
     await renderScene(dots, { zoom: { x: 0, y: 0, scale: 2 } });
-    expect(published.map(({ scene }) => scene.detailTile !== null)).toEqual([false, false, true]);
+    expect(publishedScenes.map(({ scene }) => scene.detailTile !== null)).toEqual([false, false, true]);
   });
 });
 
@@ -193,20 +193,20 @@ test("ink is sharp again after zooming", async () => {
 test("a movable selection leaves the tile and floats above it", async () => {
   const selection = { itemId: "item-0", color: "#FFFFFF", isMovable: true };
   const scene = await (await createRenderer()).renderScene([createAiData()], { selection });
-  expect([readImagePixels(scene.baseTile!.image).countInk(), getFramePixels({ scene }).getColor(136, 128)]).toEqual([
-    0,
-    "#FF0000FF",
-  ]);
+  expect(readImagePixels(scene.baseTile!.image).countInk()).toBe(0);
+  expect(getFramePixels({ scene }).getColor(136, 128)).toBe("#FF0000FF");
 });
 
 test("every tile and artwork is retired exactly once", async () => {
-  const { renderer, renderScene, published } = await createRenderer();
+  const { renderer, renderScene, publishedScenes } = await createRenderer();
   const selection = { itemId: "item-1", color: "#FFFFFF", isMovable: true };
   await renderScene([diagonal, text], { selection });
   await renderScene([diagonal, text], { selection, zoom: { x: 0, y: 0, scale: 2 } });
   await renderScene([horizontal]);
   await renderer.dispose();
-  expect(published.map(({ retiredObjects }) => [retiredObjects.tiles.length, retiredObjects.artworks.length])).toEqual([
+  expect(
+    publishedScenes.map(({ retiredObjects }) => [retiredObjects.tiles.length, retiredObjects.artworks.length]),
+  ).toEqual([
     [0, 0],
     [0, 0],
     [2, 1],

@@ -1,12 +1,6 @@
-import {
-  FillType,
-  PaintStyle,
-  type SkCanvas,
-  Skia,
-  type SkPath,
-  StrokeCap,
-  StrokeJoin,
-} from "@shopify/react-native-skia";
+import { FillType, type SkCanvas, Skia, type SkPath } from "@shopify/react-native-skia";
+
+import { paintPath } from "@/rendering/paint";
 
 export interface Shape {
   path: SkPath;
@@ -37,22 +31,6 @@ export function parsePath(pathData: string, isEvenOdd = false): SkPath {
   builder.dispose();
   path.dispose();
   return evenOddPath;
-}
-
-/** Fills `path`, or outlines it when `strokeWidth` is above 0. */
-export function paintPath(canvas: SkCanvas, path: SkPath, color: string, strokeWidth = 0, opacity = 1): void {
-  "worklet";
-  const paint = Skia.Paint();
-  paint.setColor(Skia.Color(color));
-  paint.setAlphaf(opacity);
-  if (strokeWidth > 0) {
-    paint.setStyle(PaintStyle.Stroke);
-    paint.setStrokeWidth(strokeWidth);
-    paint.setStrokeCap(StrokeCap.Round);
-    paint.setStrokeJoin(StrokeJoin.Round);
-  }
-  canvas.drawPath(path, paint);
-  paint.dispose();
 }
 
 /** While `progress` runs from 0 to 1, the outline grows along the path and the fill fades in after it. */

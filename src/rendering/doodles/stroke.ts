@@ -1,10 +1,10 @@
 import { type SkCanvas, Skia, type SkPath } from "@shopify/react-native-skia";
 
+import { paintPath } from "@/rendering/paint";
 import type { Stroke } from "@/utils/doodle-geometry";
 import type { Size } from "@/utils/grid-layout";
 
 import { addInkOutline } from "./ink";
-import { paintPath } from "./shapes";
 
 /** The ink from the point at `startIndex` to the one before `endIndex`. The caller disposes of the path. */
 export function createStrokePath(stroke: Stroke, space: Size, startIndex: number, endIndex: number): SkPath {

@@ -10,7 +10,7 @@ export interface AiRequest {
   trace: DoodleDataOf<"stroke">;
 }
 
-const POLLING = { minTimeout: 200, maxTimeout: 1000, factor: 1.2, retries: 85 };
+const POLLING_OPTIONS = { minTimeout: 200, maxTimeout: 1000, factor: 1.2, retries: 85 };
 
 function getStorageKey(photoId: string): string {
   return `aiRequest:${photoId}`;
@@ -52,7 +52,7 @@ export async function runAiJob(
     return job.variants;
   }
   return pRetry(readVariants, {
-    ...POLLING,
+    ...POLLING_OPTIONS,
     shouldRetry: ({ error }) => !signal.aborted && getErrorCode(error) === "ai_job_pending",
   });
 }

@@ -26,23 +26,35 @@ function startRelayedStroke({ isRelayed = true } = {}) {
 }
 
 test("a friend's copy grows batch by batch", () => {
-  const { recorder, messageTypes, getPoints } = startRelayedStroke();
+  const { recorder, getPoints } = startRelayedStroke();
   recorder.addPoint(THIRD);
   jest.advanceTimersByTime(200);
-  expect([getPoints(), messageTypes]).toEqual([[[FIRST, SECOND, THIRD]], ["stroke.live", "stroke.live"]]);
+  expect(getPoints()).toEqual([[FIRST, SECOND, THIRD]]);
+});
+
+test("an interval without new points sends no message", () => {
+  const { messageTypes } = startRelayedStroke();
+  jest.advanceTimersByTime(200);
+  expect(messageTypes).toEqual(["stroke.live"]);
 });
 
 test("cancelling removes the friend's copy", () => {
   const { recorder, getPoints } = startRelayedStroke();
   recorder.cancelStroke();
-  expect([getPoints(), recorder.finishStroke()]).toEqual([[], null]);
+  expect(getPoints()).toEqual([]);
+});
+
+test("a cancelled stroke cannot be finished", () => {
+  const { recorder } = startRelayedStroke();
+  recorder.cancelStroke();
+  expect(recorder.finishStroke()).toBeNull();
 });
 
 test("a trace for the AI tool is not relayed", () => {
   expect(startRelayedStroke({ isRelayed: false }).messageTypes).toEqual([]);
 });
 
-test("a part that arrives after its item is ignored", () => {
+test("a batch that arrives after its item is ignored", () => {
   const { recorder, receiver, getPoints } = startRelayedStroke();
   receiver.setShownItems([{ id: "stroke" }]);
   recorder.addPoint(THIRD);
@@ -50,7 +62,7 @@ test("a part that arrives after its item is ignored", () => {
   expect(getPoints()).toEqual([]);
 });
 
-test("the copy disappears after five seconds of silence", () => {
+test("the copy disappears after five seconds without a message", () => {
   const { getPoints } = startRelayedStroke();
   jest.advanceTimersByTime(5000);
   expect(getPoints()).toEqual([]);

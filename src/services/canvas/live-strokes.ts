@@ -7,20 +7,17 @@ export interface LiveStroke extends Stroke {
   authorId: string;
 }
 
-const SILENCE_TIMEOUT_MS = 5000;
+const IDLE_TIMEOUT_MS = 5000;
 
 /** Assembles the strokes that friends are drawing on one photo. */
 export class LiveStrokes {
-  private readonly onChange: (strokes: LiveStroke[]) => void;
   private readonly entriesById = new Map<string, { stroke: LiveStroke; timer: ReturnType<typeof setTimeout> }>();
   private shownItems: readonly { id: string }[] = [];
 
-  constructor(onChange: (strokes: LiveStroke[]) => void) {
-    this.onChange = onChange;
-  }
+  constructor(private readonly onChange: (strokes: LiveStroke[]) => void) {}
 
   applyEvent(event: StrokeEvent): void {
-    // A part can arrive just after its finished item.
+    // A batch of points can arrive just after its finished item.
     if (event.type === "stroke.cancel" || this.isShown(event.id)) {
       this.removeStroke(event.id);
       return;
@@ -29,7 +26,7 @@ export class LiveStrokes {
     const entry = this.entriesById.get(id);
     clearTimeout(entry?.timer);
     const points = [...(entry?.stroke.points ?? []), ...decodePoints(event.points)].slice(0, MAX_POINT_COUNT);
-    const timer = setTimeout(() => this.removeStroke(id), SILENCE_TIMEOUT_MS);
+    const timer = setTimeout(() => this.removeStroke(id), IDLE_TIMEOUT_MS);
     this.entriesById.set(id, { stroke: { id, authorId, color, width, points }, timer });
     this.publishStrokes();
   }

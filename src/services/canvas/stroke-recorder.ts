@@ -10,7 +10,7 @@ interface Recording {
   width: number;
   points: Point[];
   isRelayed: boolean;
-  sentCount: number;
+  sentPointCount: number;
   timer: ReturnType<typeof setInterval> | null;
 }
 
@@ -25,19 +25,17 @@ const MAX_POINTS_PER_MESSAGE = 500;
 
 /** Collects the stroke in progress on the JS thread, and relays its new points to friends in batches. */
 export class StrokeRecorder {
-  private readonly photoId: string;
-  private readonly sendMessage: (message: StrokeMessage) => void;
   private recording: Recording | null = null;
 
-  constructor(photoId: string, sendMessage: (message: StrokeMessage) => void) {
-    this.photoId = photoId;
-    this.sendMessage = sendMessage;
-  }
+  constructor(
+    private readonly photoId: string,
+    private readonly sendMessage: (message: StrokeMessage) => void,
+  ) {}
 
   /** `id` becomes the item's ID, by which friends replace the live stroke with the item. */
   startStroke(id: string, { color, width, points }: Stroke, { isRelayed }: { isRelayed: boolean }): void {
     this.cancelStroke();
-    const recording: Recording = { id, color, width, points: [...points], isRelayed, sentCount: 0, timer: null };
+    const recording: Recording = { id, color, width, points: [...points], isRelayed, sentPointCount: 0, timer: null };
     recording.timer = isRelayed ? setInterval(() => this.sendNewPoints(recording), SEND_INTERVAL_MS) : null;
     this.recording = recording;
   }
@@ -58,7 +56,7 @@ export class StrokeRecorder {
 
   cancelStroke(): void {
     const recording = this.stopRecording();
-    if (recording && recording.sentCount > 0) {
+    if (recording && recording.sentPointCount > 0) {
       this.sendMessage({ type: "stroke.cancel", id: recording.id, photoId: this.photoId });
     }
   }
@@ -73,11 +71,11 @@ export class StrokeRecorder {
   }
 
   private sendNewPoints(recording: Recording): void {
-    const { id, color, width, points, sentCount: offset } = recording;
+    const { id, color, width, points, sentPointCount: offset } = recording;
     const newPoints = points.slice(offset, offset + MAX_POINTS_PER_MESSAGE);
     // A single point may still be a tap on an item, or the first finger of a pinch.
     if (newPoints.length > 0 && points.length > 1) {
-      recording.sentCount += newPoints.length;
+      recording.sentPointCount += newPoints.length;
       this.sendMessage({
         type: "stroke.live",
         id,

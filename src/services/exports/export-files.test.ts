@@ -2,9 +2,11 @@ import { createScenePhoto, createStripedJpeg, decodeImage } from "@tests/keepsak
 import { createTestServices } from "@tests/support/services";
 
 import { createCollageScene } from "@/rendering/collage";
+import { AppError } from "@/services/api/errors";
 
 import { downsampleLargeImage } from "./downsample-image";
-import { createExportFile } from "./export-files";
+import { createExportFile, createPreviewFile } from "./export-files";
+import { createPhotoKeepsake } from "./keepsake";
 
 const account = { cacheDirectory: "cache/account" };
 
@@ -30,6 +32,20 @@ describe("a high-resolution collage", () => {
   test("of 16 panoramas reads originals, because the cells are taller than the previews", async () => {
     expect(await getSourceKeys(16, { width: 2048, height: 512 })).toEqual(["a/original"]);
   });
+});
+
+test("a preview that fell back to a thumbnail is rendered again once the download works", async () => {
+  const readImage = jest
+    .fn(async ({ key }) => createStripedJpeg(40, 30, [key === "a/preview" ? "blue" : "red"]))
+    .mockRejectedValueOnce(new AppError("network", "Download of key=a/preview failed"));
+  const services = createTestServices();
+  const context = { services, account: { ...account, images: { readImage, isAvailableOffline: async () => true } } };
+  const keepsake = createPhotoKeepsake(createScenePhoto("a"));
+  await createPreviewFile(context, keepsake);
+
+  const path = await createPreviewFile(context, keepsake);
+
+  expect(decodeImage(await services.files.readFile(path)).getColorName(10, 10)).toBe("blue");
 });
 
 describe("downsampleLargeImage", () => {

@@ -43,9 +43,9 @@ export async function createPreviewFile(
   signal?: AbortSignal,
 ): Promise<FilePath> {
   const directory: FilePath = `${account.cacheDirectory}/previews`;
-  const name = `${fingerprint}.jpg`;
-  if (await services.files.hasFile(`${directory}/${name}`)) {
-    return `${directory}/${name}`;
+  const path: FilePath = `${directory}/${fingerprint}.jpg`;
+  if (await services.files.hasFile(path)) {
+    return path;
   }
   const reader = new ImageReader(
     account.images,
@@ -58,6 +58,7 @@ export async function createPreviewFile(
     readImage: reader.readImage,
     signal,
   });
+  const name = `${markFallback(fingerprint, reader)}.jpg`;
   return writeRenderedFile(services.files, { directory, name, maxFileCount: MAX_PREVIEW_COUNT }, content);
 }
 
@@ -88,10 +89,8 @@ export async function createExportFile(
   if (albumId !== null) {
     await account.sync.uploadExport({ albumId, format: keepsake.format, resolution, bytes });
   }
-  const { hasUsedFallback } = reader;
-  // Under a name of its own, so that the next attempt does not take it for the full-quality file.
-  const savedPath = await writeExportFile(context, hasUsedFallback ? `${fingerprint}-reduced` : fingerprint, bytes);
-  return { path: savedPath, hasUsedFallback };
+  const savedPath = await writeExportFile(context, markFallback(fingerprint, reader), bytes);
+  return { path: savedPath, hasUsedFallback: reader.hasUsedFallback };
 }
 
 /** The photo with its doodles at the size of `original`. Without doodles, the original file itself. */
@@ -101,10 +100,10 @@ export async function createFullResolutionFile(
   original: ImageReference,
   controls: RenderControls = {},
 ): Promise<ExportFile> {
-  const name = `${createPhotoFingerprint(photo)}-full`;
+  const fingerprint = `${createPhotoFingerprint(photo)}-full`;
   const originalContent = await context.account.images.readImage(original);
   if (photo.items.length === 0) {
-    return { path: await writeExportFile(context, name, originalContent) };
+    return { path: await writeExportFile(context, fingerprint, originalContent) };
   }
   const size = readImageSize(originalContent);
   const scale = Math.min(Math.sqrt(MAX_FULL_RESOLUTION_PIXEL_COUNT / (size.width * size.height)), 1);
@@ -114,7 +113,12 @@ export async function createFullResolutionFile(
     resources: await loadRenderResources(context.services),
     readImage: (_photo, drawnLongEdge) => downsampleLargeImage(context, originalContent, drawnLongEdge),
   });
-  return { path: await writeExportFile(context, name, content) };
+  return { path: await writeExportFile(context, fingerprint, content) };
+}
+
+/** A render from smaller copies gets its own name, so that the next attempt does not reuse it as the full-quality file. */
+function markFallback(fingerprint: string, { hasUsedFallback }: ImageReader): string {
+  return hasUsedFallback ? `${fingerprint}-reduced` : fingerprint;
 }
 
 function getExportDirectory({ cacheDirectory }: ExportContext["account"]): FilePath {

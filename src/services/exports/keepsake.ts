@@ -7,6 +7,7 @@ import type { ExportFormat } from "@/services/api/types";
 import { createFingerprint, createPhotoFingerprint } from "@/services/rendered-images/fingerprint";
 import type { ItemsByPhotoId } from "@/services/sync/state";
 import type { AlbumView } from "@/services/sync/types";
+import { getAlbumPeople } from "@/utils/album-people";
 import { formatDateRange } from "@/utils/date-range";
 
 const MAX_CONTRIBUTOR_NAME_COUNT = 8;
@@ -58,17 +59,15 @@ export function createAlbumKeepsake(
     return { format, scene: createCollageScene(photos), fingerprint: createFingerprint(photoFingerprints) };
   }
 
-  const names = new Map(
-    [...album.members, ...album.otherAuthors].map(({ id, displayName }) => [id, getFirstName(displayName)]),
-  );
+  const namesById = new Map(getAlbumPeople(album).map(({ id, displayName }) => [id, getFirstName(displayName)]));
   const contributorIds = new Set(
     photos.flatMap(({ addedBy, items }) => [addedBy, ...items.map((item) => item.authorId)]),
   );
   const addedTimes = photos.map(({ addedAt }) => Date.parse(addedAt));
-  const prints = photos.map((photo) => ({ photo, caption: names.get(photo.addedBy) ?? "" }));
+  const prints = photos.map((photo) => ({ photo, caption: namesById.get(photo.addedBy) ?? "" }));
   const page = {
     title: album.title,
-    contributors: formatContributors([...contributorIds].flatMap((id) => names.get(id) ?? [])),
+    contributors: formatContributors([...contributorIds].flatMap((id) => namesById.get(id) ?? [])),
     dates: formatDateRange(Math.min(...addedTimes), Math.max(...addedTimes)),
     themeName,
   };

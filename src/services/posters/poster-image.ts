@@ -20,8 +20,9 @@ export async function ensurePosterFile(
 ): Promise<FilePath> {
   const directory: FilePath = `${cacheDirectory}/posters`;
   const name = `Gridoodle-week-${poster.id}-${poster.revision}.jpg`;
-  if (await services.files.hasFile(`${directory}/${name}`)) {
-    return `${directory}/${name}`;
+  const path: FilePath = `${directory}/${name}`;
+  if (await services.files.hasFile(path)) {
+    return path;
   }
   if (poster.image) {
     return images.getFile(poster.image);

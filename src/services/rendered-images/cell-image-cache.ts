@@ -70,8 +70,9 @@ export class CellImageCache {
       });
       const fingerprint = createCellFingerprint({ ...cell, isLarge: cell.isLarge && !reader.hasUsedFallback });
       const name = [cell.id, cell.items.length, createItemIdsFingerprint(cell.items), fingerprint].join("_");
-      await this.services.files.writeFile(`${this.directory}/${name}.jpg`, content);
-      await this.addImages([parseCellImage(`${this.directory}/${name}.jpg`)]);
+      const path: FilePath = `${this.directory}/${name}.jpg`;
+      await this.services.files.writeFile(path, content);
+      await this.addImages([parseCellImage(path)]);
     });
   }
 

@@ -12,7 +12,7 @@ test.each([
   ["adding an AI doodle", null, createAiData(), "ai"],
   ["moving an AI doodle", createAiData(), createAiData(), null],
   ["deleting an AI doodle", createAiData(), null, null],
-])("%s", (_title, before, after, expectedFeature) => {
+])("the required feature for %s", (_title, before, after, expectedFeature) => {
   expect(getRequiredFeature({ itemId: "a", before, after })).toBe(expectedFeature);
 });
 

@@ -25,8 +25,8 @@ export function recordChange(history: History, change: DoodleChange): History {
 }
 
 /**
- * Returns the next change to apply and the history after it. A deleted ID stays deleted, so an item that comes back
- * takes `newItemId`. Changes to items that have vanished, such as those deleted on another phone, are dropped.
+ * Returns the next change to apply and the history after it. A deleted ID stays deleted, so a restored item
+ * takes `newItemId`. Changes to items that no longer exist, such as those deleted on another phone, are dropped.
  */
 export function takeChange(
   history: History,

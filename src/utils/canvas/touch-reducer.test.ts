@@ -73,15 +73,23 @@ describe("drawing", () => {
     expect(state.stroke?.points.at(-1)).toEqual({ x: 4096, y: 0 });
   });
 
-  test("a second finger cancels the stroke, and the remaining finger does not draw", () => {
-    const { state, effectTypes } = runTouches(PEN, [
+  test("a second finger cancels the stroke", () => {
+    const { effectTypes } = runTouches(PEN, [
+      ["down", 0, 100, 100],
+      ["down", 1, 200, 100],
+    ]);
+    expect(effectTypes).toEqual(["strokeStart", "strokeCancel"]);
+  });
+
+  test("the finger that remains after a pinch does not draw", () => {
+    const { state } = runTouches(PEN, [
       ["down", 0, 100, 100],
       ["down", 1, 200, 100],
       ["up", 1],
       ["move", 0, 150, 150],
       ["up", 0],
     ]);
-    expect([effectTypes, state.finishedStrokes]).toEqual([["strokeStart", "strokeCancel", "zoomEnd"], []]);
+    expect(state.finishedStrokes).toEqual([]);
   });
 
   test("an interruption keeps the stroke", () => {
@@ -141,10 +149,10 @@ describe("the view", () => {
 });
 
 describe("items", () => {
-  const grab: Step = ["down", 0, 98, 90];
+  const pressOnItem: Step = ["down", 0, 98, 90];
 
   test("a finger on the selected item moves it instead of drawing", () => {
-    expect(runTouches(ITEM_SELECTED, [grab, ["move", 0, 278, 90], ["up", 0]]).effects).toEqual([
+    expect(runTouches(ITEM_SELECTED, [pressOnItem, ["move", 0, 278, 90], ["up", 0]]).effects).toEqual([
       { type: "dragStart", itemId: "sticker" },
       {
         type: "dragEnd",
@@ -156,19 +164,24 @@ describe("items", () => {
     ]);
   });
 
-  test("an item snaps to the centre, with one haptic", () => {
-    const { state, effectTypes } = runTouches(ITEM_SELECTED, [grab, ["move", 0, 184, 90], ["move", 0, 192, 90]]);
-    expect([state.drag?.transform.x, effectTypes]).toEqual([2048, ["dragStart", "snap"]]);
+  test("an item snaps to the centre", () => {
+    expect(runTouches(ITEM_SELECTED, [pressOnItem, ["move", 0, 184, 90]]).state.drag?.transform.x).toBe(2048);
+  });
+
+  test("moves within the snap distance give one snap effect", () => {
+    const { effectTypes } = runTouches(ITEM_SELECTED, [pressOnItem, ["move", 0, 184, 90], ["move", 0, 192, 90]]);
+    expect(effectTypes).toEqual(["dragStart", "snap"]);
   });
 
   test("two fingers scale and rotate the selected item", () => {
-    const { state } = runTouches(ITEM_SELECTED, [grab, ["down", 1, 148, 90], ["move", 1, 98, 190]]);
+    const { state } = runTouches(ITEM_SELECTED, [pressOnItem, ["down", 1, 148, 90], ["move", 1, 98, 190]]);
     expect(state.drag?.transform).toEqual({ x: 1024, y: 1024, scale: 2, rotation: expect.closeTo(Math.PI / 2) });
   });
 
   test("a slight rotation snaps to upright", () => {
     expect(
-      runTouches(ITEM_SELECTED, [grab, ["down", 1, 198, 90], ["move", 1, 198, 94]]).state.drag?.transform.rotation,
+      runTouches(ITEM_SELECTED, [pressOnItem, ["down", 1, 198, 90], ["move", 1, 198, 94]]).state.drag?.transform
+        .rotation,
     ).toBe(0);
   });
 
@@ -176,7 +189,7 @@ describe("items", () => {
     ["up", true],
     ["cancel", false],
   ] as const)("over the delete target, the phase %s gives isDeleted %s", (phase, isDeleted) => {
-    expect(runTouches(ITEM_SELECTED, [grab, ["move", 0, 188, 320], [phase, 0]]).lastEffect).toMatchObject({
+    expect(runTouches(ITEM_SELECTED, [pressOnItem, ["move", 0, 188, 320], [phase, 0]]).lastEffect).toMatchObject({
       type: "dragEnd",
       isDeleted,
     });

@@ -33,6 +33,8 @@ const TAP_SLOP = 5;
 const TAP_TOLERANCE = 10;
 const MIN_POINT_SPACING = 1;
 const SWIPE_DISTANCE = 60;
+
+/** The server's limit, in length units. */
 const MAX_STROKE_WIDTH = 512;
 
 function getGridPoint(point: Point, { zoom }: TouchState, { layout }: TouchContext): Point {
@@ -86,7 +88,7 @@ function beginDrag(state: TouchState, item: MovableItem, { layout }: TouchContex
   return { ...state, mode: "drag", serial, drag: startDrag(serial, item.id, transform, layout.space) };
 }
 
-function pressFirstFinger(previousState: TouchState, pointer: Pointer, context: TouchContext): TouchResult {
+function addFirstPointer(previousState: TouchState, pointer: Pointer, context: TouchContext): TouchResult {
   "worklet";
   const state = { ...previousState, pointers: [pointer], start: pointer, hasMoved: false };
   const { layout, pen, draggableItems } = context;
@@ -105,7 +107,7 @@ function pressFirstFinger(previousState: TouchState, pointer: Pointer, context: 
   return { state: { ...state, mode: "pan" }, effects: [] };
 }
 
-function pressSecondFinger(previous: TouchState, pointer: Pointer, context: TouchContext): TouchResult {
+function addSecondPointer(previous: TouchState, pointer: Pointer, context: TouchContext): TouchResult {
   "worklet";
   const state = {
     ...previous,
@@ -124,18 +126,18 @@ function pressSecondFinger(previous: TouchState, pointer: Pointer, context: Touc
   return { state: { ...state, mode: "zoom" }, effects };
 }
 
-function pressFingers(state: TouchState, pointers: readonly Pointer[], context: TouchContext): TouchResult {
+function addPointers(state: TouchState, pointers: readonly Pointer[], context: TouchContext): TouchResult {
   "worklet";
   let result: TouchResult = { state, effects: [] };
   for (const pointer of pointers.slice(0, 2 - state.pointers.length)) {
-    const pressFinger = result.state.pointers.length === 0 ? pressFirstFinger : pressSecondFinger;
-    const next = pressFinger(result.state, pointer, context);
+    const addPointer = result.state.pointers.length === 0 ? addFirstPointer : addSecondPointer;
+    const next = addPointer(result.state, pointer, context);
     result = { state: next.state, effects: [...result.effects, ...next.effects] };
   }
   return result;
 }
 
-function moveFingers(previous: TouchState, changedPointers: readonly Pointer[], context: TouchContext): TouchResult {
+function movePointers(previous: TouchState, changedPointers: readonly Pointer[], context: TouchContext): TouchResult {
   "worklet";
   const pointers = previous.pointers.map((pointer) => changedPointers.find(({ id }) => id === pointer.id) ?? pointer);
   const [firstPointer] = pointers;
@@ -186,10 +188,14 @@ function getFinalEffect(state: TouchState, isInterrupted: boolean, { layout }: T
   return { type: "zoomEnd", zoom };
 }
 
-function liftFingers(state: TouchState, { phase, pointers: lifted }: TouchInput, context: TouchContext): TouchResult {
+function removePointers(
+  state: TouchState,
+  { phase, pointers: endedPointers }: TouchInput,
+  context: TouchContext,
+): TouchResult {
   "worklet";
   const pointers =
-    phase === "cancel" ? [] : state.pointers.filter((pointer) => lifted.every(({ id }) => id !== pointer.id));
+    phase === "cancel" ? [] : state.pointers.filter((pointer) => endedPointers.every(({ id }) => id !== pointer.id));
   if (pointers.length > 0 || state.mode === "idle") {
     return { state: { ...state, pointers }, effects: [] };
   }
@@ -204,15 +210,15 @@ export function reduceTouch(state: TouchState, input: TouchInput, context: Touch
   "worklet";
   switch (input.phase) {
     case "down":
-      return pressFingers(state, input.pointers, context);
+      return addPointers(state, input.pointers, context);
     case "move":
-      return moveFingers(state, input.pointers, context);
+      return movePointers(state, input.pointers, context);
     default:
-      return liftFingers(state, input, context);
+      return removePointers(state, input, context);
   }
 }
 
-/** Forgets the strokes and the drag up to `serial`, once a scene shows them. */
+/** Removes the strokes and the drag up to `serial`, once a scene shows them. */
 export function releaseTouchResults(state: TouchState, serial: number): TouchState {
   "worklet";
   return {

@@ -26,7 +26,7 @@ export interface MovableItem {
   transform: DoodleTransform;
 }
 
-/** What the JS thread tells the UI thread. */
+/** Sent from the JS thread to the UI thread. */
 export interface TouchContext {
   layout: CanvasLayout;
   /** Null when one finger does not draw. `width` is the nominal one; the ink keeps it on the screen at any zoom. */
@@ -55,7 +55,7 @@ export interface TouchState {
   drag: ItemDrag | null;
 }
 
-/** What the UI thread tells the JS thread. */
+/** Sent from the UI thread to the JS thread. */
 export type TouchEffect =
   | { type: "strokeStart"; stroke: LocalStroke }
   | { type: "strokePoint"; point: Point }

@@ -73,10 +73,10 @@ export function convertGridToScreen(point: Point, layout: CanvasLayout, zoom: Zo
   return { x: x + (point.x * width) / GRID_SIZE, y: y + (point.y * height) / GRID_SIZE };
 }
 
-function measureFingers(fingers: readonly Point[]): { center: Point; span: number; angle: number } {
+function measurePointers(pointers: readonly Point[]): { center: Point; span: number; angle: number } {
   "worklet";
-  const first = fingers[0] ?? { x: 0, y: 0 };
-  const second = fingers[1] ?? first;
+  const first = pointers[0] ?? { x: 0, y: 0 };
+  const second = pointers[1] ?? first;
   return {
     center: interpolatePoint(first, second, 0.5),
     span: Math.max(getDistance(first, second), 1),
@@ -84,10 +84,10 @@ function measureFingers(fingers: readonly Point[]): { center: Point; span: numbe
   };
 }
 
-export function getMotion(previousFingers: readonly Point[], nextFingers: readonly Point[]): Motion {
+export function getMotion(previousPointers: readonly Point[], nextPointers: readonly Point[]): Motion {
   "worklet";
-  const from = measureFingers(previousFingers);
-  const to = measureFingers(nextFingers);
+  const from = measurePointers(previousPointers);
+  const to = measurePointers(nextPointers);
   return {
     from: from.center,
     to: to.center,
