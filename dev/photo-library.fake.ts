@@ -33,7 +33,7 @@ export interface FakePhotoLibrary extends PhotoLibrary {
   emitChange(deletedAssetIds?: string[]): void;
 }
 
-const YEAR_MILLISECONDS = 365.25 * 24 * 60 * 60 * 1000;
+const YEAR_MS = 365.25 * 24 * 60 * 60 * 1000;
 const SELECT_MORE_COUNT = 6;
 
 /** Spreads the assets unevenly, newest first, so that months differ in size. */
@@ -41,7 +41,7 @@ function generateAssets(options: FakePhotoLibraryOptions): FakeAsset[] {
   const { photoCount = 3000, yearCount = 10, newestTime = Date.now(), isInCloud } = options;
   return Array.from({ length: photoCount }, (_, index) => {
     const fraction = index / photoCount;
-    const age = (fraction + Math.sin(fraction * 90) / 130) * yearCount * YEAR_MILLISECONDS;
+    const age = (fraction + Math.sin(fraction * 90) / 130) * yearCount * YEAR_MS;
     return { id: `asset-${index}`, creationTime: Math.round(newestTime - age), isInCloud };
   });
 }

@@ -7,7 +7,7 @@ export interface FakeSharing extends Sharing {
   clipboardText: string;
 }
 
-/** Records what the app hands to the share sheet, the photo library and the clipboard. */
+/** Records what the app passes to the share sheet, the photo library and the clipboard. */
 export function createFakeSharing(): FakeSharing {
   const sharing: FakeSharing = {
     sharedImageUris: [],

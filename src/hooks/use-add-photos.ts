@@ -2,7 +2,7 @@ import { router } from "expo-router";
 
 import { getErrorMessage } from "@/services/api/error-messages";
 import { getErrorCode } from "@/services/api/errors";
-import type { PhotoSource } from "@/services/api/generated";
+import type { PhotoSource } from "@/services/api/types";
 import { MAX_PHOTO_COUNT } from "@/utils/grid-layout";
 
 import { navigateBack } from "./navigate-back";
@@ -12,7 +12,7 @@ import type { CellParams } from "./use-cell-params";
 import { usePermission } from "./use-permission";
 import { useServices } from "./use-services";
 
-interface NewPhotos {
+interface PhotoSelection {
   sourceUris: string[];
   source: PhotoSource;
   /** The preferred cell of the first photo. */
@@ -25,7 +25,7 @@ export function useAddPhotos(albumId: string) {
   const notificationPermission = usePermission("notifications");
 
   /** One unreadable file does not stop the others. Failures are reported together at the end. */
-  async function addPhotos({ sourceUris, source, cellIndex }: NewPhotos): Promise<void> {
+  async function addPhotos({ sourceUris, source, cellIndex }: PhotoSelection): Promise<void> {
     const errors: unknown[] = [];
     for (const [index, sourceUri] of sourceUris.entries()) {
       await sync

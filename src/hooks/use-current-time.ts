@@ -2,7 +2,7 @@ import { useEffect, useState } from "react";
 
 import { useServices } from "./use-services";
 
-const UPDATE_INTERVAL_MILLISECONDS = 60_000;
+const UPDATE_INTERVAL_MS = 60_000;
 
 /**
  * The time for text such as "5 min ago". React Compiler memoizes a `getCurrentTime()` call made during render, and a
@@ -14,7 +14,7 @@ export function useCurrentTime(): number {
 
   useEffect(() => {
     const updateTime = () => setCurrentTime(getCurrentTime());
-    const interval = setInterval(updateTime, UPDATE_INTERVAL_MILLISECONDS);
+    const interval = setInterval(updateTime, UPDATE_INTERVAL_MS);
     const unsubscribe = lifecycle.subscribeToForeground(updateTime);
     return () => {
       clearInterval(interval);

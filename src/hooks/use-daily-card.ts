@@ -1,11 +1,11 @@
 import { useQuery } from "@tanstack/react-query";
 import { router, useIsFocused } from "expo-router";
-import { useEffect, useRef, useSyncExternalStore } from "react";
+import { useEffect, useRef } from "react";
 
 import { countDraftDoodles, createCardDraft } from "@/services/replay/card-drafts";
 import type { DailyCard } from "@/services/replay/daily-cards";
 
-import { useAccount } from "./use-account";
+import { useAccount, useSyncValue } from "./use-account";
 import { useAction, useConfirmedAction } from "./use-action";
 import { useOriginalLoader } from "./use-original-loader";
 import { REPLAY_QUERY_KEY, useReplayStorage } from "./use-replay-storage";
@@ -28,7 +28,6 @@ export function useDailyCard(isIndexComplete: boolean): DailyCard | null | undef
 
 /** The cards whose draft has doodles and has not been kept, newest first. */
 export function useDoodledDrafts(): (DailyCard & { photoId: string })[] {
-  const { sync } = useAccount();
   const { getStorage } = useReplayStorage();
   const { data: cards = [] } = useQuery({
     queryKey: [REPLAY_QUERY_KEY, "copiedCards"],
@@ -36,7 +35,7 @@ export function useDoodledDrafts(): (DailyCard & { photoId: string })[] {
     staleTime: Infinity,
   });
   // A string, because a snapshot must keep its identity while it is unchanged.
-  const doodledDays = useSyncExternalStore(sync.subscribe, () =>
+  const doodledDays = useSyncValue((sync) =>
     cards.flatMap(({ day, photoId }) => (countDraftDoodles(sync, photoId) ? day : [])).join(),
   );
   return cards.flatMap(({ photoId, ...card }) =>
@@ -55,7 +54,7 @@ export function useCardActions(card: DailyCard) {
   }, [isFocused]);
 
   function showCanvas(photoId: string): void {
-    // A slow download must not pull the user out of the screen that they have moved on to.
+    // A slow download must not navigate away from a screen that the user has opened since.
     if (isFocusedRef.current) {
       router.push(`/photos/${photoId}`);
     }

@@ -12,9 +12,9 @@ export type OutputTarget = "save" | "share";
 type CreateFile = (controls: RenderControls) => Promise<ExportFile>;
 
 export interface ImageOutput {
-  /** From 0 to 1 while the image is being made, otherwise null. */
+  /** From 0 to 1 while the image is being rendered, otherwise null. */
   progress: number | null;
-  /** Makes the image, then saves it to the photo library or opens the share sheet. A failure is shown as an alert. */
+  /** Renders the image, then saves it to the photo library or opens the share sheet. A failure is shown as an alert. */
   outputImage: (target: OutputTarget, createFile: CreateFile) => void;
   cancelOutput: () => void;
 }

@@ -6,19 +6,19 @@ import { importPhoto } from "@/services/replay/replay-album";
 import { useAccount } from "./use-account";
 import { type OriginalLoader, useOriginalLoader } from "./use-original-loader";
 
-interface Import {
+interface AssetImporter {
   loader: OriginalLoader;
   /** On success the canvas replaces the current screen. */
   importAsset: (assetId: string, resolveAlbumId: () => Promise<string>) => void;
   retryImport: () => void;
 }
 
-export function useImport(): Import {
+export function useImport(): AssetImporter {
   const account = useAccount();
   const loader = useOriginalLoader();
-  const lastArguments = useRef<Parameters<Import["importAsset"]>>(null);
+  const lastArguments = useRef<Parameters<AssetImporter["importAsset"]>>(null);
 
-  const importAsset: Import["importAsset"] = (assetId, resolveAlbumId) => {
+  const importAsset: AssetImporter["importAsset"] = (assetId, resolveAlbumId) => {
     lastArguments.current = [assetId, resolveAlbumId];
     void loader.loadOriginals(
       [assetId],

@@ -9,7 +9,7 @@ import type { Month } from "@/utils/local-dates";
 import { REPLAY_QUERY_KEY, useReplayStorage } from "./use-replay-storage";
 import { useServices } from "./use-services";
 
-const VISIT_DWELL_MILLISECONDS = 1000;
+const VISIT_DWELL_MS = 1000;
 
 export interface Library {
   status: "loading" | "ready" | "empty" | "error";
@@ -124,7 +124,7 @@ export function useMonthVisit(month: Month): void {
     runInBackground(getStorage().then(({ index }) => index.recordVisit(visitedMonth))),
   );
   useEffect(() => {
-    const timeout = isFocused ? setTimeout(() => recordVisit(month), VISIT_DWELL_MILLISECONDS) : undefined;
+    const timeout = isFocused ? setTimeout(() => recordVisit(month), VISIT_DWELL_MS) : undefined;
     return () => clearTimeout(timeout);
   }, [month, isFocused]);
 }

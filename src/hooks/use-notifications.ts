@@ -36,7 +36,7 @@ export function useNotificationRouting(): void {
   useEffect(
     () =>
       notifications.subscribeToOpen((url) => {
-        // Only routes inside the app: `navigate` would hand any other URL to the browser.
+        // Only routes inside the app: `navigate` would pass any other URL to the browser.
         if (/^\/\w/.test(url)) {
           // iOS would present the route as a modal above an open sheet.
           if (router.canDismiss()) {
@@ -67,7 +67,7 @@ export function useCleanupReminders(): void {
   }, [notifications, serializedReminders]);
 }
 
-/** Reminders name albums, so none may reach whoever holds the phone after sign-out. */
+/** Reminders name albums, so none may be delivered after sign-out. */
 export function useClearReminders(): void {
   const { notifications } = useServices();
   useEffect(() => runInBackground(notifications.replaceScheduled([])), [notifications]);

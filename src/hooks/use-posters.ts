@@ -77,7 +77,7 @@ export function usePosterImage(poster: PosterResponse) {
       path && !poster.image
         ? async () => {
             const result = await uploadPosterFile(account, poster, path);
-            // After "stale" this loads the new revision, which is then rendered in turn.
+            // After "stale" this loads the new revision, which is rendered next.
             await queryClient.invalidateQueries({ queryKey: POSTERS_QUERY_KEY });
             return result;
           }

@@ -2,7 +2,7 @@ import { isAxiosError } from "axios";
 
 import { getErrorCode } from "@/services/api/errors";
 
-/** For work that nobody awaits and that a later run repeats. A failed request is routine; anything else is logged. */
+/** For work that is not awaited and that a later run repeats. A failed request is expected; anything else is logged. */
 export function runInBackground(task: Promise<unknown>): void {
   task.catch((error: unknown) => {
     if (!isAxiosError(error) && getErrorCode(error) === "unknown") {
@@ -11,8 +11,16 @@ export function runInBackground(task: Promise<unknown>): void {
   });
 }
 
+/** Resolves with true if `task` succeeds and false if it fails, which is logged as in `runInBackground`. */
+export function attemptTask(task: Promise<unknown>): Promise<boolean> {
+  runInBackground(task);
+  return task.then(
+    () => true,
+    () => false,
+  );
+}
+
 /** Resolves when `task` ends, for optional work whose failure must not fail its caller. */
 export async function ignoreFailure(task: Promise<unknown>): Promise<void> {
-  runInBackground(task);
-  await Promise.allSettled([task]);
+  await attemptTask(task);
 }

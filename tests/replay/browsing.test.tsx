@@ -69,7 +69,7 @@ test("an empty library shows no card and no dial", async () => {
   expect(screen.queryByLabelText(/Today's card|Month/)).toBeNull();
 });
 
-test("a library that fails to answer can be retried", async () => {
+test("a failed library query can be retried", async () => {
   const { phone, library } = await createReplayPhone(server, { assets: SPARSE_ASSETS });
   library.interceptQuery = jest.fn().mockRejectedValueOnce(new Error("Library unavailable"));
   await renderReplay(phone);

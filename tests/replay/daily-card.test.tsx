@@ -15,7 +15,7 @@ import { createReplayPhone, pressButton, renderReplay, runAccessibilityAction } 
 
 const server = setUpTestServer();
 
-const DAY_MILLISECONDS = 24 * 60 * 60 * 1000;
+const DAY_MS = 24 * 60 * 60 * 1000;
 const SEALED_CARD = /^Today's card: [^,]*$/;
 const STROKE = createStrokeData(
   [
@@ -52,7 +52,7 @@ function addDoodle(phone, photoId) {
 
 async function returnOnNextDay({ phone, clock }) {
   navigation.back();
-  clock.now += DAY_MILLISECONDS;
+  clock.now += DAY_MS;
   phone.services.lifecycle.enterForeground();
   await screen.findByLabelText("Today's card: Remember this?");
 }
@@ -60,11 +60,11 @@ async function returnOnNextDay({ phone, clock }) {
 function traceDots(startIndex, endIndex) {
   const { d: pathData } = screen.getByTestId("trace-dots", { includeHiddenElements: true }).props;
   const dots = Array.from(pathData.matchAll(/M(\S+) ([^h]+)/g), ([, x, y]) => ({ x: Number(x), y: Number(y) }));
-  const finger = createGestureController("card-trace");
-  finger.begin(dots[startIndex]);
-  finger.activate(dots[startIndex]);
-  dots.slice(startIndex, endIndex).forEach((dot) => finger.update(dot));
-  finger.end();
+  const gesture = createGestureController("card-trace");
+  gesture.begin(dots[startIndex]);
+  gesture.activate(dots[startIndex]);
+  dots.slice(startIndex, endIndex).forEach((dot) => gesture.update(dot));
+  gesture.end();
 }
 
 test("a trace in two strokes opens the card and leads to the canvas", async () => {

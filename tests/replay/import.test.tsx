@@ -160,7 +160,7 @@ describe("the library grid for limited access", () => {
     await waitUntil(() => expect(phone.sync.getAlbums()[0].photos).toMatchObject([{ width: 30 }, { width: 64 }]));
   });
 
-  test("refuses more photos than the album has room for", async () => {
+  test("refuses more photos than the album can take", async () => {
     const phone = await selectPhotos(15);
     await screen.findByRole("button", { name: "Add 1 photo" });
     expect(phone.services.feedback.toasts).toEqual([{ kind: "error", title: "Album is full (16 photos)." }]);

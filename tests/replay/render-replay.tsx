@@ -33,7 +33,7 @@ const ROUTES = {
   "library/[albumId]": LibraryRoute,
 };
 
-/** A signed-in phone whose own clock stands at `NOW`. */
+/** A signed-in phone whose clock is fixed at `NOW`. */
 export async function createReplayPhone(
   server: TestServer,
   libraryOptions: Partial<FakePhotoLibraryOptions>,

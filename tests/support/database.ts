@@ -40,7 +40,10 @@ export function createTestDatabases(): TestDatabases {
       };
     },
     getChangedRowCount: () =>
-      [...databases.values()].reduce((sum, db) => sum + Number(db.prepare("SELECT total_changes() AS n").get()?.n), 0),
+      [...databases.values()].reduce(
+        (sum, database) => sum + Number(database.prepare("SELECT total_changes() AS rowCount").get()?.rowCount),
+        0,
+      ),
     killConnections() {
       generation += 1;
       for (const database of databases.values()) {

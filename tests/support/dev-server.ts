@@ -10,6 +10,16 @@ export interface DevServer {
   stop(): Promise<void>;
 }
 
+export async function callDevRoute<ResponseBody>(apiUrl: string, path: string, body?: object): Promise<ResponseBody> {
+  const headers = { "Content-Type": "application/json" };
+  const response = await fetch(apiUrl + path, body && { method: "POST", headers, body: JSON.stringify(body) });
+  const text = await response.text();
+  if (!response.ok) {
+    throw new Error(`Request to path=${path} failed with status=${response.status}: ${text}`);
+  }
+  return (text === "" ? undefined : JSON.parse(text)) as ResponseBody;
+}
+
 /** Starts the dev API on a free port and a temporary database, which `stop` drops. */
 export async function startDevServer({ isSeeded = false } = {}): Promise<DevServer> {
   const child = spawn(resolve("server/.venv/bin/python"), ["-m", "dev"], {
@@ -32,15 +42,7 @@ export async function startDevServer({ isSeeded = false } = {}): Promise<DevServ
 
   return {
     url,
-    async callDevRoute(path, body) {
-      const headers = { "Content-Type": "application/json" };
-      const response = await fetch(url + path, body && { method: "POST", headers, body: JSON.stringify(body) });
-      const text = await response.text();
-      if (!response.ok) {
-        throw new Error(`Request to path=${path} failed with status=${response.status}: ${text}`);
-      }
-      return text === "" ? undefined : JSON.parse(text);
-    },
+    callDevRoute: (path, body) => callDevRoute(url, path, body),
     async stop() {
       child.kill();
       await exit;

@@ -2,6 +2,7 @@ import { URL } from "node:url";
 
 import { ImageFormat, Skia, type SkCanvas } from "@shopify/react-native-skia";
 
+import { createRasterSurface } from "@/rendering/doodles/surface";
 import type { ImageConverter } from "@/services/interfaces/image-converter";
 
 /** A URI that the test services can read, like the temporary file of a camera or picker. */
@@ -42,7 +43,7 @@ export const skiaImageConverter: ImageConverter = {
 };
 
 function encodeJpeg(width: number, height: number, quality: number, draw: (canvas: SkCanvas) => void): Uint8Array {
-  const surface = Skia.Surface.Make(width, height)!;
+  const surface = createRasterSurface(width, height);
   draw(surface.getCanvas());
   const image = surface.makeImageSnapshot();
   const content = image.encodeToBytes(ImageFormat.JPEG, quality);

@@ -31,7 +31,7 @@ export interface TestNetwork extends Network {
   closeSockets(): void;
 }
 
-/** A real connection to the test server that a test can cut. */
+/** A real connection to the test server that a test can interrupt. */
 export function createTestNetwork(): TestNetwork {
   const listeners = new Set<(isConnected: boolean) => void>();
   const sockets = new Set<WebSocket>();

@@ -1,6 +1,4 @@
-import { createApiClient } from "@/services/api/client";
-
-import { type DevServer, startDevServer } from "./dev-server";
+import { callDevRoute, type DevServer, startDevServer } from "./dev-server";
 
 export type TestServer = Omit<DevServer, "stop">;
 
@@ -12,8 +10,7 @@ export function setUpTestServer(): TestServer {
       if (body && /^\/dev\/(clock|jobs)/.test(path)) {
         throw new Error(`path=${path} affects other test files, so it needs setUpExclusiveTestServer`);
       }
-      const { instance } = createApiClient({ apiUrl: server.url, network: { fetch } });
-      return (await instance.request({ url: server.url + path, method: body ? "POST" : "GET", data: body })).data;
+      return callDevRoute(server.url, path, body);
     },
   };
   beforeAll(async () => {
@@ -36,4 +33,10 @@ export function setUpExclusiveTestServer(): TestServer {
   });
   afterAll(async () => (await startup)?.stop());
   return server;
+}
+
+/** Needs an exclusive server. */
+export async function advanceServerClock(server: TestServer, durationMs: number): Promise<void> {
+  const { now } = await server.callDevRoute<{ now: string }>("/dev/clock");
+  await server.callDevRoute("/dev/clock", { now: new Date(Date.parse(now) + durationMs).toISOString() });
 }

@@ -1,5 +1,5 @@
 import { createSignedInPhone, createSignedOutPhone } from "@tests/support/phone";
-import { setUpExclusiveTestServer } from "@tests/support/server";
+import { advanceServerClock, setUpExclusiveTestServer } from "@tests/support/server";
 import { waitUntil } from "@tests/support/wait-until";
 
 import { createApiClient } from "@/services/api/client";
@@ -18,12 +18,9 @@ const getStatus = (phone) => phone.session.getState().status;
 const getRefreshToken = (phone) => JSON.parse(phone.services.secureStore.items.get("session")).refreshToken;
 const countRefreshes = (phone) => phone.network.requests.filter(({ path }) => path === "/auth/refresh").length;
 
-async function expireAccessTokens() {
-  const { now } = await server.callDevRoute("/dev/clock");
-  await server.callDevRoute("/dev/clock", { now: new Date(Date.parse(now) + 2 * 3_600_000).toISOString() });
-}
+const expireAccessTokens = () => advanceServerClock(server, 2 * 3_600_000);
 
-test("sign-in stores the timezone, and the session is restored offline", async () => {
+test("the session and its user are restored offline", async () => {
   const phone = await createSignedInPhone(server);
   phone.network.setOnline(false);
 
@@ -49,10 +46,10 @@ test("a cancelled sign-in is not an error", async () => {
 test.each([
   ["a forged ID token", (phone) => (phone.services.identity.requestIdToken = async () => ({ idToken: "forged" }))],
   ["an unreachable server", (phone) => phone.network.setReachable(false)],
-])("%s fails the sign-in and stores nothing", async (_name, breakSignIn) => {
+])("%s fails the sign-in and stores nothing", async (_name, injectFailure) => {
   const phone = createSignedOutPhone(server);
   await phone.restart();
-  breakSignIn(phone);
+  injectFailure(phone);
 
   const error = await phone.session
     .getState()
@@ -74,20 +71,29 @@ test("concurrent requests with an expired token share one refresh", async () => 
   expect(countRefreshes(phone)).toBe(1);
 });
 
-test("an upload and a socket both recover from an expired token", async () => {
+test("an upload recovers from an expired token", async () => {
   const phone = await createSignedInPhone(server);
-  const album = await phone.createAlbum({ photoCount: 1 });
-
+  const album = await phone.createAlbum();
   await expireAccessTokens();
+
   await phone.addPhoto(album.id);
   await phone.waitUntilDrained();
+
+  expect(countRefreshes(phone)).toBe(1);
+  expect(phone.sync.getAlbum(album.id).photos).toMatchObject([{ upload: { status: "done" } }]);
+});
+
+test("a socket recovers from an expired token", async () => {
+  const phone = await createSignedInPhone(server);
+  const album = await phone.createAlbum({ photoCount: 1 });
   await phone.openAlbum(album.id);
   await expireAccessTokens();
+
   phone.network.closeSockets();
   const itemId = await phone.drawStroke(album.photos[0].id);
   await phone.waitUntilDrained();
 
-  expect(countRefreshes(phone)).toBe(2);
+  expect(countRefreshes(phone)).toBe(1);
   expect(await phone.fetchServerItemIds(album.id)).toEqual([itemId]);
 });
 
@@ -101,7 +107,7 @@ test.each([
   await expireAccessTokens();
 
   await expect(getMe({ client: phone.account.api })).rejects.toMatchObject({ isAxiosError: true });
-  phone.network.interceptRequest = (_request, send) => send();
+  phone.network.resetInterceptor();
 
   expect((await getMe({ client: phone.account.api })).status).toBe(200);
   expect(getStatus(phone)).toBe("signedIn");
@@ -152,12 +158,11 @@ test("a late logout leaves the push token of a user who has signed in again", as
   const phone = await createSignedInPhone(server);
   await phone.account.registerPushToken(PUSH_TOKEN);
   const refreshToken = getRefreshToken(phone);
-  phone.network.interceptRequest = async ({ path }, send) =>
-    path === "/auth/logout" ? new Response("", { status: 503 }) : send();
+  phone.network.failRequests(/^\/auth\/logout$/);
   await phone.session.getState().signOut();
   await phone.session.getState().signIn();
 
-  phone.network.interceptRequest = (_request, send) => send();
+  phone.network.resetInterceptor();
 
   await waitUntil(() => expect([...phone.services.secureStore.items.keys()]).toEqual(["session"]));
   expect(await getLastLogoutBody(phone)).toEqual({ refreshToken, pushToken: null });
@@ -193,7 +198,7 @@ test("only a persisted query is restored after a restart", async () => {
   expect(phone.account.queryClient.getQueriesData({})).toEqual([[["posters"], [1]]]);
 });
 
-test("foregrounding sends the timezone and picks up a new tier", async () => {
+test("foregrounding refreshes the user", async () => {
   const phone = await createSignedInPhone(server);
   await server.callDevRoute("/dev/premium", { subject: phone.login.subject, days: 30 });
   phone.services.getTimezone = () => "Asia/Tokyo";

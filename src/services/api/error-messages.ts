@@ -71,12 +71,12 @@ const MESSAGES: Record<string, string> = {
   receipt_already_used: "This purchase belongs to another account.",
 };
 
-/** The one source of the text that users see for a failure. Also takes a refused operation. */
+/** The one source of the text that users see for a failure. Also takes a plain `{ code }`, such as a refused operation. */
 export function getErrorMessage(error: unknown): string {
-  const code = isRefusedOperation(error) ? error.code : getErrorCode(error);
+  const code = hasPlainCode(error) ? error.code : getErrorCode(error);
   return (Object.hasOwn(MESSAGES, code) && MESSAGES[code]) || DEFAULT_MESSAGE;
 }
 
-function isRefusedOperation(value: unknown): value is { code: string } {
+function hasPlainCode(value: unknown): value is { code: string } {
   return typeof value === "object" && value !== null && !(value instanceof Error) && "code" in value;
 }

@@ -21,7 +21,7 @@ export function getErrorCode(error: unknown): string {
     if (!error.response) {
       return "network";
     }
-    // A proxy in front of the server answers 413 without our error body.
+    // A proxy in front of the server responds with 413 without our error body.
     return error.response.data?.code ?? (error.response.status === 413 ? "request_too_large" : "unknown");
   }
   return error instanceof AppError ? error.code : "unknown";

@@ -4,9 +4,9 @@ import { createApiClient } from "@/services/api/client";
 import { getErrorCode, isRefusal } from "@/services/api/errors";
 import { logout, type LogoutRequest, refreshSession } from "@/services/api/generated";
 import { runInBackground } from "@/services/background-task";
+import { Backoff } from "@/services/backoff";
 import type { Unsubscribe } from "@/services/interfaces/network";
 import type { Services } from "@/services/interfaces/services";
-import { Backoff } from "@/services/sync/backoff";
 
 import { type DeletionRequest, isDeletionExpected } from "./deletion-request";
 

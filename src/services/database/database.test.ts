@@ -20,14 +20,21 @@ test("migrate runs only the statements that were appended", async () => {
   expect(await database.getRows("SELECT * FROM cards")).toEqual([{ id: 1, date: null }]);
 });
 
-test("a failed transaction changes nothing and does not affect a concurrent one", async () => {
+test("a failed transaction changes nothing", async () => {
   const database = await openCardDatabase();
 
-  const results = await Promise.allSettled([
+  await expect(database.runTransaction([insertCard(1), insertCard(1)])).rejects.toThrow("UNIQUE constraint failed");
+
+  expect(await database.getRows("SELECT * FROM cards")).toEqual([]);
+});
+
+test("a failed transaction does not affect a concurrent one", async () => {
+  const database = await openCardDatabase();
+
+  await Promise.allSettled([
     database.runTransaction([insertCard(1), insertCard(1)]),
     database.runTransaction([insertCard(2)]),
   ]);
 
-  expect(results.map(({ status }) => status)).toEqual(["rejected", "fulfilled"]);
   expect(await database.getRows("SELECT * FROM cards")).toEqual([{ id: 2 }]);
 });

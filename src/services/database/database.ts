@@ -7,7 +7,7 @@ export interface SqlStatement {
   parameters?: SqlValue[];
 }
 
-/** One account's SQLite database. Calls run one at a time, so that none lands inside another's transaction. */
+/** One account's SQLite database. Calls run one at a time, so that none executes inside another's transaction. */
 export class Database {
   private readonly runExclusively = pLimit(1);
 

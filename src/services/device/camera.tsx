@@ -40,7 +40,7 @@ export const deviceCamera: Camera = { Viewfinder };
  * On iOS the picker resolves during its dismissal animation and reports no end. UIKit can ignore the dismissal of the
  * sheet below it until then.
  */
-const PICKER_DISMISSAL_MILLISECONDS = Platform.OS === "ios" ? 500 : 0;
+const PICKER_DISMISSAL_MS = Platform.OS === "ios" ? 500 : 0;
 
 export const devicePhotoPicker: PhotoPicker = {
   async pickPhotos(selectionLimit) {
@@ -53,7 +53,7 @@ export const devicePhotoPicker: PhotoPicker = {
       // The image converter encodes each photo once, so the picker must not transcode it first.
       preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Current,
     });
-    await new Promise((resolve) => setTimeout(resolve, PICKER_DISMISSAL_MILLISECONDS));
+    await new Promise((resolve) => setTimeout(resolve, PICKER_DISMISSAL_MS));
     return assets?.map((asset) => asset.uri) ?? [];
   },
 };

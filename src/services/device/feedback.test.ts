@@ -9,11 +9,11 @@ const CONFIRMATION = { title: "Delete?", message: "", confirmLabel: "Delete" };
 test.each([
   ["Delete", true],
   ["Cancel", false],
-])("pressing %s answers a confirmation with %s", async (label, expectedAnswer) => {
+])("pressing %s resolves a confirmation with %s", async (label, expectedResult) => {
   jest
     .spyOn(Alert, "alert")
     .mockImplementation((_title, _message, buttons) => buttons.find(({ text }) => text === label).onPress());
-  expect(await deviceFeedback.askConfirmation(CONFIRMATION)).toBe(expectedAnswer);
+  expect(await deviceFeedback.askConfirmation(CONFIRMATION)).toBe(expectedResult);
 });
 
 test("Android's back button cancels a confirmation", async () => {

@@ -24,7 +24,7 @@ const provider = createGoogleIdentityProvider({ apiUrl: "https://api.example.com
 const getAuthParameters = () => Object.fromEntries(new URL(openAuthSessionAsync.mock.lastCall[0]).searchParams);
 let fetchMock;
 
-function answerWithQuery(getQuery) {
+function mockCallbackQuery(getQuery) {
   openAuthSessionAsync.mockImplementation(async (_url, returnUrl) => ({
     type: "success",
     url: `${returnUrl}?${getQuery(getAuthParameters().state)}`,
@@ -37,7 +37,7 @@ beforeEach(() => {
 afterEach(() => fetchMock.mockRestore());
 
 test("the request asks for an account choice and returns to the platform's callback", async () => {
-  answerWithQuery((state) => `code=abc&state=${state}`);
+  mockCallbackQuery((state) => `code=abc&state=${state}`);
 
   await provider.requestIdToken();
 
@@ -53,7 +53,7 @@ test("the request asks for an account choice and returns to the platform's callb
 });
 
 test("the server exchanges the code with the verifier of the challenge", async () => {
-  answerWithQuery((state) => `code=abc&state=${state}`);
+  mockCallbackQuery((state) => `code=abc&state=${state}`);
 
   expect(await provider.requestIdToken()).toEqual({ idToken: "id-token", nonce: getAuthParameters().nonce });
 
@@ -68,7 +68,7 @@ test.each([
   ["an error", (state) => `error=access_denied&state=${state}`, "denied the request"],
   ["no code", (state) => `state=${state}`, "no code parameter"],
 ])("a callback with %s is rejected without an exchange", async (_name, getQuery, expectedMessage) => {
-  answerWithQuery(getQuery);
+  mockCallbackQuery(getQuery);
 
   await expect(provider.requestIdToken()).rejects.toThrow(expectedMessage);
   expect(fetchMock).not.toHaveBeenCalled();

@@ -1,25 +1,29 @@
 import { createSignedInPhone } from "@tests/support/phone";
-import { setUpExclusiveTestServer } from "@tests/support/server";
+import { advanceServerClock, setUpExclusiveTestServer } from "@tests/support/server";
 import { createSharedAlbum } from "@tests/support/shared-album";
 
 import { ImageCache } from "./image-cache";
 
 const server = setUpExclusiveTestServer();
 
-async function expireSignedUrls() {
-  const { now } = await server.callDevRoute("/dev/clock");
-  await server.callDevRoute("/dev/clock", { now: new Date(Date.parse(now) + 8 * 86_400_000).toISOString() });
-}
-
+const expireSignedUrls = () => advanceServerClock(server, 8 * 86_400_000);
 const countRequests = (phone, text) => phone.network.requests.filter(({ path }) => path.includes(text)).length;
 
-test("concurrent reads and a new URL for the same key cause one download", async () => {
+test("concurrent reads cause one download", async () => {
   const { friend, album } = await createSharedAlbum(server);
   const { preview } = album.photos[0];
-  const { images } = friend.account;
 
-  await Promise.all([images.getFile(preview), images.getFile(preview)]);
-  await images.getFile({ ...preview, url: `${preview.url}&new` });
+  await Promise.all([friend.account.images.getFile(preview), friend.account.images.getFile(preview)]);
+
+  expect(countRequests(friend, preview.key)).toBe(1);
+});
+
+test("a new URL for a cached key causes no download", async () => {
+  const { friend, album } = await createSharedAlbum(server);
+  const { preview } = album.photos[0];
+  await friend.account.images.getFile(preview);
+
+  await friend.account.images.getFile({ ...preview, url: `${preview.url}&new` });
 
   expect(countRequests(friend, preview.key)).toBe(1);
 });

@@ -13,6 +13,7 @@ import type { ImageReference, PendingImage } from "./types";
 
 const DEFAULT_MAX_BYTE_COUNT = 500 * 1024 * 1024;
 const MAX_CONCURRENT_DOWNLOAD_COUNT = 6;
+const MAX_CONCURRENT_PREFETCH_COUNT = 2;
 const DOWNLOAD_TIMEOUT_MS = 120_000;
 
 export const IMAGE_CACHE_MIGRATIONS = ["CREATE TABLE image_uses (path TEXT PRIMARY KEY, used_at INTEGER NOT NULL)"];
@@ -31,7 +32,7 @@ export class ImageCache {
   private readonly uploadedImages = new Map<string, StoredImage>();
   private readonly pendingReads = new Map<string, Promise<FilePath>>();
   private readonly limitDownloads = pLimit(MAX_CONCURRENT_DOWNLOAD_COUNT);
-  private readonly limitPrefetches = pLimit(2);
+  private readonly limitPrefetches = pLimit(MAX_CONCURRENT_PREFETCH_COUNT);
 
   constructor(private readonly options: ImageCacheOptions) {}
 

@@ -7,8 +7,9 @@ import type { PendingImage } from "./types";
 
 const PREVIEW_LONG_EDGE = 2048;
 const THUMBNAIL_SHORT_EDGE = 512;
+const JPEG_QUALITIES = { thumbnail: 0.8, preview: 0.85, original: 0.92 };
 const MAX_PIXEL_COUNT = 64_000_000;
-/** The server's 60 MB, less room for the rest of the multipart body. */
+/** The server's 60 MB, less an allowance for the rest of the multipart body. */
 const MAX_BYTE_COUNT = 59_000_000;
 /** The longest edge that Android and iOS decode reliably. */
 const MAX_LONG_EDGE = 16_384;
@@ -36,11 +37,21 @@ export class PendingFiles {
       original: this.getImage(`${photoId}-original`),
     };
     try {
-      const { width, height } = await this.convertImage(sourceUri, images.preview, PREVIEW_LONG_EDGE, 0.85);
+      const { width, height } = await this.convertImage(
+        sourceUri,
+        images.preview,
+        PREVIEW_LONG_EDGE,
+        JPEG_QUALITIES.preview,
+      );
       const longEdge = Math.max(width, height);
       const shortEdge = Math.min(width, height);
       const previewUri = this.services.files.getUri(images.preview.path);
-      await this.convertImage(previewUri, images.thumbnail, (THUMBNAIL_SHORT_EDGE * longEdge) / shortEdge, 0.8);
+      await this.convertImage(
+        previewUri,
+        images.thumbnail,
+        (THUMBNAIL_SHORT_EDGE * longEdge) / shortEdge,
+        JPEG_QUALITIES.thumbnail,
+      );
       // The preview's short edge is rounded, so adding 1 gives an aspect ratio that cannot overshoot the limit.
       await this.convertOriginal(sourceUri, images.original, Math.sqrt((MAX_PIXEL_COUNT * longEdge) / (shortEdge + 1)));
       return { width, height, ...images };
@@ -56,7 +67,7 @@ export class PendingFiles {
     return image;
   }
 
-  async deleteImages(images: readonly PendingImage[]): Promise<void> {
+  async deleteImages(images: readonly { path: FilePath }[]): Promise<void> {
     await Promise.all(images.map(({ path }) => this.services.files.deletePath(path)));
   }
 
@@ -64,9 +75,7 @@ export class PendingFiles {
   async deleteAllExcept(images: readonly PendingImage[]): Promise<void> {
     const keptPaths = new Set(images.map(({ path }) => path));
     const entries = await this.services.files.listFiles(this.directory);
-    await this.deleteImages(
-      entries.filter(({ path }) => !keptPaths.has(path)).map(({ path }) => ({ key: path, path })),
-    );
+    await this.deleteImages(entries.filter(({ path }) => !keptPaths.has(path)));
   }
 
   private getImage(name: string): PendingImage {
@@ -74,7 +83,12 @@ export class PendingFiles {
   }
 
   private async convertOriginal(sourceUri: string, image: PendingImage, maxLongEdge: number): Promise<void> {
-    const { width, height } = await this.convertImage(sourceUri, image, Math.min(maxLongEdge, MAX_LONG_EDGE), 0.92);
+    const { width, height } = await this.convertImage(
+      sourceUri,
+      image,
+      Math.min(maxLongEdge, MAX_LONG_EDGE),
+      JPEG_QUALITIES.original,
+    );
     const entries = await this.services.files.listFiles(this.directory);
     if (entries.some(({ path, byteCount }) => path === image.path && byteCount > MAX_BYTE_COUNT)) {
       await this.convertOriginal(sourceUri, image, Math.max(width, height) * 0.75);

@@ -1,6 +1,6 @@
 import type { Unsubscribe } from "./network";
 
-/** Times are milliseconds since the Unix epoch, as the system reports them: they can be missing or absurd. */
+/** Times are milliseconds since the Unix epoch, as the system reports them: they can be missing or implausible. */
 export interface LibraryAsset {
   id: string;
   creationTime: number | null;

@@ -14,7 +14,7 @@ import type { PhotoLibrary } from "./photo-library";
 import type { Sharing } from "./sharing";
 import type { SecureStore, SqlDatabase } from "./storage";
 
-/** Everything that the app takes from the phone. The entry point hands one implementation to `AppRoot`. */
+/** Everything that the app takes from the phone. The entry point passes one implementation to `AppRoot`. */
 export interface Services {
   apiUrl: string;
   /** Milliseconds since the Unix epoch. */

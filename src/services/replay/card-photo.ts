@@ -19,7 +19,7 @@ function excludeRecentCards(cardCount: number): string {
   return `${NOT_SCREENSHOT} AND id NOT IN (SELECT asset_id FROM daily_cards ORDER BY day DESC LIMIT ${cardCount})`;
 }
 
-/** From strict to lenient: a small library repeats a photo, or offers a screenshot, before it goes without a card. */
+/** From strict to lenient: a small library repeats a photo, or offers a screenshot, rather than having no card. */
 const ELIGIBILITY_CONDITIONS = [
   excludeRecentCards(RECENT_CARD_COUNT),
   excludeRecentCards(1),

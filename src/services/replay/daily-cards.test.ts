@@ -55,7 +55,7 @@ test("the day's card stays the same when a better photo arrives", async () => {
   expect(await cards.ensureCard(TODAY, "UTC")).toMatchObject({ assetId: "old" });
 });
 
-test("a screenshot from the season loses to any photo", async () => {
+test("any photo is preferred to a screenshot from the season", async () => {
   const { cards } = await createIndexedFixture({ assets: [OLD_ASSET, { ...SEASON_ASSET, isScreenshot: true }] });
   expect(await cards.ensureCard(TODAY, "UTC")).toMatchObject({ assetId: "old" });
 });
@@ -70,12 +70,14 @@ test("a library of two photos alternates between them", async () => {
   expect(await getAssetIds(cards, 4)).toEqual(["season", "old", "season", "old"]);
 });
 
-test("a hidden photo ends the day's card and never returns", async () => {
+test.each([
+  ["its own day", TODAY],
+  ["a later day", "2027-01-11"],
+])("a hidden photo is no card on %s", async (_name, day) => {
   const { cards } = await createIndexedFixture({ assets: [SEASON_ASSET] });
   await cards.ensureCard(TODAY, "UTC");
   await cards.hideAsset("season");
-  expect(await cards.ensureCard(TODAY, "UTC")).toBeNull();
-  expect(await cards.ensureCard("2027-01-11", "UTC")).toBeNull();
+  expect(await cards.ensureCard(day, "UTC")).toBeNull();
 });
 
 test("a card whose photo was deleted is chosen again", async () => {

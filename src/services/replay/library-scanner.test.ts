@@ -1,6 +1,6 @@
 import { createAsset, createIndexedFixture, createLibraryFixture, NOW } from "@tests/replay/library-fixture";
 
-const DAY_MILLISECONDS = 24 * 60 * 60 * 1000;
+const DAY_MS = 24 * 60 * 60 * 1000;
 
 async function getPhotoIds(index, month = null) {
   return (await index.getPhotos(month, 0, 10_000)).map(({ id }) => id);
@@ -48,7 +48,7 @@ test("creation times of 0, null and the year 50000 go to June 2025, when the pho
   expect(await index.getMonths()).toEqual([{ month: "2025-06", photoCount: 3 }]);
 });
 
-test("month counts are there after a relaunch without any library query", async () => {
+test("month counts are available after a relaunch without any library query", async () => {
   const { library, index, openStorage } = await createIndexedFixture({ photoCount: 3000 });
   const relaunched = await openStorage();
   expect(await relaunched.index.getMonths()).toEqual(await index.getMonths());
@@ -56,7 +56,7 @@ test("month counts are there after a relaunch without any library query", async 
   expect(library.queries).toEqual([]);
 });
 
-test("a new photo and a deleted recent photo cost two queries", async () => {
+test("a new photo and a deleted recent photo take two queries", async () => {
   const { library, index, updateIndex } = await createIndexedFixture({ photoCount: 3000 });
   library.setAssets([{ id: "new", creationTime: NOW + 1000 }, ...library.getAllAssets().slice(1)]);
   await updateIndex();
@@ -94,19 +94,19 @@ test.each([
 ])("an old photo swapped for another is found %s", async (_name, scanOptions, dayCount) => {
   const { library, index, clock, updateIndex } = await createIndexedFixture({ photoCount: 1200 });
   library.setAssets([...library.getAllAssets().slice(0, -1), createAsset("swapped", "2001-05-05")]);
-  clock.now += dayCount * DAY_MILLISECONDS;
+  clock.now += dayCount * DAY_MS;
   await updateIndex(scanOptions);
   expect((await getPhotoIds(index)).slice(-2)).toEqual(["asset-1198", "swapped"]);
 });
 
-test("a change of timezone moves a photo at a month's edge", async () => {
+test("a change of timezone moves a photo at a month boundary", async () => {
   const { index, clock, updateIndex } = await createIndexedFixture({ assets: [createAsset("a", "2026-01-01T02:00Z")] });
   clock.timezone = "America/New_York";
   await updateIndex();
   expect(await index.getMonths()).toEqual([{ month: "2025-12", photoCount: 1 }]);
 });
 
-test("a change during a scan is picked up before the update ends", async () => {
+test("a change during a scan is indexed before the update ends", async () => {
   const { library, index, scanner, updateIndex } = await createLibraryFixture({ photoCount: 1200 });
   library.interceptQuery = async () => {
     if (library.queries.length === 2) {

@@ -6,7 +6,7 @@ import type { LibraryIndex } from "./library-index";
 const PAGE_SIZE = 500;
 const PAGES_PER_REPORT = 10;
 /** A partial scan misses an old photo that was swapped for another old one. A full scan corrects that. */
-const FULL_SCAN_INTERVAL_MILLISECONDS = 7 * 24 * 60 * 60 * 1000;
+const FULL_SCAN_INTERVAL_MS = 7 * 24 * 60 * 60 * 1000;
 const CHECKPOINT_KEY = "replay.scanCheckpoint";
 
 /** Written when a scan ends. */
@@ -17,7 +17,7 @@ interface Checkpoint {
 }
 
 interface ScanOptions {
-  /** With limited access, old photos come and go without being modified. */
+  /** With limited access, old photos are added and removed without being modified. */
   isFullScanRequired: boolean;
   signal: AbortSignal;
   /** Called when the index has new content. The scan waits for it, so that the screen's reads go before more writes. */
@@ -118,5 +118,5 @@ function isCheckpointUsable(
   checkpoint: Checkpoint | null,
   { now, timezone }: { now: number; timezone: string },
 ): boolean {
-  return checkpoint?.timezone === timezone && now - checkpoint.fullyScannedAt < FULL_SCAN_INTERVAL_MILLISECONDS;
+  return checkpoint?.timezone === timezone && now - checkpoint.fullyScannedAt < FULL_SCAN_INTERVAL_MS;
 }

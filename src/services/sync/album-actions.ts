@@ -15,7 +15,7 @@ const MAX_TITLE_LENGTH = 40;
 export interface AlbumActions {
   /** Resolves with the album's ID. */
   createAlbum(title: string): Promise<string>;
-  /** Also takes a link or a sentence with the code. Rejects with the server's refusal. Without an answer, the join is queued. */
+  /** Also takes a link or a sentence with the code. Rejects with the server's refusal. Without a response, the join is queued. */
   joinAlbum(inviteCode: string): Promise<JoinResult>;
   renameAlbum(albumId: string, title: string): Promise<void>;
   deleteAlbum(albumId: string): Promise<void>;

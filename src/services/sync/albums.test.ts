@@ -62,14 +62,14 @@ test("a join that gets no response is queued and completes when the server is re
 
 test("a photo and a member removed while a friend is offline are gone after the friend reconnects", async () => {
   const { owner, friend, album, photoIds } = await createSharedAlbum(server, 2);
-  const third = await createSignedInPhone(server, { name: "Sam" });
-  await third.sync.joinAlbum(album.inviteCode);
+  const thirdMember = await createSignedInPhone(server, { name: "Sam" });
+  await thirdMember.sync.joinAlbum(album.inviteCode);
   await friend.openAlbum(album.id);
   expect(friend.sync.getAlbum(album.id).members).toHaveLength(3);
   friend.network.setOnline(false);
 
   await owner.sync.removePhoto(photoIds[0]);
-  await removeMember({ client: owner.account.api, path: { albumId: album.id, userId: third.account.userId } });
+  await removeMember({ client: owner.account.api, path: { albumId: album.id, userId: thirdMember.account.userId } });
   await owner.waitUntilDrained();
   friend.network.setOnline(true);
 
@@ -157,14 +157,20 @@ test("the server confirms the cells that offline swaps, removals and an undo pre
   expect(getCells(owner, album.id)).toEqual(expectedCells);
 });
 
-test("a rename and a crop reach an open album on another phone", async () => {
-  const { owner, friend, album, photoIds } = await createSharedAlbum(server, 1);
+test("a rename reaches an open album on another phone", async () => {
+  const { owner, friend, album } = await createSharedAlbum(server, 0);
   await friend.openAlbum(album.id);
 
   await owner.sync.renameAlbum(album.id, "Sintra");
+
+  await waitUntil(() => expect(friend.sync.getAlbum(album.id).title).toBe("Sintra"));
+});
+
+test("a crop reaches an open album on another phone", async () => {
+  const { owner, friend, album, photoIds } = await createSharedAlbum(server);
+  await friend.openAlbum(album.id);
+
   await owner.sync.setCropOffset(photoIds[0], 0.25);
 
-  await waitUntil(() =>
-    expect(friend.sync.getAlbum(album.id)).toMatchObject({ title: "Sintra", photos: [{ cropOffset: 0.25 }] }),
-  );
+  await waitUntil(() => expect(friend.sync.getAlbum(album.id).photos).toMatchObject([{ cropOffset: 0.25 }]));
 });

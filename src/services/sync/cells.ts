@@ -10,7 +10,7 @@ export function insertPhoto(photos: readonly PhotoView[], photo: PhotoView): Pho
     (index) => !photos.some(({ cellIndex }) => cellIndex === index),
   );
   const cellIndex = freeIndexes.find((index) => index >= photo.cellIndex) ?? freeIndexes[0];
-  return cellIndex === undefined ? [...photos] : sortByCell([...photos, { ...photo, cellIndex }]);
+  return cellIndex === undefined ? [...photos] : sortByCellIndex([...photos, { ...photo, cellIndex }]);
 }
 
 /** Like `insertPhoto`, but in a full grid the later photos shift, which undoes the compaction after the removal. */
@@ -23,9 +23,9 @@ export function reinsertPhoto(photos: readonly PhotoView[], photo: PhotoView): P
 }
 
 export function deletePhoto(photos: readonly PhotoView[], photoId: string): PhotoView[] {
-  const remaining = photos.filter(({ id }) => id !== photoId);
-  const isOutsideLayout = remaining.some(({ cellIndex }) => cellIndex >= getLayoutSize(remaining.length));
-  return isOutsideLayout ? remaining.map((photo, cellIndex) => ({ ...photo, cellIndex })) : remaining;
+  const remainingPhotos = photos.filter(({ id }) => id !== photoId);
+  const isOutsideLayout = remainingPhotos.some(({ cellIndex }) => cellIndex >= getLayoutSize(remainingPhotos.length));
+  return isOutsideLayout ? remainingPhotos.map((photo, cellIndex) => ({ ...photo, cellIndex })) : remainingPhotos;
 }
 
 /** A photo that is already in `cellIndex` takes the vacated cell. */
@@ -34,7 +34,7 @@ export function movePhoto(photos: readonly PhotoView[], photoId: string, cellInd
   if (vacatedIndex === undefined || cellIndex >= getLayoutSize(photos.length)) {
     return [...photos];
   }
-  return sortByCell(
+  return sortByCellIndex(
     photos.map((photo) => {
       if (photo.id === photoId) {
         return { ...photo, cellIndex };
@@ -44,6 +44,6 @@ export function movePhoto(photos: readonly PhotoView[], photoId: string, cellInd
   );
 }
 
-function sortByCell(photos: PhotoView[]): PhotoView[] {
+function sortByCellIndex(photos: PhotoView[]): PhotoView[] {
   return photos.sort((a, b) => a.cellIndex - b.cellIndex);
 }

@@ -3,9 +3,10 @@ import { replaceEqualDeep } from "@tanstack/react-query";
 import type { Album, DoodleItem, Person, SharedPhoto } from "@/services/api/types";
 
 import type { Change } from "./local-store";
+import { groupBy, replaceEntry } from "./maps";
 import type { OutboxEntry } from "./operations";
 import { parseScope, type Scope } from "./scope";
-import { groupBy, type ItemsByPhotoId, replaceEntry, type SyncState } from "./state";
+import type { ItemsByPhotoId, SyncState } from "./state";
 import type { DoodleView } from "./types";
 
 // A list is bound as one JSON array, so that a statement crosses to native code once for any number of rows.
@@ -22,7 +23,7 @@ export function putAlbums(albums: readonly Album[]): Change {
   };
 }
 
-/** Responses and socket events overtake each other, so this skips albums with a lower sequence number than stored. */
+/** Responses and socket events arrive in any order, so this skips albums with a lower sequence number than stored. */
 export function putCurrentAlbums(state: SyncState, albums: readonly Album[]): Change {
   return putAlbums(albums.filter(({ id, sequence }) => sequence >= (state.albums.get(id)?.sequence ?? 0)));
 }

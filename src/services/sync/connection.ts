@@ -1,16 +1,17 @@
 import { isAccessLost } from "@/services/api/errors";
 import { type ClientMessage, getAlbumDoodles, getPhotoDoodles } from "@/services/api/generated";
 import type { Album, ServerEvent, StrokeEvent, Viewer } from "@/services/api/types";
-import { runInBackground } from "@/services/background-task";
+import { attemptTask, runInBackground } from "@/services/background-task";
+import { Backoff } from "@/services/backoff";
 
-import { Backoff } from "./backoff";
 import { dropScope, keepDoodlesOfPhotos, putDoodles, setCursor, updateEntries } from "./changes";
 import type { SyncContext } from "./context";
 import { getEventChanges, toDoodleMessage } from "./events";
+import { replaceEntry } from "./maps";
 import type { DoodleKind, OutboxEntry } from "./operations";
 import { parseScope, type Scope } from "./scope";
 import { CloseCode, Socket } from "./socket";
-import { type ConnectionStatus, replaceEntry, type SyncState } from "./state";
+import type { ConnectionStatus, SyncState } from "./state";
 
 const MAX_UNACKNOWLEDGED_COUNT = 200;
 const RESUME_PING_TIMEOUT_MS = 4_000;
@@ -58,7 +59,7 @@ export class Connection {
     }
   }
 
-  /** After a network change or foregrounding: skips the backoff, and replaces a socket that no longer answers. */
+  /** After a network change or foregrounding: skips the backoff, and replaces a socket that no longer responds. */
   resume(): void {
     this.backoff.reset();
     this.socket?.sendPing(RESUME_PING_TIMEOUT_MS);
@@ -89,8 +90,8 @@ export class Connection {
       }
       const attempt = this.connectOnce();
       runInBackground(attempt);
-      const canReconnectAtOnce = await attempt.catch(() => false);
-      if (!canReconnectAtOnce && !this.isClosed) {
+      const shouldSkipBackoff = await attempt.catch(() => false);
+      if (!shouldSkipBackoff && !this.isClosed) {
         this.setStatus("failed");
         await this.backoff.waitForRetry();
       }
@@ -98,14 +99,8 @@ export class Connection {
   }
 
   private async loadStoredDoodles(): Promise<void> {
-    while (!this.isClosed) {
-      const attempt = this.context.store.loadDoodles(this.scope);
-      runInBackground(attempt);
-      try {
-        return await attempt;
-      } catch {
-        await this.backoff.waitForRetry();
-      }
+    while (!this.isClosed && !(await attemptTask(this.context.store.loadDoodles(this.scope)))) {
+      await this.backoff.waitForRetry();
     }
   }
 
@@ -189,12 +184,12 @@ export class Connection {
     const albumAtConnect = store.getState().albums.get(parseScope(this.scope).id);
     const webSocket = services.network.openSocket(`${services.apiUrl.replace(/^http/, "ws")}/ws?${this.scope}`);
     // Events that arrive during a transaction share the next one.
-    const inbox: ServerEvent[] = [];
+    const queuedEvents: ServerEvent[] = [];
     let processing = Promise.resolve();
     const socket = new Socket(webSocket, { type: "auth", accessToken, lastSequence }, (events) => {
-      inbox.push(...events);
+      queuedEvents.push(...events);
       // After a failed transaction no later one runs, because it would move the cursor past the lost events.
-      processing = processing.then(() => this.processEvents(inbox.splice(0), albumAtConnect));
+      processing = processing.then(() => this.processEvents(queuedEvents.splice(0), albumAtConnect));
       processing.catch(() => socket.close());
     });
     this.socket = socket;

@@ -1,16 +1,16 @@
 import { createApiClient } from "@/services/api/client";
 import { getErrorCode } from "@/services/api/errors";
 import { getHealth } from "@/services/api/generated";
+import { Backoff } from "@/services/backoff";
 import type { Services } from "@/services/interfaces/services";
 
-import { Backoff } from "./backoff";
 import type { LocalStore } from "./local-store";
 
 const PROBE_TIMEOUT_MS = 8_000;
 
 /**
  * Sets `isOffline`. A phone can have a network and still not reach the server, so after a failed request this probes
- * the server until it answers. Listeners run whenever waiting work should be tried at once.
+ * the server until it responds. Listeners run whenever waiting work should be tried at once.
  */
 export class Connectivity {
   private readonly listeners = new Set<() => void>();

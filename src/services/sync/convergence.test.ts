@@ -14,19 +14,19 @@ import { getAlbumScope } from "./scope";
 const SEED_COUNT = Number(process.env.CONVERGENCE_SEED_COUNT ?? 3);
 const CLIENT_COUNT = 4;
 const STEP_COUNT = 100;
-const MAX_PAUSE_MS = 20;
+const MAX_DELAY_MS = 20;
 
 const server = setUpTestServer();
 
 beforeEach(() => jest.spyOn(console, "warn"));
 afterEach(() => jest.restoreAllMocks());
 
-const pick = (values, choice) => values[choice % values.length];
+const pickValue = (values, choice) => values[choice % values.length];
 
 /** Each action records in `expected` what its user was told is saved. */
 const ACTIONS = {
   async addDoodle({ phone, albumId, expected, choice, text }) {
-    const photoId = pick(phone.sync.getAlbum(albumId).photos, choice).id;
+    const photoId = pickValue(phone.sync.getAlbum(albumId).photos, choice).id;
     const item = { id: randomUUID(), photoId, authorId: phone.account.userId, data: createFreeText(text) };
     await phone.sync.addDoodle({ photoId, itemId: item.id, data: item.data });
     expected.items.set(item.id, item);
@@ -83,13 +83,13 @@ function createFreeText(text) {
 
 function pickOwnItem(phone, expected, choice) {
   const ownItems = [...expected.items.values()].filter(({ authorId }) => authorId === phone.account.userId);
-  return pick(ownItems, choice);
+  return pickValue(ownItems, choice);
 }
 
 function reconnectPhone({ network }) {
   network.setOnline(false);
   network.shouldDropMessages = () => false;
-  network.interceptRequest = (_request, send) => send();
+  network.resetInterceptor();
   network.setOnline(true);
 }
 
@@ -108,10 +108,10 @@ test.each(Array.from({ length: SEED_COUNT }, (_, index) => index + 1))(
 
     for (let step = 0; step < STEP_COUNT; step++) {
       const getChoice = (name) => getSeededIndex(`${seed}/${step}/${name}`, 1_000_000);
-      const phone = pick(phones, getChoice("phone"));
-      const action = pick(WEIGHTED_ACTIONS, getChoice("action"));
+      const phone = pickValue(phones, getChoice("phone"));
+      const action = pickValue(WEIGHTED_ACTIONS, getChoice("action"));
       await action({ phone, albumId, expected, choice: getChoice("target"), text: `Step ${step}` });
-      await setTimeout(getChoice("pause") % MAX_PAUSE_MS);
+      await setTimeout(getChoice("delay") % MAX_DELAY_MS);
     }
     for (const phone of phones) {
       reconnectPhone(phone);

@@ -28,9 +28,9 @@ export function createDoodleActions(context: SyncContext): DoodleActions {
 
   return {
     addDoodle: async ({ data, ...target }) =>
-      enqueueOperations(context, [{ kind: "addDoodle", ...resolveTarget(target), data: checkSize(data) }]),
+      enqueueOperations(context, [{ kind: "addDoodle", ...resolveTarget(target), data: validateSize(data) }]),
     updateDoodle: async ({ data, ...target }) =>
-      enqueueOperations(context, [{ kind: "updateDoodle", ...resolveTarget(target), data: checkSize(data) }]),
+      enqueueOperations(context, [{ kind: "updateDoodle", ...resolveTarget(target), data: validateSize(data) }]),
     async deleteDoodle(target) {
       // Otherwise a later retry would bring the deleted item back.
       const refusedEntries = context.store
@@ -41,7 +41,7 @@ export function createDoodleActions(context: SyncContext): DoodleActions {
   };
 }
 
-function checkSize(data: DoodleData): DoodleData {
+function validateSize(data: DoodleData): DoodleData {
   const byteCount = new TextEncoder().encode(JSON.stringify(data)).length;
   if (byteCount > MAX_DATA_BYTE_COUNT) {
     throw new AppError("doodle_too_large", `data has byteCount=${byteCount}, limit ${MAX_DATA_BYTE_COUNT}`);

@@ -19,7 +19,9 @@ export function buildDoodleViews(
     return confirmedItems;
   }
   const blockedIds = new Set(blockedPeople.map(({ id }) => id));
-  const items = new Map(confirmedItems.filter(({ authorId }) => !blockedIds.has(authorId)).map((i) => [i.id, i]));
+  const items = new Map(
+    confirmedItems.filter(({ authorId }) => !blockedIds.has(authorId)).map((item) => [item.id, item]),
+  );
   for (const entry of entries) {
     const current = items.get(entry.itemId);
     if (entry.kind === "deleteDoodle") {

@@ -12,9 +12,10 @@ import {
   updateEntries,
 } from "./changes";
 import type { Change } from "./local-store";
+import { groupBy } from "./maps";
 import type { DoodleKind, OutboxEntry } from "./operations";
 import type { Scope } from "./scope";
-import { groupBy, type SyncState } from "./state";
+import type { SyncState } from "./state";
 
 export function toDoodleMessage(entry: OutboxEntry<DoodleKind>): AddOperation | UpdateOperation | DeleteOperation {
   const fields = { operationId: entry.id, id: entry.itemId, createdAt: Math.round(entry.createdAt) };

@@ -5,9 +5,10 @@ import { AppError } from "@/services/api/errors";
 import type { Album, Person, SharedPhoto, User } from "@/services/api/types";
 import { type Database, getJsonRows, type SqlStatement } from "@/services/database/database";
 
+import { groupBy, replaceEntry } from "./maps";
 import type { OutboxEntry } from "./operations";
 import type { Scope } from "./scope";
-import { groupBy, replaceEntry, type SyncState } from "./state";
+import type { SyncState } from "./state";
 import type { DoodleView } from "./types";
 
 const MIGRATIONS = [

@@ -19,7 +19,7 @@ export interface OutboxActions {
 export function createOutboxActions(context: SyncContext): OutboxActions {
   const { store, views, connectivity } = context;
 
-  /** A refused photo stands for everything that waits for it. */
+  /** For a refused photo, returns every entry that depends on it. */
   function getRefusedEntries(id: number): OutboxEntry[] {
     const entries = groupRefusedEntries(store.getState().outbox).find(([entry]) => entry?.id === id) ?? [];
     return entries[0]?.kind === "addPhoto" ? getPhotoEntries(context, entries[0].photoId) : entries;
@@ -28,7 +28,9 @@ export function createOutboxActions(context: SyncContext): OutboxActions {
   function isPhotoPending(photoId: string): boolean {
     return views
       .getOutboxPlan()
-      .pendingEntries.some((e) => e.kind !== "uploadOriginal" && "photoId" in e && e.photoId === photoId);
+      .pendingEntries.some(
+        (entry) => entry.kind !== "uploadOriginal" && "photoId" in entry && entry.photoId === photoId,
+      );
   }
 
   return {

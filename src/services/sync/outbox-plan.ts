@@ -1,3 +1,4 @@
+import { groupBy } from "./maps";
 import {
   type DoodleKind,
   getDoodleScope,
@@ -8,12 +9,11 @@ import {
   type RequestKind,
 } from "./operations";
 import type { Scope } from "./scope";
-import { groupBy } from "./state";
 
 export interface OutboxPlan {
   pendingEntries: OutboxEntry[];
-  /** The next HTTP request of each lane. A lane sends one request at a time, and lanes do not wait for each other. */
-  requestsByLane: Map<string, OutboxEntry<RequestKind>>;
+  /** The next HTTP request of each queue. A queue sends one request at a time, and queues do not wait for each other. */
+  requestsByQueue: Map<string, OutboxEntry<RequestKind>>;
   /** The doodle operations that can be pipelined now, in order. */
   doodlesByScope: Map<Scope, OutboxEntry<DoodleKind>[]>;
 }
@@ -21,31 +21,34 @@ export interface OutboxPlan {
 /** Decides what can be sent now. An entry waits only for the earlier entries that it depends on. */
 export function planOutbox(outbox: readonly OutboxEntry[]): OutboxPlan {
   const pendingEntries = getPendingEntries(outbox);
-  const albumIdsWithPreviews = new Set(pendingEntries.filter(({ kind }) => kind === "addPhoto").map((e) => e.albumId));
-  const earlier = new EarlierEntries();
-  const occupiedLanes = new Set<string>();
-  const requestsByLane: OutboxPlan["requestsByLane"] = new Map();
+  const albumIdsWithPreviews = new Set(
+    pendingEntries.filter(({ kind }) => kind === "addPhoto").map(({ albumId }) => albumId),
+  );
+  const earlierEntries = new EarlierEntries();
+  const occupiedQueues = new Set<string>();
+  const requestsByQueue: OutboxPlan["requestsByQueue"] = new Map();
   const doodleEntries: OutboxEntry<DoodleKind>[] = [];
   for (const entry of pendingEntries) {
-    // Previews go first, because friends and doodles wait for them and nobody waits for an original.
+    // Previews go first, because other members and doodle operations depend on them, and nothing depends on an original.
     const isReady =
-      !earlier.blocksEntry(entry) && !(entry.kind === "uploadOriginal" && albumIdsWithPreviews.has(entry.albumId));
-    earlier.addEntry(entry);
+      !earlierEntries.blocksEntry(entry) &&
+      !(entry.kind === "uploadOriginal" && albumIdsWithPreviews.has(entry.albumId));
+    earlierEntries.addEntry(entry);
     if (isDoodleEntry(entry)) {
       if (isReady) {
         doodleEntries.push(entry);
       }
-    } else if (!occupiedLanes.has(getLane(entry))) {
-      occupiedLanes.add(getLane(entry));
+    } else if (!occupiedQueues.has(getQueueKey(entry))) {
+      occupiedQueues.add(getQueueKey(entry));
       if (isReady) {
-        requestsByLane.set(getLane(entry), entry);
+        requestsByQueue.set(getQueueKey(entry), entry);
       }
     }
   }
-  return { pendingEntries, requestsByLane, doodlesByScope: groupBy(doodleEntries, getDoodleScope) };
+  return { pendingEntries, requestsByQueue, doodlesByScope: groupBy(doodleEntries, getDoodleScope) };
 }
 
-function getLane(entry: OutboxEntry): string {
+function getQueueKey(entry: OutboxEntry): string {
   switch (entry.kind) {
     case "joinAlbum":
       return `join/${entry.inviteCode}`;
@@ -57,7 +60,7 @@ function getLane(entry: OutboxEntry): string {
   }
 }
 
-/** The dependencies between lanes. Order inside a lane needs no rule. */
+/** The dependencies between queues. Order inside a queue needs no rule. */
 class EarlierEntries {
   private readonly albumIds = new Set<string | null>();
   private readonly uncreatedAlbumIds = new Set<string | null>();

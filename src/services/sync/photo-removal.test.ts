@@ -85,8 +85,7 @@ test("a photo that is removed during its upload ends removed", async () => {
 
 test("a photo that the owner removes and restores gets its original, although its phone restarted between", async () => {
   const { owner, friend, album } = await createSharedAlbum(server, 0);
-  friend.network.interceptRequest = async ({ path }, send) =>
-    path.endsWith("/original") ? new Response("", { status: 503 }) : send();
+  friend.network.failRequests(/\/original$/);
   const photoId = await friend.addPhoto(album.id);
   await friend.sync.waitUntilSynced(photoId);
   await owner.sync.refreshAlbums();
@@ -95,7 +94,7 @@ test("a photo that the owner removes and restores gets its original, although it
   await owner.waitUntilDrained();
   await friend.sync.refreshAlbums();
 
-  friend.network.interceptRequest = (_request, send) => send();
+  friend.network.resetInterceptor();
   await friend.restart();
   await friend.waitUntilDrained();
   await owner.sync.restorePhoto(album.id, photo);

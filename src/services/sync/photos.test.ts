@@ -86,7 +86,7 @@ test("the photo of a refused album is kept with its doodles", async () => {
 
 test("HEIC bytes are converted to JPEG before they are stored or uploaded", async () => {
   const heicUri = createFileUri(new TextEncoder().encode("\0\0\0\x18ftypheic\0\0\0\0mif1heic"));
-  // Stands in for the phone's HEIC decoder, which Skia lacks.
+  // Simulates the phone's HEIC decoder, which Skia lacks.
   const convertToJpeg = (uri, options) =>
     skiaImageConverter.convertToJpeg(uri === heicUri ? createPhotoUri() : uri, options);
   const phone = await createSignedInPhone(server, { imageConverter: { convertToJpeg } });
@@ -108,7 +108,9 @@ test("a text file gives a specific error and leaves no photo or file", async () 
   const album = await phone.createAlbum();
   const sourceUri = createFileUri(new TextEncoder().encode("not an image"));
 
-  const error = await phone.sync.addPhoto({ albumId: album.id, sourceUri, source: "library" }).catch((e) => e);
+  const error = await phone.sync
+    .addPhoto({ albumId: album.id, sourceUri, source: "library" })
+    .catch((reason) => reason);
 
   expect(getErrorMessage(error)).toBe("That file isn't a photo we can open. Try another one.");
   expect(phone.sync.getAlbum(album.id).photoCount).toBe(0);
@@ -148,7 +150,7 @@ test("a refused photo whose ID the server knows reaches another album after one 
   friend.network.interceptRequest = async (request, send) => {
     const response = await send();
     if (request.path === "/photos") {
-      friend.network.interceptRequest = (_request, sendNext) => sendNext();
+      friend.network.resetInterceptor();
       await removeMember({ client: owner.account.api, path });
     }
     return response;
@@ -166,26 +168,34 @@ test("a refused photo whose ID the server knows reaches another album after one 
   expect(await friend.fetchServerItemIds(newAlbum.id)).toEqual([itemId]);
 });
 
-test("a photo shows its upload progress, and its files move to the cache afterwards", async () => {
+test("a photo shows its upload progress", async () => {
   const phone = await createSignedInPhone(server);
   const album = await phone.createAlbum();
   const releaseRequests = phone.network.holdRequests(/^\/photos$/);
-  const photoId = await phone.addPhoto(album.id);
-  const getPhoto = () => phone.sync.findPhoto(photoId).photo;
-  await waitUntil(() => expect(getPhoto().upload).toEqual({ status: "uploading", progress: 0.5 }));
-  const pendingPreview = getPhoto().preview;
 
+  const photoId = await phone.addPhoto(album.id);
+
+  await waitUntil(() =>
+    expect(phone.sync.findPhoto(photoId).photo.upload).toEqual({ status: "uploading", progress: 0.5 }),
+  );
   releaseRequests();
+  await phone.waitUntilDrained();
+});
+
+test("an uploaded photo's files move to the cache", async () => {
+  const phone = await createSignedInPhone(server);
+  const photoId = await phone.addPhoto((await phone.createAlbum()).id);
+  const getPreview = () => phone.sync.findPhoto(photoId).photo.preview;
+  const pendingPreview = getPreview();
+
   await phone.waitUntilDrained();
   phone.network.setOnline(false);
 
   await waitUntil(async () => expect(await phone.listPendingFiles()).toEqual([]));
-  expect(await phone.account.images.getFile(pendingPreview)).toBe(
-    await phone.account.images.getFile(getPhoto().preview),
-  );
+  expect(await phone.account.images.getFile(pendingPreview)).toBe(await phone.account.images.getFile(getPreview()));
 });
 
-test("a stalled original holds back no doodle", async () => {
+test("a stalled original delays no doodle", async () => {
   const phone = await createSignedInPhone(server);
   const album = await phone.createAlbum();
   const releaseRequests = phone.network.holdRequests(/\/original$/);
@@ -203,8 +213,7 @@ test("a stalled original holds back no doodle", async () => {
 test("an album whose request keeps failing blocks no other album", async () => {
   const phone = await createSignedInPhone(server);
   const failingAlbum = await phone.createAlbum();
-  phone.network.interceptRequest = async ({ path }, send) =>
-    path.includes(failingAlbum.id) ? new Response("", { status: 503 }) : send();
+  phone.network.failRequests(new RegExp(failingAlbum.id));
 
   await phone.sync.renameAlbum(failingAlbum.id, "Sintra");
   const albumId = await phone.sync.createAlbum("Porto");

@@ -22,7 +22,7 @@ test("a silent socket is pinged after 15 seconds and closed after 10 more", asyn
   expect(await socket.closed).toBe(1006);
 });
 
-test("a socket that answers its pings stays open", () => {
+test("a socket that responds to its pings stays open", () => {
   const { webSocket, receivePong } = openSocket();
 
   for (let index = 0; index < 10; index++) {

@@ -6,7 +6,7 @@ const RESPONSE_TIMEOUT_MS = 10_000;
 
 export const CloseCode = { abnormal: 1006, unauthenticated: 4401, noAccess: 4404, reset: 4409 } as const;
 
-/** One authenticated WebSocket with a heartbeat, because a link that dies in a tunnel raises no event. */
+/** One authenticated WebSocket with a heartbeat, because a half-open connection raises no event. */
 export class Socket {
   /** Resolves with the close code. */
   readonly closed: Promise<number>;
@@ -48,7 +48,7 @@ export class Socket {
     this.restartTimer(() => this.close(), timeoutMs);
   }
 
-  /** Does not wait for the closing handshake, which never ends on a dead link. */
+  /** Does not wait for the closing handshake, which never ends on a half-open connection. */
   close(code: number = CloseCode.abnormal): void {
     this.isClosed = true;
     clearTimeout(this.timer);

@@ -1,6 +1,7 @@
+import { groupBy } from "./maps";
 import { isDoodleEntry, isRemovedPhoto, type OperationKind, type OutboxEntry } from "./operations";
 import type { OutboxPlan } from "./outbox-plan";
-import { groupBy, type SyncState } from "./state";
+import type { SyncState } from "./state";
 import type { PhotoView, RefusedOperation, SyncStatus } from "./types";
 
 const SUBJECTS: Record<OperationKind, RefusedOperation["subject"]> = {
@@ -36,7 +37,9 @@ export function buildSyncStatus(
   return {
     isOffline,
     // To the user, a photo's preview and original are one change.
-    pendingCount: pendingEntries.filter((e) => !(e.kind === "uploadOriginal" && unsentPhotoIds.has(e.photoId))).length,
+    pendingCount: pendingEntries.filter(
+      (entry) => !(entry.kind === "uploadOriginal" && unsentPhotoIds.has(entry.photoId)),
+    ).length,
     pendingJoinCodes: pendingEntries.flatMap((entry) => (entry.kind === "joinAlbum" ? entry.inviteCode : [])),
     refusedOperations: groupRefusedEntries(outbox).flatMap(([entry, ...otherEntries]) => {
       if (!entry?.refusalCode) {

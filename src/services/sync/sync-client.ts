@@ -13,7 +13,7 @@ import { createOutboxActions, type OutboxActions } from "./outbox-actions";
 import { createPeopleActions, type PeopleActions } from "./people-actions";
 import { createPhotoActions, type PhotoActions } from "./photo-actions";
 import { refreshAlbums, refreshBlockedPeople, refreshRecentAlbums, refreshSharedPhotos } from "./refresh";
-import { RequestLanes } from "./request-lanes";
+import { RequestQueues } from "./request-queues";
 import type { Scope } from "./scope";
 import type { SyncState } from "./state";
 import type { Views } from "./views";
@@ -37,9 +37,9 @@ export interface SyncClient extends Views, AlbumActions, PhotoActions, DoodleAct
 
 export async function startSyncClient(context: SyncContext): Promise<SyncClient> {
   const { services, store, views, connectivity } = context;
-  await ignoreFailure(deleteOrphans(context));
+  await ignoreFailure(deleteUnreferencedData(context));
 
-  const lanes = new RequestLanes(context);
+  const queues = new RequestQueues(context);
   const pool = new ConnectionPool(context, scheduleUpdate);
   let isUpdateScheduled = false;
   let isClosed = false;
@@ -51,7 +51,7 @@ export async function startSyncClient(context: SyncContext): Promise<SyncClient>
       void Promise.resolve().then(() => {
         isUpdateScheduled = false;
         if (!isClosed) {
-          lanes.startLanes();
+          queues.startQueues();
           pool.updateConnections();
         }
       });
@@ -60,7 +60,7 @@ export async function startSyncClient(context: SyncContext): Promise<SyncClient>
 
   store.subscribe(scheduleUpdate);
   connectivity.addResumeListener(() => {
-    lanes.skipBackoffs();
+    queues.skipBackoffs();
     pool.resume();
   });
   // Repeats a failed outbox write, because the user may have left the app to free up space.
@@ -89,17 +89,17 @@ export async function startSyncClient(context: SyncContext): Promise<SyncClient>
       isClosed = true;
       unsubscribeFromForeground();
       connectivity.close();
-      lanes.skipBackoffs();
+      queues.skipBackoffs();
       pool.close();
     },
   };
 }
 
 /** Deletes the unsent photos that were removed, whose Undo ended with the last launch, and files without an entry. */
-async function deleteOrphans(context: SyncContext): Promise<void> {
+async function deleteUnreferencedData(context: SyncContext): Promise<void> {
   const { outbox } = context.store.getState();
   const removedPhotoIds = new Set(outbox.filter(isRemovedPhoto).map(({ photoId }) => photoId));
-  const orphans = outbox.filter((entry) => isHeldWithPhoto(entry, removedPhotoIds));
-  await enqueueOperations(context, [], orphans);
+  const removedEntries = outbox.filter((entry) => isHeldWithPhoto(entry, removedPhotoIds));
+  await enqueueOperations(context, [], removedEntries);
   await context.pendingFiles.deleteAllExcept(context.store.getState().outbox.flatMap(getPendingImages));
 }

@@ -60,7 +60,7 @@ export interface PendingExport {
   upload: UploadState;
 }
 
-/** One refusal as the user sees it. Doodle operations on one photo that share a `code` are grouped. */
+/** One refusal as the user sees it. A photo's refused doodle operations are grouped under the first one's `code`. */
 export interface RefusedOperation {
   id: number;
   subject: "album" | "join" | "photo" | "original" | "doodle" | "edit" | "export";

@@ -6,11 +6,12 @@ import type { User } from "@/services/api/types";
 import { applyPhotoEntries, buildAlbumView, toPerson, toPhotoView, type ViewContext } from "./album-view";
 import { buildDoodleViews } from "./doodle-view";
 import type { LocalStore } from "./local-store";
+import { groupBy } from "./maps";
 import { memoizeSelector, MemoTable } from "./memoize";
 import { getPendingEntries, getPhotoIds, isDoodleEntry, isHeldPhoto, isRemovedPhoto } from "./operations";
 import { type OutboxPlan, planOutbox } from "./outbox-plan";
 import { getAlbumScope, getSharedPhotoScope, type Scope } from "./scope";
-import { groupBy, type ItemsByPhotoId } from "./state";
+import type { ItemsByPhotoId } from "./state";
 import { buildSyncStatus } from "./status-view";
 import type { AlbumView, DoodleView, PendingExport, PhotoContext, SharedPhotoView, SyncStatus } from "./types";
 
@@ -135,15 +136,19 @@ export function createViews(store: LocalStore, getCurrentTime: () => number): Vi
         return { kind: "album", photo, album, people, isReadOnly: album.isReadOnly, scope: getAlbumScope(album.id) };
       }
     }
-    const self = toPerson(getCurrentUser());
+    const currentPerson = toPerson(getCurrentUser());
     const shared = getSharedPhotos().find(({ photo }) => photo.id === photoId);
     if (shared) {
-      const people = [...new Map([self, shared.sharedBy, ...shared.authors].map((p) => [p.id, p])).values()];
+      const people = [
+        ...new Map([currentPerson, shared.sharedBy, ...shared.authors].map((person) => [person.id, person])).values(),
+      ];
       const { photo, isReadOnly } = shared;
       return { kind: "shared", photo, album: null, people, isReadOnly, scope: getSharedPhotoScope(photoId) };
     }
     const photo = getHeldPhotos().get(photoId);
-    return photo ? { kind: "draft", photo, album: null, people: [self], isReadOnly: false, scope: null } : null;
+    return photo
+      ? { kind: "draft", photo, album: null, people: [currentPerson], isReadOnly: false, scope: null }
+      : null;
   }
 
   const getPhotoItems: Views["getPhotoItems"] = (scope, photoId) => {

@@ -1,60 +1,56 @@
 import { getErrorCode, isRefusal } from "@/services/api/errors";
-import { runInBackground } from "@/services/background-task";
+import { attemptTask, runInBackground } from "@/services/background-task";
+import { Backoff } from "@/services/backoff";
 
-import { Backoff } from "./backoff";
 import { editOutbox, updateEntries } from "./changes";
 import type { SyncContext } from "./context";
+import { replaceEntry } from "./maps";
 import { getPendingImages, type OutboxEntry, type RequestKind } from "./operations";
 import { replacePhotoId } from "./outbox";
 import { sendRequest } from "./requests";
-import { replaceEntry } from "./state";
 import type { UploadState } from "./types";
 
 /** Upload progress is stored in steps, because each one renders the grid. */
 const PROGRESS_STEP_COUNT = 20;
 
-/** Sends the outbox's HTTP operations. Each lane has its own backoff, so a failing one delays no other. */
-export class RequestLanes {
-  private readonly runningLanes = new Map<string, Backoff>();
+/** Sends the outbox's HTTP operations. Each queue has its own backoff, so a failing one delays no other. */
+export class RequestQueues {
+  private readonly runningQueues = new Map<string, Backoff>();
 
   constructor(private readonly context: SyncContext) {}
 
-  startLanes(): void {
-    for (const lane of this.context.views.getOutboxPlan().requestsByLane.keys()) {
-      if (!this.runningLanes.has(lane) && this.getNextEntry(lane)) {
+  startQueues(): void {
+    for (const queueKey of this.context.views.getOutboxPlan().requestsByQueue.keys()) {
+      if (!this.runningQueues.has(queueKey) && this.getNextEntry(queueKey)) {
         const backoff = new Backoff();
-        this.runningLanes.set(lane, backoff);
-        runInBackground(this.drainLane(lane, backoff));
+        this.runningQueues.set(queueKey, backoff);
+        runInBackground(this.drainQueue(queueKey, backoff));
       }
     }
   }
 
   skipBackoffs(): void {
-    this.runningLanes.forEach((backoff) => backoff.reset());
+    this.runningQueues.forEach((backoff) => backoff.reset());
   }
 
-  private getNextEntry(lane: string): OutboxEntry<RequestKind> | undefined {
+  private getNextEntry(queueKey: string): OutboxEntry<RequestKind> | undefined {
     const { store, views } = this.context;
-    return store.getState().isOffline ? undefined : views.getOutboxPlan().requestsByLane.get(lane);
+    return store.getState().isOffline ? undefined : views.getOutboxPlan().requestsByQueue.get(queueKey);
   }
 
-  private async drainLane(lane: string, backoff: Backoff): Promise<void> {
-    for (let entry = this.getNextEntry(lane); entry; entry = this.getNextEntry(lane)) {
-      const attempt = this.sendEntry(entry);
-      runInBackground(attempt);
-      try {
-        await attempt;
+  private async drainQueue(queueKey: string, backoff: Backoff): Promise<void> {
+    for (let entry = this.getNextEntry(queueKey); entry; entry = this.getNextEntry(queueKey)) {
+      if (await attemptTask(this.sendEntry(entry))) {
         this.setUploadState(entry, undefined);
         backoff.reset();
-      } catch {
-        const { isOffline } = this.context.store.getState();
-        this.setUploadState(entry, isOffline ? undefined : { status: "failed" });
-        if (!isOffline) {
-          await backoff.waitForRetry();
-        }
+      } else if (this.context.store.getState().isOffline) {
+        this.setUploadState(entry, undefined);
+      } else {
+        this.setUploadState(entry, { status: "failed" });
+        await backoff.waitForRetry();
       }
     }
-    this.runningLanes.delete(lane);
+    this.runningQueues.delete(queueKey);
   }
 
   /** Resolves once the entry is confirmed, refused or ready to be sent with a new photo ID. */
