@@ -29,5 +29,4 @@
   --text-caption: 13px;
 
   --font-display: "Fraunces";
-  --font-handwriting: "Caveat";
 }

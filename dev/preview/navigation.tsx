@@ -1,3 +1,4 @@
+import { LinearGradient } from "expo-linear-gradient";
 import type { Href } from "expo-router";
 import { TabList, Tabs as HeadlessTabs, TabSlot, TabTrigger, type TabTriggerSlotProps } from "expo-router/ui";
 import type { PropsWithChildren } from "react";
@@ -36,6 +37,11 @@ function Tabs({ tabs }: { tabs: readonly TabDefinition[] }) {
       <SafeAreaInsetsContext value={{ ...insets, bottom: bottom + TAB_BAR_HEIGHT }}>
         <TabSlot style={{ flex: 1 }} />
       </SafeAreaInsetsContext>
+      <LinearGradient
+        colors={["transparent", colors.background]}
+        locations={[0, 0.7]}
+        style={[styles.edgeFade, { height: bottom + TAB_BAR_HEIGHT }]}
+      />
       <TabList role="tablist" style={[styles.tabBar, { bottom }]}>
         {tabs.map((tab) => (
           <TabTrigger
@@ -83,6 +89,7 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: "#232325",
   },
+  edgeFade: { position: "absolute", left: 0, right: 0, bottom: 0, pointerEvents: "none" },
   tab: { flex: 1, alignItems: "center", justifyContent: "center", gap: 2, borderRadius: 99 },
   focusedTab: { backgroundColor: colors.border },
   backdrop: { flex: 1, backgroundColor: "#00000099" },

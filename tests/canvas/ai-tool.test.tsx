@@ -7,7 +7,7 @@ import { waitUntil } from "@tests/support/wait-until";
 
 import { createAiJob, getBillingStatus } from "@/services/api/generated";
 
-import { createCanvasAlbum, dragFinger, getItemData, renderCanvas, tapCanvas } from "./render-canvas";
+import { createCanvasAlbum, dragFinger, getItemData, renderCanvas, restartOnPhoto, tapCanvas } from "./render-canvas";
 
 const server = setUpTestServer();
 
@@ -58,9 +58,7 @@ test("the ideas survive a restart and cost one use", async () => {
   const { mia, photoId } = await openAiTool();
   await traceLine();
   await findFirstIdea();
-  await screen.unmount();
-  await mia.restart();
-  await renderCanvas(mia, photoId);
+  await restartOnPhoto(mia, photoId);
   await pressButton("AI (doodle ready)");
   await findFirstIdea();
   expect(await fetchUsesLeft(mia)).toBe(9);

@@ -1,6 +1,5 @@
 import { fireEvent, screen, userEvent } from "@testing-library/react-native";
 import { CENTER, createTextData } from "@tests/support/doodle-data";
-import { createPhotoUri } from "@tests/support/images";
 import { pressButton } from "@tests/support/press";
 import { setUpTestServer } from "@tests/support/server";
 import { waitUntil } from "@tests/support/wait-until";
@@ -15,6 +14,7 @@ import {
   layOutPhotoArea,
   renderCanvas,
   renderPhotoRoute,
+  restartOnPhoto,
   tapCanvas,
 } from "./render-canvas";
 
@@ -52,7 +52,7 @@ describe("text", () => {
     await waitUntil(() => expect(getItemData(jun, photoId)).toEqual([expectedData]));
   });
 
-  test("over 200 characters cannot be saved and is not cut", async () => {
+  test("over 200 characters cannot be saved and is not truncated", async () => {
     await openTextEditor("a".repeat(203));
     expect(await screen.findByText("3 characters too many")).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: "Done" })).toBeDisabled();
@@ -60,11 +60,11 @@ describe("text", () => {
   });
 
   test("stays when the user declines to discard it", async () => {
-    const { mia } = await openTextEditor("precious");
+    const { mia } = await openTextEditor("good boy");
     mia.services.feedback.isConfirming = false;
     await pressButton("Close");
     expect(mia.services.feedback.confirmations).toMatchObject([{ title: "Discard this text?" }]);
-    expect(screen.getByPlaceholderText("Say something")).toHaveDisplayValue("precious");
+    expect(screen.getByPlaceholderText("Say something")).toHaveDisplayValue("good boy");
   });
 
   test("is saved by the system's back action, which keeps the canvas open", async () => {
@@ -73,11 +73,28 @@ describe("text", () => {
     router.push(`/photos/${photoId}`);
     await layOutPhotoArea();
     await pressButton("Text");
-    await typeText("precious");
-    await screen.findByDisplayValue("precious");
+    await typeText("good boy");
+    await screen.findByDisplayValue("good boy");
     router.back();
     await findCanvas(1);
     expect(getPathname()).toBe(`/photos/${photoId}`);
+  });
+
+  test("is back in the editor after the app was killed during typing", async () => {
+    const { mia, photoId } = await openTextEditor("half a sent");
+    await restartOnPhoto(mia, photoId);
+    await screen.findByDisplayValue("half a sent");
+    await pressButton("Done");
+    expect(getItemData(mia, photoId)).toMatchObject([{ text: "half a sent" }]);
+  });
+
+  test("that was saved is not restored as a draft", async () => {
+    const { mia, photoId } = await openTextEditor("finished");
+    await pressButton("Done");
+    await mia.waitUntilDrained();
+    await restartOnPhoto(mia, photoId);
+    await findCanvas(1);
+    expect(screen.queryByPlaceholderText("Say something")).toBeNull();
   });
 
   test("opens for editing on a tap while it is selected", async () => {
@@ -162,20 +179,20 @@ describe("the photo", () => {
 
   test("a draft offers Keep", async () => {
     const { mia } = await createCanvasAlbum(server);
-    const photoId = await mia.sync.createDraftPhoto({ sourceUri: createPhotoUri(), source: "card" });
+    const photoId = await mia.createDraft();
     const { getPathname } = await renderCanvas(mia, photoId);
     await pressButton("Keep");
     await waitUntil(() => expect(getPathname()).toBe(`/keep/${photoId}`));
   });
 
-  test("a photo that is removed while open says so", async () => {
+  test("a photo that is removed while open shows the unavailable state", async () => {
     const { mia, jun, photoId } = await createCanvasAlbum(server);
     await renderCanvas(jun, photoId);
     await mia.sync.removePhoto(photoId);
     expect(await screen.findByText("This photo is gone")).toBeOnTheScreen();
   });
 
-  test("Play ends by itself", async () => {
+  test("playback stops after the last doodle", async () => {
     const { mia, photoId } = await createCanvasAlbum(server);
     await mia.drawStroke(photoId);
     await renderCanvas(mia, photoId, 1);

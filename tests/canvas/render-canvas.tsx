@@ -28,9 +28,11 @@ export async function createCanvasAlbum(server: TestServer, { isPremium = false,
   return { mia, jun, album, photoId: album.photos[0]!.id };
 }
 
-/** No layout pass runs in a test, so this gives the view that waits for its size one. */
+/** Jest runs no layout pass, so this sends the layout event with `VIEWPORT`. */
 export async function layOutPhotoArea(): Promise<void> {
-  await fireEvent(await screen.findByTestId("photo-area"), "layout", { nativeEvent: { layout: VIEWPORT } });
+  await fireEvent(await screen.findByTestId("photo-area", { includeHiddenElements: true }), "layout", {
+    nativeEvent: { layout: VIEWPORT },
+  });
 }
 
 export async function renderPhotoRoute(phone: TestPhone, url: string) {
@@ -57,6 +59,14 @@ export async function renderCanvas(phone: TestPhone, photoId: string, doodleCoun
   const { scope } = phone.sync.findPhoto(photoId)!;
   await waitUntil(() => expect(scope ? phone.sync.getState().connectionStatuses.get(scope) : "live").toBe("live"));
   return rendered;
+}
+
+/** Kills the app, launches it again and opens the photo. */
+export async function restartOnPhoto(phone: TestPhone, photoId: string): Promise<void> {
+  await screen.unmount();
+  await phone.restart();
+  await renderPhotoRoute(phone, `/photos/${photoId}`);
+  await layOutPhotoArea();
 }
 
 export function findCanvas(doodleCount: number) {

@@ -53,7 +53,7 @@ test("acceptance check 2: five photos show nine cells with four placeholders, an
   expect(screen.getByRole("button", { name: "Export" })).toBeDisabled();
 });
 
-test("acceptance check 3: adding to an album with 16 photos says that it is full", async () => {
+test("acceptance check 3: adding to an album with 16 photos shows the album-full alert", async () => {
   const { feedback } = await openEditor({ photoCount: 16 });
   await pressButton("Add");
   expect(feedback.alerts).toMatchObject([{ title: "Album is full (16 photos)." }]);
@@ -101,11 +101,21 @@ test("removing a photo names the people who doodled on it", async () => {
   expect(mia.services.feedback.confirmations).toMatchObject([{ message: "The doodles by Jun go with it." }]);
 });
 
-test("Undo brings a removed photo back", async () => {
+test("Undo restores a removed photo", async () => {
   await openEditor({ photoCount: 2 });
   await openPhotoMenu(2);
   await pressButton("Remove photo");
   await screen.findByText("1 more to fill the grid");
   await pressButton("Undo");
-  expect(await screen.findByText("The grid is full and ready to export")).toBeOnTheScreen();
+  expect(await screen.findByText("Ready to export")).toBeOnTheScreen();
+});
+
+test("the Undo banner does not cover a sheet", async () => {
+  await openEditor({ photoCount: 1 });
+  await openPhotoMenu(1);
+  await pressButton("Remove photo");
+  await screen.findByText("Photo removed");
+  await pressButton("Album options");
+  await screen.findByText("Past exports");
+  expect(screen.queryByText("Photo removed")).toBeNull();
 });

@@ -1,13 +1,13 @@
 import { router } from "expo-router";
 import { ScrollView, View } from "react-native";
 
+import { MissingAlbumState } from "@/components/albums/missing-album-state";
 import { SyncBanner } from "@/components/sync/sync-banner";
 import { AppText } from "@/components/ui/app-text";
-import { Button } from "@/components/ui/button";
-import { EmptyState, ErrorState } from "@/components/ui/empty-state";
 import { IconButton } from "@/components/ui/icon-button";
 import { NavigationBar } from "@/components/ui/navigation-bar";
 import { Screen } from "@/components/ui/screen";
+import { useIsShortScreen } from "@/components/ui/screen-size";
 import { Skeleton } from "@/components/ui/skeleton";
 import { useAlbum } from "@/hooks/use-albums";
 import { usePresence } from "@/hooks/use-presence";
@@ -23,40 +23,31 @@ import { UploadBanner } from "./upload-banner";
 
 export function AlbumEditorScreen({ albumId }: { albumId: string }) {
   const { album, status, retry } = useAlbum(albumId);
+  const isTitleInBar = useIsShortScreen();
   return (
     <Screen>
       <NavigationBar
+        title={isTitleInBar ? album?.title : undefined}
         actions={
           album && (
             <IconButton icon="more" label="Album options" onPress={() => router.push(`/album-menu/${albumId}`)} />
           )
         }
       />
-      {album && <AlbumEditor album={album} />}
-      {!album && status === "loading" && <AlbumEditorSkeleton />}
-      {!album && status === "error" && (
-        <ErrorState title="Couldn't load this album" message="Check your connection and try again." onRetry={retry} />
-      )}
-      {!album && status === "unavailable" && (
-        <EmptyState
-          icon="photosOff"
-          title="This album isn't available"
-          message="It was deleted, or you're no longer a member."
-        >
-          <Button label="Go to Albums" onPress={() => router.dismissTo("/")} />
-        </EmptyState>
-      )}
+      {album && <AlbumEditor album={album} hasTitle={!isTitleInBar} />}
+      {status === "loading" && <AlbumEditorSkeleton />}
+      {(status === "error" || status === "unavailable") && <MissingAlbumState status={status} onRetry={retry} />}
     </Screen>
   );
 }
 
-function AlbumEditor({ album }: { album: AlbumView }) {
+function AlbumEditor({ album, hasTitle }: { album: AlbumView; hasTitle: boolean }) {
   const viewers = usePresence(getAlbumScope(album.id));
   return (
     <>
       <ScrollView contentContainerClassName="gap-3 px-4 pb-3">
-        <View>
-          <AppText variant="title">{album.title}</AppText>
+        <View className="-mb-1">
+          {hasTitle && <AppText variant="title">{album.title}</AppText>}
           <ActivityRow album={album} viewers={viewers} />
         </View>
         <SyncBanner />
@@ -72,7 +63,7 @@ function AlbumEditor({ album }: { album: AlbumView }) {
 
 function AlbumEditorSkeleton() {
   return (
-    <View accessible aria-busy aria-label="Loading album" className="gap-3 px-4">
+    <View accessible aria-busy aria-label="Loading album" className="flex-1 gap-3 overflow-hidden px-4">
       <Skeleton className="h-8 w-52 rounded-lg" />
       <Skeleton className="h-8 w-36 rounded-full" />
       <Skeleton className="aspect-square" />

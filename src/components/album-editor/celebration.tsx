@@ -7,7 +7,7 @@ import { getMemberColor } from "@/utils/colors";
 import { getMissingPhotoCount } from "@/utils/grid-layout";
 
 /** A multi-select passes through the full grids of 2, 3 and 4 photos. Only the count at which it stops is celebrated. */
-const SETTLE_MILLISECONDS = 900;
+const DEBOUNCE_MS = 900;
 
 const CONFETTI_STYLES = Array.from({ length: 28 }, (_, index) => {
   // The golden angle spreads any number of pieces evenly.
@@ -48,7 +48,7 @@ export function Celebration({ photoCount }: { photoCount: number }) {
       if (isCelebrated) {
         feedback.playHaptic("success");
       }
-    }, SETTLE_MILLISECONDS);
+    }, DEBOUNCE_MS);
     return () => clearTimeout(timeout);
   }, [feedback, photoCount, settled.photoCount]);
 

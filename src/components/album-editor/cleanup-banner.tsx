@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 
 import { Banner } from "@/components/ui/banner";
+import { openPremium } from "@/hooks/open-premium";
 import { useCurrentTime } from "@/hooks/use-current-time";
 import type { AlbumView } from "@/services/sync/types";
 import { formatExpiry } from "@/utils/album-text";
@@ -12,8 +13,8 @@ export function CleanupBanner({ album }: { album: AlbumView }) {
       <Banner
         icon="lock"
         color="premium"
-        message="This album is archived. Premium lets you edit it again."
-        action={{ label: "Unlock", onPress: () => router.push("/premium?feature=editing") }}
+        message="This album is archived."
+        action={{ label: "Unlock", onPress: () => openPremium("editing") }}
       />
     );
   }

@@ -6,31 +6,31 @@ import { scheduleOnRN } from "react-native-worklets";
 import { useServices } from "@/hooks/use-services";
 import type { Rect } from "@/utils/grid-layout";
 
-export const HOLD_MILLISECONDS = 350;
+export const LONG_PRESS_MS = 350;
 const MIN_DRAG_DISTANCE = 12;
 
 interface DraggableCellProps extends PropsWithChildren {
   cell: Rect;
   /** Receives the finger's position in the grid. */
   onDrop: (x: number, y: number) => void;
-  /** The cell was held and released without being dragged. */
-  onHold: () => void;
+  /** Called when a long press ends without a drag. */
+  onLongPress: () => void;
 }
 
-/** Lifts after a hold and follows the finger. It also glides to a new `cell` after a swap or a layout change. */
-export function DraggableCell({ cell, onDrop, onHold, children }: DraggableCellProps) {
+/** Follows the finger after a long press. It also animates to a new `cell` after a swap or a layout change. */
+export function DraggableCell({ cell, onDrop, onLongPress, children }: DraggableCellProps) {
   const { playHaptic } = useServices().feedback;
-  const grabPoint = useSharedValue({ x: 0, y: 0 });
+  const startPoint = useSharedValue({ x: 0, y: 0 });
   const translationX = useSharedValue(0);
   const translationY = useSharedValue(0);
-  const lift = useSharedValue(0);
+  const liftProgress = useSharedValue(0);
 
   const gesture = usePanGesture({
-    activateAfterLongPress: HOLD_MILLISECONDS,
+    activateAfterLongPress: LONG_PRESS_MS,
     onActivate: ({ x, y }) => {
       "worklet";
-      grabPoint.set({ x: cell.x + x, y: cell.y + y });
-      lift.set(withTiming(1));
+      startPoint.set({ x: cell.x + x, y: cell.y + y });
+      liftProgress.set(withTiming(1));
       scheduleOnRN(playHaptic, "tap");
     },
     onUpdate: (event) => {
@@ -42,14 +42,14 @@ export function DraggableCell({ cell, onDrop, onHold, children }: DraggableCellP
       "worklet";
       if (!event.canceled) {
         if (Math.hypot(event.translationX, event.translationY) < MIN_DRAG_DISTANCE) {
-          scheduleOnRN(onHold);
+          scheduleOnRN(onLongPress);
         } else {
-          scheduleOnRN(onDrop, grabPoint.get().x + event.translationX, grabPoint.get().y + event.translationY);
+          scheduleOnRN(onDrop, startPoint.get().x + event.translationX, startPoint.get().y + event.translationY);
         }
       }
       translationX.set(withTiming(0));
       translationY.set(withTiming(0));
-      lift.set(withTiming(0));
+      liftProgress.set(withTiming(0));
     },
   });
 
@@ -59,12 +59,12 @@ export function DraggableCell({ cell, onDrop, onHold, children }: DraggableCellP
     width: withTiming(cell.width),
   }));
   const dragStyle = useAnimatedStyle(() => ({
-    zIndex: lift.get() > 0 ? 1 : 0,
-    opacity: 1 - 0.1 * lift.get(),
+    zIndex: liftProgress.get() > 0 ? 1 : 0,
+    opacity: 1 - 0.1 * liftProgress.get(),
     transform: [
       { translateX: translationX.get() },
       { translateY: translationY.get() },
-      { scale: 1 + 0.06 * lift.get() },
+      { scale: 1 + 0.06 * liftProgress.get() },
     ],
   }));
 

@@ -14,7 +14,7 @@ export function EditorToolbar({ album }: { album: AlbumView }) {
       <Button
         label="Add"
         icon={album.isReadOnly ? "lock" : "addPhoto"}
-        variant={isComplete ? "secondary" : "primary"}
+        variant={isComplete || album.isReadOnly ? "secondary" : "primary"}
         className="grow px-2"
         onPress={() => openAddSheet()}
       />

@@ -12,10 +12,10 @@ export function GridProgress({ album }: { album: AlbumView }) {
   const filledColor = missingCount === 0 ? "bg-success" : "bg-primary";
   return (
     <>
-      <Card accessible aria-live="polite" className="gap-2.5 p-3.5">
+      <Card accessible aria-live="polite" className="gap-2 px-3.5 py-3">
         <View className="flex-row items-center gap-3">
           <AppText variant="detail" className="flex-1 font-semibold">
-            {missingCount === 0 ? "The grid is full and ready to export" : `${missingCount} more to fill the grid`}
+            {missingCount === 0 ? "Ready to export" : `${missingCount} more to fill the grid`}
           </AppText>
           <AppText variant="caption" className="text-muted">
             {photoCount}/{MAX_PHOTO_COUNT}

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { View } from "react-native";
+import { View, type ViewStyle } from "react-native";
 
 import { PhotoTile } from "@/components/albums/photo-tile";
 import { AvatarStack } from "@/components/ui/avatar";
@@ -11,17 +11,18 @@ import type { DoodleView, PhotoView, UploadState } from "@/services/sync/types";
 import { getMemberColor } from "@/utils/colors";
 import { formatCount } from "@/utils/text";
 
-import { HOLD_MILLISECONDS } from "./draggable-cell";
+import { LONG_PRESS_MS } from "./draggable-cell";
 
 interface PhotoCellProps {
   photo: PhotoView;
   items: readonly DoodleView[] | null;
   isLarge: boolean;
   viewingPeople: readonly Person[];
+  outlineStyle: ViewStyle;
   onOpenMenu: () => void;
 }
 
-export function PhotoCell({ photo, items, isLarge, viewingPeople, onOpenMenu }: PhotoCellProps) {
+export function PhotoCell({ photo, items, isLarge, viewingPeople, outlineStyle, onOpenMenu }: PhotoCellProps) {
   const [firstViewer] = viewingPeople;
   const uploadLabel = photo.upload.status === "done" ? "" : ", not uploaded yet";
   return (
@@ -30,8 +31,8 @@ export function PhotoCell({ photo, items, isLarge, viewingPeople, onOpenMenu }: 
       accessibilityActions={[{ name: "options", label: "Move, crop or remove" }]}
       onAccessibilityAction={onOpenMenu}
       onPress={() => router.push(`/photos/${photo.id}`)}
-      // A hold belongs to the drag gesture. Handling it here keeps its release from counting as a press.
-      delayLongPress={HOLD_MILLISECONDS}
+      // A long press belongs to the drag gesture. Handling it here keeps its release from counting as a press.
+      delayLongPress={LONG_PRESS_MS}
       onLongPress={() => undefined}
     >
       <PhotoTile photo={photo} items={items} isLarge={isLarge} />
@@ -39,7 +40,7 @@ export function PhotoCell({ photo, items, isLarge, viewingPeople, onOpenMenu }: 
       {firstViewer && (
         <View
           className="absolute inset-0 items-end justify-end border-[3px] p-1"
-          style={{ borderColor: getMemberColor(firstViewer.colorIndex) }}
+          style={[outlineStyle, { borderColor: getMemberColor(firstViewer.colorIndex) }]}
         >
           <AvatarStack people={viewingPeople} size={22} maxCount={2} surface="foreground" />
         </View>

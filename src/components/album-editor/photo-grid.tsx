@@ -1,7 +1,9 @@
 import { router } from "expo-router";
-import { useWindowDimensions, View } from "react-native";
+import { useWindowDimensions, View, type ViewStyle } from "react-native";
 
 import { PlaceholderTile } from "@/components/albums/placeholder-tile";
+import { AppText } from "@/components/ui/app-text";
+import { TintedIcon } from "@/components/ui/icon";
 import { PressableScale } from "@/components/ui/pressable-scale";
 import { useAccount } from "@/hooks/use-account";
 import { useAction } from "@/hooks/use-action";
@@ -11,17 +13,45 @@ import { useOpenAddSheet } from "@/hooks/use-open-add-sheet";
 import type { Viewer } from "@/services/api/generated";
 import type { AlbumView, DoodleView, PhotoView } from "@/services/sync/types";
 import { getViewingPeople } from "@/utils/album-people";
-import { findCellIndex, fitSize, getGridLayout, getLayoutSize, type Rect } from "@/utils/grid-layout";
+import { findCellIndex, fitSize, getGridLayout, getLayoutSize, type Rect, type Size } from "@/utils/grid-layout";
 
 import { Celebration } from "./celebration";
 import { DraggableCell } from "./draggable-cell";
 import { PhotoCell } from "./photo-cell";
 
 const CELL_GAP = 3;
+const GRID_RADIUS = 16;
 /** The stacked layouts are taller than wide, and shrink so that the whole grid is visible at once. */
 const MAX_HEIGHT_FRACTION = 0.52;
 const LARGE_CELL_WIDTH = 220;
 const NO_ITEMS: readonly DoodleView[] = [];
+
+function FirstPhotoPrompt() {
+  return (
+    <View className="items-center gap-1 px-6">
+      <TintedIcon name="addPhoto" size={64} />
+      <AppText variant="label" maxFontSizeMultiplier={1.4} className="pt-3 text-center">
+        Add the first photo
+      </AppText>
+      <AppText variant="detail" maxFontSizeMultiplier={1.4} className="text-center text-secondary">
+        The grid grows as you and your friends add more.
+      </AppText>
+    </View>
+  );
+}
+
+/** Rounds the corners that `cell` shares with the grid. */
+function getCornerRadii(cell: Rect, gridSize: Size): ViewStyle {
+  const [isTop, isLeft] = [cell.y === 0, cell.x === 0];
+  const isBottom = cell.y + cell.height > gridSize.height - CELL_GAP;
+  const isRight = cell.x + cell.width > gridSize.width - CELL_GAP;
+  return {
+    borderTopLeftRadius: isTop && isLeft ? GRID_RADIUS : 0,
+    borderTopRightRadius: isTop && isRight ? GRID_RADIUS : 0,
+    borderBottomLeftRadius: isBottom && isLeft ? GRID_RADIUS : 0,
+    borderBottomRightRadius: isBottom && isRight ? GRID_RADIUS : 0,
+  };
+}
 
 export function PhotoGrid({ album, viewers }: { album: AlbumView; viewers: readonly Viewer[] }) {
   const { sync } = useAccount();
@@ -53,7 +83,7 @@ export function PhotoGrid({ album, viewers }: { album: AlbumView; viewers: reado
           className="absolute"
           style={{ left: cell.x, top: cell.y, width: cell.width }}
         >
-          <PlaceholderTile />
+          <PlaceholderTile>{album.photoCount === 0 ? <FirstPhotoPrompt /> : null}</PlaceholderTile>
         </PressableScale>
       );
     }
@@ -66,7 +96,7 @@ export function PhotoGrid({ album, viewers }: { album: AlbumView; viewers: reado
       }
     };
     return (
-      <DraggableCell key={photo.id} cell={cell} onDrop={handleDrop} onHold={openMenu}>
+      <DraggableCell key={photo.id} cell={cell} onDrop={handleDrop} onLongPress={openMenu}>
         <PhotoCell
           photo={photo}
           items={isLoaded ? (itemsByPhotoId.get(photo.id) ?? NO_ITEMS) : null}
@@ -75,6 +105,7 @@ export function PhotoGrid({ album, viewers }: { album: AlbumView; viewers: reado
             album,
             viewers.filter((viewer) => viewer.photoId === photo.id),
           )}
+          outlineStyle={getCornerRadii(cell, { width, height })}
           onOpenMenu={openMenu}
         />
       </DraggableCell>
@@ -84,7 +115,7 @@ export function PhotoGrid({ album, viewers }: { album: AlbumView; viewers: reado
   return (
     <View testID="photo-grid" onLayout={onLayout} className="items-center">
       {size && (
-        <View className="overflow-hidden rounded-2xl" style={{ width, height }}>
+        <View className="overflow-hidden" style={{ width, height, borderRadius: GRID_RADIUS }}>
           {cells.map(renderCell)}
           <Celebration photoCount={album.photoCount} />
         </View>

@@ -42,7 +42,7 @@ function PhotoMenu({ album, photo }: { album: AlbumView; photo: PhotoView }) {
           <ListRow
             icon="crop"
             iconColor="info"
-            title="Move crop"
+            title="Move the crop"
             hasChevron
             onPress={() => router.replace(`/crop/${photo.id}`)}
           />
@@ -76,7 +76,7 @@ function PhotoMenu({ album, photo }: { album: AlbumView; photo: PhotoView }) {
 /** The alternative to dragging one cell onto another. */
 function SwapPicker({ album, photo }: { album: AlbumView; photo: PhotoView }) {
   const { sync } = useAccount();
-  const swapWith = useAction((otherPhotoId: string) => {
+  const swapPhotos = useAction((otherPhotoId: string) => {
     navigateBack();
     return sync.swapPhotos(album.id, photo.id, otherPhotoId);
   });
@@ -97,7 +97,7 @@ function SwapPicker({ album, photo }: { album: AlbumView; photo: PhotoView }) {
             <PressableScale
               key={otherPhoto.id}
               aria-label={`Swap with photo ${otherPhoto.cellIndex + 1}`}
-              onPress={() => swapWith.mutate(otherPhoto.id)}
+              onPress={() => swapPhotos.mutate(otherPhoto.id)}
               className="w-18 overflow-hidden rounded-xl"
             >
               <PhotoTile photo={otherPhoto} />

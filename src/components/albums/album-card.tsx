@@ -14,7 +14,7 @@ import { PhotoTile } from "./photo-tile";
 import { PlaceholderTile } from "./placeholder-tile";
 
 export function AlbumCard({ album }: { album: AlbumView }) {
-  const now = useCurrentTime();
+  const currentTime = useCurrentTime();
   const stripPhotos = Array.from({ length: album.photoCount === 2 ? 2 : 3 }, (_, index) => album.photos[index]);
   const countText = `${album.photoCount}/${MAX_PHOTO_COUNT}`;
   const hasBadge = album.expiresAt !== null || album.isReadOnly || album.isPending;
@@ -39,11 +39,15 @@ export function AlbumCard({ album }: { album: AlbumView }) {
           </AppText>
           <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
             <AppText variant="caption" className="shrink text-muted">
-              {hasBadge ? countText : `${countText} photos · ${formatTimeAgo(album.lastEditAt, now)}`}
+              {hasBadge ? countText : `${countText} photos · ${formatTimeAgo(album.lastEditAt, currentTime)}`}
             </AppText>
             {album.expiresAt && (
-              <PressableScale role="link" hitSlop={12} onPress={() => router.push(`/expiry/${album.id}`)}>
-                <Badge color="warning" label={formatExpiry(album.expiresAt, now)} />
+              <PressableScale
+                role="link"
+                className="-my-3 min-h-11 justify-center"
+                onPress={() => router.push(`/expiry/${album.id}`)}
+              >
+                <Badge color="warning" label={formatExpiry(album.expiresAt, currentTime)} />
               </PressableScale>
             )}
             {album.isReadOnly && <Badge color="premium" icon="lock" label="Archived" />}

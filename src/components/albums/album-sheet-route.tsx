@@ -1,7 +1,7 @@
-import { router, useLocalSearchParams } from "expo-router";
+import { useLocalSearchParams } from "expo-router";
 import type { ComponentType } from "react";
 
-import { Button } from "@/components/ui/button";
+import { AlbumsButton } from "@/components/navigation/albums-button";
 import { Sheet } from "@/components/ui/sheet";
 import { Skeleton } from "@/components/ui/skeleton";
 import { useAlbum } from "@/hooks/use-albums";
@@ -19,9 +19,6 @@ export function AlbumSheetRoute({ sheet: AlbumSheet }: { sheet: ComponentType<{ 
       <Skeleton className="h-48 bg-raised" />
     </Sheet>
   ) : (
-    <Sheet
-      title="This album isn't available"
-      footer={<Button label="Go to Albums" onPress={() => router.dismissTo("/")} />}
-    />
+    <Sheet title="This album isn't available" footer={<AlbumsButton />} />
   );
 }

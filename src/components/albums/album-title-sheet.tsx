@@ -18,19 +18,22 @@ interface AlbumTitleSheetProps {
 export function AlbumTitleSheet({ heading, submitLabel, initialTitle = "", onSubmit }: AlbumTitleSheetProps) {
   const [title, setTitle] = useState(initialTitle);
   const [hasSubmitted, setHasSubmitted] = useState(false);
-  const submit = useAction(onSubmit);
-  const length = splitCharacters(normalizeTitle(title)).length;
+  const submitTitle = useAction(onSubmit);
+  const characterCount = splitCharacters(normalizeTitle(title)).length;
   const error = getTitleError(title);
 
   function handleSubmit() {
     setHasSubmitted(true);
-    if (!error && !submit.isPending && !submit.isSuccess) {
-      submit.mutate(normalizeTitle(title));
+    if (!error && !submitTitle.isPending && !submitTitle.isSuccess) {
+      submitTitle.mutate(normalizeTitle(title));
     }
   }
 
   return (
-    <Sheet title={heading} footer={<Button label={submitLabel} isLoading={submit.isPending} onPress={handleSubmit} />}>
+    <Sheet
+      title={heading}
+      footer={<Button label={submitLabel} isLoading={submitTitle.isPending} onPress={handleSubmit} />}
+    >
       <TextField
         label="Title"
         placeholder="Paris weekend"
@@ -40,10 +43,10 @@ export function AlbumTitleSheet({ heading, submitLabel, initialTitle = "", onSub
         value={title}
         onChangeText={setTitle}
         onSubmitEditing={handleSubmit}
-        error={hasSubmitted || length > 0 ? error : null}
+        error={hasSubmitted || characterCount > 0 ? error : null}
         accessory={
           <AppText variant="caption" className="pr-4 text-muted">
-            {length}/{MAX_TITLE_LENGTH}
+            {characterCount}/{MAX_TITLE_LENGTH}
           </AppText>
         }
       />

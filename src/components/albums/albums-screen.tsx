@@ -1,17 +1,16 @@
 import { router } from "expo-router";
-import { View } from "react-native";
 
 import { SyncBanner } from "@/components/sync/sync-banner";
 import { ErrorState } from "@/components/ui/empty-state";
 import { IconButton } from "@/components/ui/icon-button";
 import { Screen } from "@/components/ui/screen";
-import { Skeleton } from "@/components/ui/skeleton";
 import { TabHeader } from "@/components/ui/tab-header";
 import { useAlbums, useListPolling, useSharedPhotos } from "@/hooks/use-albums";
 import { useSyncStatus } from "@/hooks/use-sync-status";
 import { getErrorMessage } from "@/services/api/error-messages";
 
 import { AlbumList } from "./album-list";
+import { AlbumListSkeleton } from "./album-list-skeleton";
 import { AlbumsEmptyState } from "./albums-empty-state";
 import { SharedPhotoStrip } from "./shared-photo-strip";
 
@@ -49,7 +48,7 @@ export function AlbumsScreen() {
   }
 
   return (
-    <Screen extendsToBottom={albums.length > 0}>
+    <Screen extendsToBottom={albums.length > 0 || status === "loading"}>
       <TabHeader title="Albums" subtitle="Fill a grid with your friends">
         <IconButton icon="scan" label="Join an album" onPress={() => router.push("/join")} />
         <IconButton icon="add" label="Create an album" variant="primary" onPress={() => router.push("/new-album")} />
@@ -57,16 +56,5 @@ export function AlbumsScreen() {
       <SyncBanner className="mx-4 mb-2" />
       {renderContent()}
     </Screen>
-  );
-}
-
-function AlbumListSkeleton() {
-  return (
-    <View accessible aria-busy aria-label="Loading albums" className="flex-1 gap-3 overflow-hidden px-4 pt-1">
-      <Skeleton className="h-9 w-64 rounded-full" />
-      <Skeleton className="h-46" />
-      <Skeleton className="h-46" />
-      <Skeleton className="h-46" />
-    </View>
   );
 }

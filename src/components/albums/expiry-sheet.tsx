@@ -1,8 +1,7 @@
-import { router } from "expo-router";
-
 import { Button } from "@/components/ui/button";
 import { ListGroup, ListRow } from "@/components/ui/list-group";
 import { Sheet } from "@/components/ui/sheet";
+import { openPremium } from "@/hooks/open-premium";
 import { useKeepAlbum } from "@/hooks/use-album-actions";
 import { useCurrentTime } from "@/hooks/use-current-time";
 import type { AlbumView } from "@/services/sync/types";
@@ -14,14 +13,15 @@ export function ExpirySheet({ album }: { album: AlbumView }) {
   return (
     <Sheet
       title={album.expiresAt ? formatExpiry(album.expiresAt, currentTime) : "This album is safe for now"}
-      subtitle="Free albums are archived after 45 quiet days."
+      subtitle="Free albums are archived after 45 days without a change."
       footer={
         <>
           <Button label="Keep this album" isLoading={keepAlbum.isPending} onPress={() => keepAlbum.mutate()} />
           <Button
             label="Keep every album with Premium"
             variant="quiet"
-            onPress={() => router.replace("/premium?feature=editing")}
+            isCompact
+            onPress={() => openPremium("editing", "replace")}
           />
         </>
       }
@@ -30,14 +30,14 @@ export function ExpirySheet({ album }: { album: AlbumView }) {
         <ListRow
           icon="clock"
           iconColor="warning"
-          title="Full-size photos are removed"
-          subtitle="The album then becomes read-only."
+          title="Full-size photos go"
+          subtitle="And the album can't be edited."
         />
         <ListRow
           icon="heart"
           iconColor="success"
-          title="The grid and its doodles stay"
-          subtitle="So do your exports and posters."
+          title="Your grid and doodles stay"
+          subtitle="So do exports and posters."
         />
       </ListGroup>
     </Sheet>

@@ -18,7 +18,7 @@ export function PhotoTile({ photo, items = null, isLarge }: PhotoTileProps) {
   const thumbnailUri = useImageUri(photo.thumbnail);
   const renderUri = useCellImageUri(photo, items, { isLarge });
   const crop = getCropRect(photo);
-  const toPercent = (length: number) => `${(length / crop.width) * 100}%` as const;
+  const formatPercentage = (length: number) => `${(length / crop.width) * 100}%` as const;
 
   return (
     <View aria-hidden className="pointer-events-none aspect-square w-full overflow-hidden bg-raised">
@@ -28,10 +28,10 @@ export function PhotoTile({ photo, items = null, isLarge }: PhotoTileProps) {
         cachePolicy="memory"
         style={{
           position: "absolute",
-          left: toPercent(-crop.x),
-          top: toPercent(-crop.y),
-          width: toPercent(photo.width),
-          height: toPercent(photo.height),
+          left: formatPercentage(-crop.x),
+          top: formatPercentage(-crop.y),
+          width: formatPercentage(photo.width),
+          height: formatPercentage(photo.height),
         }}
       />
       {renderUri && (

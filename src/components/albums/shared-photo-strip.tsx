@@ -1,45 +1,61 @@
 import { router } from "expo-router";
-import { ScrollView, View } from "react-native";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
-import { Avatar } from "@/components/ui/avatar";
+import { Card } from "@/components/ui/card";
 import { IconButton } from "@/components/ui/icon-button";
 import { PressableScale } from "@/components/ui/pressable-scale";
 import type { SharedPhotoView } from "@/services/sync/types";
 
 import { PhotoTile } from "./photo-tile";
 
+const SCREEN_MARGIN = 16;
+/** How much narrower each of several cards is, so that the edge of the next one is visible. */
+const SCROLL_HINT_WIDTH = 36;
+
+function SharedPhotoCard({ sharedPhoto: { photo, sharedBy }, width }: { sharedPhoto: SharedPhotoView; width: number }) {
+  return (
+    <Card className="flex-row items-center pr-1" style={{ width }}>
+      <PressableScale
+        aria-label={`Photo from ${sharedBy.displayName}`}
+        onPress={() => router.push(`/photos/${photo.id}`)}
+        className="flex-1 flex-row items-center gap-3 py-2 pl-2"
+      >
+        <View className="w-14 overflow-hidden rounded-[10px]">
+          <PhotoTile photo={photo} />
+        </View>
+        <View className="flex-1 gap-0.5">
+          <AppText variant="label" numberOfLines={1}>
+            From {sharedBy.displayName}
+          </AppText>
+          <AppText variant="caption" numberOfLines={1} className="text-muted">
+            Shared with you
+          </AppText>
+        </View>
+      </PressableScale>
+      <IconButton
+        icon="more"
+        label={`Options for the photo from ${sharedBy.displayName}`}
+        variant="quiet"
+        onPress={() => router.push(`/shared-photo-menu/${photo.id}`)}
+      />
+    </Card>
+  );
+}
+
 /** The photos that reached the user through doodle links. */
 export function SharedPhotoStrip({ sharedPhotos }: { sharedPhotos: readonly SharedPhotoView[] }) {
+  const cardWidth = useWindowDimensions().width - 2 * SCREEN_MARGIN - (sharedPhotos.length > 1 ? SCROLL_HINT_WIDTH : 0);
   return (
-    <View className="gap-2 pb-4">
-      <AppText variant="overline" role="heading" className="px-5">
-        Shared with you
-      </AppText>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="gap-3 px-4">
-        {sharedPhotos.map(({ photo, sharedBy }) => (
-          <View key={photo.id} className="flex-row items-center overflow-hidden rounded-2xl bg-card">
-            <PressableScale
-              aria-label={`Photo from ${sharedBy.displayName}`}
-              onPress={() => router.push(`/photos/${photo.id}`)}
-              className="flex-row items-center gap-2"
-            >
-              <View className="mr-1 w-18">
-                <PhotoTile photo={photo} />
-              </View>
-              <Avatar person={sharedBy} size={22} />
-              <AppText variant="detail" numberOfLines={1} className="max-w-28 font-semibold">
-                {sharedBy.displayName}
-              </AppText>
-            </PressableScale>
-            <IconButton
-              icon="more"
-              label={`Options for the photo from ${sharedBy.displayName}`}
-              onPress={() => router.push(`/shared-photo-menu/${photo.id}`)}
-            />
-          </View>
-        ))}
-      </ScrollView>
-    </View>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      className="shrink-0 grow-0"
+      contentContainerClassName="gap-2 px-4 pb-3"
+    >
+      {sharedPhotos.map((sharedPhoto) => (
+        <SharedPhotoCard key={sharedPhoto.photo.id} sharedPhoto={sharedPhoto} width={cardWidth} />
+      ))}
+    </ScrollView>
   );
 }

@@ -1,7 +1,7 @@
-import { Image } from "expo-image";
 import { View } from "react-native";
 
 import { Button } from "@/components/ui/button";
+import { FittedImage } from "@/components/ui/fitted-image";
 import { useAddCapturedPhoto } from "@/hooks/use-add-photos";
 import type { CellParams } from "@/hooks/use-cell-params";
 
@@ -9,13 +9,9 @@ export function CaptureReview({ uri, onRetake, ...params }: CellParams & { uri: 
   const addCapturedPhoto = useAddCapturedPhoto(params);
   return (
     <>
-      <Image
-        source={uri}
-        accessible
-        accessibilityLabel="The photo you took"
-        contentFit="contain"
-        style={{ flex: 1, marginHorizontal: 8 }}
-      />
+      <View className="mx-2 flex-1">
+        <FittedImage uri={uri} label="The photo you took" />
+      </View>
       <View className="h-28 flex-row items-end gap-2 px-4">
         <Button
           label="Retake"

@@ -32,7 +32,7 @@ export function CaptureView({ isHidden, onCapture, onError, onOpenLibrary }: Cap
   const [facing, setFacing] = useState<ViewfinderProps["facing"]>("back");
   const [flash, setFlash] = useState<ViewfinderProps["flash"]>("off");
   const [isReady, setIsReady] = useState(false);
-  const capture = useMutation({
+  const takePhoto = useMutation({
     async mutationFn() {
       const uri = await cameraRef.current?.takePhoto();
       if (uri) {
@@ -72,8 +72,8 @@ export function CaptureView({ isHidden, onCapture, onError, onOpenLibrary }: Cap
         <IconButton icon="photos" label="Choose from library" className="size-13" onPress={onOpenLibrary} />
         <PressableScale
           aria-label="Take photo"
-          disabled={!isReady || capture.isPending}
-          onPress={() => capture.mutate()}
+          disabled={!isReady || takePhoto.isPending}
+          onPress={() => takePhoto.mutate()}
           className="size-20 rounded-full border-4 border-primary p-1"
         >
           <View className="flex-1 rounded-full bg-foreground" />

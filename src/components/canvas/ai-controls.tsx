@@ -3,7 +3,7 @@ import { ActivityIndicator } from "react-native";
 
 import { Badge } from "@/components/ui/badge";
 import { Button } from "@/components/ui/button";
-import type { AiObstacle, CanvasEditor } from "@/hooks/canvas/use-canvas-editor";
+import type { AiUnavailableReason, CanvasEditor } from "@/hooks/canvas/use-canvas-editor";
 import { useServices } from "@/hooks/use-services";
 import { getErrorMessage } from "@/services/api/error-messages";
 import { getErrorCode } from "@/services/api/errors";
@@ -11,7 +11,8 @@ import { colors } from "@/utils/colors";
 import type { DoodleDataOf } from "@/utils/doodle-geometry";
 import { formatCount } from "@/utils/text";
 
-import { ControlRow, RowText, Stepper } from "./stepper";
+import { ControlRow, RowText } from "./control-row";
+import { Stepper } from "./stepper";
 
 interface AiControlsProps {
   photoId: string;
@@ -20,23 +21,25 @@ interface AiControlsProps {
   onClose: () => void;
 }
 
-const OBSTACLE_MESSAGES: Record<AiObstacle, string> = {
+const UNAVAILABLE_MESSAGES: Record<AiUnavailableReason, string> = {
   draft: "AI doodles work once you keep this photo.",
   offline: "AI doodles need a connection.",
   limit: getErrorMessage({ code: "ai_limit_reached" }),
 };
 
 function AiInstructions({ photoId, editor, onClose }: AiControlsProps) {
-  const { obstacle, usesLeft } = editor.ai;
+  const { unavailableReason, usesLeft } = editor.ai;
   return (
     <>
       <ControlRow>
-        <RowText lineCount={2} className={obstacle ? "font-semibold text-warning" : undefined}>
-          {obstacle ? OBSTACLE_MESSAGES[obstacle] : "Trace one line: a zigzag over a head, an arc in the sky, a loop."}
+        <RowText lineCount={2} className={unavailableReason ? "font-semibold text-warning" : undefined}>
+          {unavailableReason
+            ? UNAVAILABLE_MESSAGES[unavailableReason]
+            : "Trace one line: a zigzag over a head, an arc in the sky, a loop."}
         </RowText>
       </ControlRow>
       <ControlRow>
-        {obstacle === "draft" && (
+        {unavailableReason === "draft" && (
           <Button
             label="Keep"
             icon="heart"
@@ -44,8 +47,8 @@ function AiInstructions({ photoId, editor, onClose }: AiControlsProps) {
             onPress={() => router.push({ pathname: "/keep/[photoId]", params: { photoId } })}
           />
         )}
-        {obstacle && <Button label="Use the pen" variant="secondary" isCompact onPress={onClose} />}
-        {!obstacle && usesLeft !== undefined && (
+        {unavailableReason && <Button label="Use the pen" variant="secondary" isCompact onPress={onClose} />}
+        {!unavailableReason && usesLeft !== undefined && (
           <Badge icon="sparkles" color="premium" label={`${formatCount(usesLeft, "AI doodle")} left this month`} />
         )}
       </ControlRow>

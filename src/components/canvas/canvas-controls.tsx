@@ -1,13 +1,14 @@
 import { Banner } from "@/components/ui/banner";
-import { openPremium } from "@/hooks/canvas/open-premium";
 import type { CanvasEditor, CanvasTool, OpenPhoto } from "@/hooks/canvas/use-canvas-editor";
+import { openPremium } from "@/hooks/open-premium";
 
 import { AiControls } from "./ai-controls";
-import type { Overlay } from "./canvas-overlay";
+import { createEditTextOverlay, NEW_TEXT_OVERLAY, type Overlay } from "./canvas-overlay";
+import { ControlRow, RowText } from "./control-row";
 import { PenOptions } from "./pen-options";
 import { PhotoRow } from "./photo-row";
 import { SelectionControls } from "./selection-controls";
-import { ControlRow, RowText, Stepper } from "./stepper";
+import { Stepper } from "./stepper";
 import { Toolbar, type ToolbarAction } from "./toolbar";
 
 interface CanvasControlsProps {
@@ -30,7 +31,7 @@ function ToolRows({ openPhoto, editor, tool, canCrop, onToolChange, onOpenOverla
       <SelectionControls
         editor={editor}
         selection={editor.selection}
-        onEditText={(itemId, data) => onOpenOverlay({ type: "editText", itemId, data })}
+        onEditText={(itemId, data) => onOpenOverlay(createEditTextOverlay(itemId, data))}
       />
     );
   }
@@ -39,9 +40,7 @@ function ToolRows({ openPhoto, editor, tool, canCrop, onToolChange, onOpenOverla
     <>
       <PhotoRow openPhoto={openPhoto} playback={editor.playback} canCrop={canCrop} onStepPhoto={onStepPhoto} />
       {tool === "pen" ? (
-        <ControlRow className="px-0">
-          <PenOptions {...editor.pen} onOpenPalette={() => onOpenOverlay({ type: "palette" })} />
-        </ControlRow>
+        <PenOptions {...editor.pen} onOpenPalette={() => onOpenOverlay({ type: "palette" })} />
       ) : (
         <ControlRow>
           <Stepper noun="doodle" isDisabled={items.length === 0} onStep={editor.stepSelection}>
@@ -53,7 +52,7 @@ function ToolRows({ openPhoto, editor, tool, canCrop, onToolChange, onOpenOverla
   );
 }
 
-/** Everything under the photo. */
+/** The tool options and the toolbar under the photo. */
 export function CanvasControls(props: CanvasControlsProps) {
   const { openPhoto, editor, tool, onToolChange, onOpenOverlay } = props;
 
@@ -64,7 +63,7 @@ export function CanvasControls(props: CanvasControlsProps) {
       onToolChange(action);
     } else {
       onToolChange(tool === "ai" ? "pen" : tool);
-      onOpenOverlay({ type: action });
+      onOpenOverlay(action === "text" ? NEW_TEXT_OVERLAY : { type: action });
     }
   }
 

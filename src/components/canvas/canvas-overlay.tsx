@@ -1,4 +1,5 @@
 import type { CanvasEditor } from "@/hooks/canvas/use-canvas-editor";
+import type { TextDraft, TextDraftStorage } from "@/hooks/canvas/use-text-draft";
 import { setPenColor } from "@/store/canvas-store";
 import type { DoodleDataOf, MovableData } from "@/utils/doodle-geometry";
 import { WHITE_INK } from "@/utils/pen";
@@ -8,30 +9,31 @@ import { PalettePicker } from "./palette-picker";
 import { StickerPicker } from "./sticker-picker";
 import { TextEditor } from "./text-editor";
 
-export type Overlay =
-  | { type: "palette" | "emoji" | "sticker" | "text" }
-  | { type: "editText"; itemId: string; data: DoodleDataOf<"text"> };
+export type Overlay = { type: "palette" | "emoji" | "sticker" } | { type: "text"; draft: TextDraft };
 
-// `placeItem` replaces it.
+// `placeItem` replaces this transform.
 const transform = { x: 0, y: 0, scale: 1, rotation: 0 };
-const EMPTY_TEXT: DoodleDataOf<"text"> = {
+
+export const NEW_TEXT_OVERLAY: Overlay = {
   type: "text",
-  text: "",
-  color: WHITE_INK,
-  font: "handwriting",
-  hasBackground: false,
-  transform,
+  draft: {
+    itemId: null,
+    initialData: { type: "text", text: "", color: WHITE_INK, font: "handwriting", hasBackground: false, transform },
+  },
 };
 
-export function CanvasOverlay({
-  overlay,
-  editor,
-  onClose,
-}: {
+export function createEditTextOverlay(itemId: string, initialData: DoodleDataOf<"text">): Overlay {
+  return { type: "text", draft: { itemId, initialData } };
+}
+
+interface CanvasOverlayProps {
   overlay: Overlay;
   editor: CanvasEditor;
+  draftStorage: TextDraftStorage;
   onClose: () => void;
-}) {
+}
+
+export function CanvasOverlay({ overlay, editor, draftStorage, onClose }: CanvasOverlayProps) {
   function placeAndClose(data: MovableData): void {
     editor.placeItem(data);
     onClose();
@@ -39,6 +41,19 @@ export function CanvasOverlay({
 
   function pickColor(color: string): void {
     setPenColor(color);
+    onClose();
+  }
+
+  function saveText(itemId: string | null, data: MovableData | null): void {
+    if (itemId !== null) {
+      editor.edits.changeItem(itemId, data);
+    } else if (data) {
+      editor.placeItem(data);
+    }
+  }
+
+  function closeTextEditor(): void {
+    draftStorage.deleteDraft();
     onClose();
   }
 
@@ -56,14 +71,11 @@ export function CanvasOverlay({
       );
     case "text":
       return (
-        <TextEditor initialData={EMPTY_TEXT} onSave={(data) => data && editor.placeItem(data)} onClose={onClose} />
-      );
-    case "editText":
-      return (
         <TextEditor
-          initialData={overlay.data}
-          onSave={(data) => editor.edits.changeItem(overlay.itemId, data)}
-          onClose={onClose}
+          draft={overlay.draft}
+          onChange={(changedData) => draftStorage.storeDraft({ ...overlay.draft, changedData })}
+          onSave={(data) => saveText(overlay.draft.itemId, data)}
+          onClose={closeTextEditor}
         />
       );
   }

@@ -4,9 +4,8 @@ import { useState } from "react";
 import type { CanvasTool, OpenPhoto } from "@/hooks/canvas/use-canvas-editor";
 import { useCurrentUser } from "@/hooks/use-account";
 
-import { useMarkerFont } from "./font-families";
 import { PhotoEditor } from "./photo-editor";
-import { PhotoGate } from "./photo-gate";
+import { PhotoLoader } from "./photo-loader";
 
 /** Steps from the last photo to the first. */
 function stepPhoto({ album, photo }: OpenPhoto, step: 1 | -1): void {
@@ -21,10 +20,9 @@ export function CanvasScreen({ photoId }: { photoId: string }) {
   const { isPremium } = useCurrentUser();
   const [chosenTool, setChosenTool] = useState<CanvasTool>("pen");
   const tool = chosenTool === "ai" && !isPremium ? "pen" : chosenTool;
-  useMarkerFont();
 
   return (
-    <PhotoGate photoId={photoId}>
+    <PhotoLoader photoId={photoId}>
       {(openPhoto, resources) => (
         <PhotoEditor
           key={photoId}
@@ -35,6 +33,6 @@ export function CanvasScreen({ photoId }: { photoId: string }) {
           onStepPhoto={(step) => stepPhoto(openPhoto, step)}
         />
       )}
-    </PhotoGate>
+    </PhotoLoader>
   );
 }

@@ -28,7 +28,7 @@ interface CanvasSurfaceProps {
   hasCropMarks: boolean;
 }
 
-const SWIPE_RESISTANCE = 0.4;
+const SWIPE_OFFSET_SCALE = 0.4;
 
 function resetTouchZoom(touch: SharedValue<TouchState>): void {
   "worklet";
@@ -41,8 +41,13 @@ export function CanvasSurface({ openPhoto, photoPicture, bounds, editor, touch, 
   const { layout, zoom } = editor.sceneRequest;
   const pixelRatio = useWindowDimensions().scale;
   const gesture = useCanvasGesture(touch, editor.touchContext, editor.handleEffect);
-  const live = useLiveStrokes(photo.id, scope);
-  const { scene, progress } = useScene(bounds, { ...editor.sceneRequest, pixelRatio }, touch, live.setShownItems);
+  const remoteStrokes = useLiveStrokes(photo.id, scope);
+  const { scene, progress } = useScene(
+    bounds,
+    { ...editor.sceneRequest, pixelRatio },
+    touch,
+    remoteStrokes.setShownItems,
+  );
   const crop = hasCropMarks ? getCropRect({ ...layout.space, cropOffset: photo.cropOffset }) : null;
   const picture = useFramePicture({
     layout,
@@ -50,11 +55,11 @@ export function CanvasSurface({ openPhoto, photoPicture, bounds, editor, touch, 
     crop,
     scene,
     progress,
-    liveStrokes: live.strokes,
+    liveStrokes: remoteStrokes.strokes,
     touch,
   });
 
-  const swipeOffset = useDerivedValue(() => touch.get().swipeOffset * SWIPE_RESISTANCE);
+  const swipeOffset = useDerivedValue(() => touch.get().swipeOffset * SWIPE_OFFSET_SCALE);
   const swipeStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: swipeOffset.get() === 0 ? withTiming(0, { duration: 160 }) : swipeOffset.get() }],
   }));
@@ -81,9 +86,9 @@ export function CanvasSurface({ openPhoto, photoPicture, bounds, editor, touch, 
         </View>
       </GestureDetector>
       {people
-        .filter(({ id }) => live.authorIds.includes(id))
+        .filter(({ id }) => remoteStrokes.authorIds.includes(id))
         .map((person) => (
-          <PenTipLabel key={person.id} person={person} strokes={live.strokes} layout={layout} touch={touch} />
+          <PenTipLabel key={person.id} person={person} strokes={remoteStrokes.strokes} layout={layout} touch={touch} />
         ))}
       <DeleteTarget touch={touch} />
       {zoom.scale > 1 && (

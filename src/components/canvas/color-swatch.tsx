@@ -4,7 +4,7 @@ import Svg, { Circle } from "react-native-svg";
 
 import { Icon } from "@/components/ui/icon";
 import { PressableScale, type PressableScaleProps } from "@/components/ui/pressable-scale";
-import { openPremium } from "@/hooks/canvas/open-premium";
+import { openPremium } from "@/hooks/open-premium";
 import { mergeClassNames } from "@/utils/class-names";
 import type { PenColor } from "@/utils/pen";
 

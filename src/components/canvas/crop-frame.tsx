@@ -15,21 +15,21 @@ interface CropFrameProps {
 /** The cell's square over the photo, with the rest dimmed. A drag anywhere moves it along the long edge. */
 export function CropFrame({ size, offset, onStep }: CropFrameProps) {
   const isWide = size.width > size.height;
-  const side = Math.min(size.width, size.height);
-  const travel = Math.abs(size.width - size.height);
+  const sideLength = Math.min(size.width, size.height);
+  const maxDistance = Math.abs(size.width - size.height);
   const gesture = usePanGesture({
     testID: "crop",
     minDistance: 0,
     onUpdate({ changeX, changeY }) {
       "worklet";
-      offset.set(clampValue(offset.get() + (isWide ? changeX : changeY) / Math.max(travel, 1), 0, 1));
+      offset.set(clampValue(offset.get() + (isWide ? changeX : changeY) / Math.max(maxDistance, 1), 0, 1));
     },
   });
   const frameStyle = useAnimatedStyle(() => {
-    const distance = (offset.get() - 1) * travel;
+    const distance = (offset.get() - 1) * maxDistance;
     return { transform: [{ translateX: isWide ? distance : 0 }, { translateY: isWide ? 0 : distance }] };
   });
-  const shadeSize = isWide ? { width: travel, height: side } : { width: side, height: travel };
+  const shadeSize = isWide ? { width: maxDistance, height: sideLength } : { width: sideLength, height: maxDistance };
 
   return (
     <GestureDetector gesture={gesture}>
@@ -46,7 +46,7 @@ export function CropFrame({ size, offset, onStep }: CropFrameProps) {
           style={[{ flexDirection: isWide ? "row" : "column" }, frameStyle]}
         >
           <View className="bg-black/65" style={shadeSize} />
-          <View className="border-2 border-foreground" style={{ width: side, height: side }} />
+          <View className="border-2 border-foreground" style={{ width: sideLength, height: sideLength }} />
           <View className="bg-black/65" style={shadeSize} />
         </Animated.View>
       </View>

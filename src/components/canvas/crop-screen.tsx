@@ -4,10 +4,8 @@ import { useSharedValue } from "react-native-reanimated";
 
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
-import { ErrorState } from "@/components/ui/empty-state";
 import { NavigationBar } from "@/components/ui/navigation-bar";
 import { Screen } from "@/components/ui/screen";
-import { Skeleton } from "@/components/ui/skeleton";
 import type { OpenPhoto } from "@/hooks/canvas/use-canvas-editor";
 import { usePhotoPicture } from "@/hooks/canvas/use-photo-picture";
 import { navigateBack } from "@/hooks/navigate-back";
@@ -16,13 +14,13 @@ import { useAction } from "@/hooks/use-action";
 import { useElementSize } from "@/hooks/use-element-size";
 import { drawDoodles } from "@/rendering/doodles/draw-doodles";
 import type { RenderResources } from "@/rendering/resources";
-import { getErrorMessage } from "@/services/api/error-messages";
 import type { DoodleView } from "@/services/sync/types";
 import { clampValue, getSpaceSize } from "@/utils/doodle-geometry";
 import { fitSize, type Size } from "@/utils/grid-layout";
 
 import { CropFrame } from "./crop-frame";
-import { PhotoGate } from "./photo-gate";
+import { PhotoLoader } from "./photo-loader";
+import { PhotoPlaceholder } from "./photo-placeholder";
 
 const OFFSET_STEP = 0.25;
 
@@ -66,8 +64,7 @@ function CropEditor({ openPhoto: { photo, items }, resources }: { openPhoto: Ope
     <Screen>
       <NavigationBar title="Move the crop" dismissIcon="close" />
       <View className="mx-4 flex-1 items-center justify-center" testID="photo-area" onLayout={onLayout}>
-        {error && <ErrorState title="Couldn't load this photo" message={getErrorMessage(error)} onRetry={retry} />}
-        {size && !picture && !error && <Skeleton style={size} />}
+        {size && !picture && <PhotoPlaceholder size={size} error={error} onRetry={retry} />}
         {size && picture && (
           <View className="overflow-hidden" style={size}>
             <DoodledPhoto photoPicture={picture} items={items} size={size} resources={resources} />
@@ -77,7 +74,7 @@ function CropEditor({ openPhoto: { photo, items }, resources }: { openPhoto: Ope
       </View>
       <View className="gap-3 px-4 pt-4">
         <AppText variant="detail" className="text-center text-secondary">
-          Drag the square to choose what the grid shows.
+          Drag to choose what the grid shows.
         </AppText>
         <View className="flex-row gap-2">
           <Button label={backwardLabel} variant="secondary" className="flex-1" onPress={() => stepOffset(-1)} />
@@ -91,8 +88,8 @@ function CropEditor({ openPhoto: { photo, items }, resources }: { openPhoto: Ope
 
 export function CropScreen({ photoId }: { photoId: string }) {
   return (
-    <PhotoGate photoId={photoId}>
+    <PhotoLoader photoId={photoId}>
       {(openPhoto, resources) => <CropEditor openPhoto={openPhoto} resources={resources} />}
-    </PhotoGate>
+    </PhotoLoader>
   );
 }

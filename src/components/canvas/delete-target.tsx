@@ -14,12 +14,12 @@ export function DeleteTarget({ touch }: { touch: SharedValue<TouchState> }) {
     if (mode !== "drag" || !hasMoved || pointers.length > 1) {
       return "hidden";
     }
-    return drag?.isOverDeleteTarget ? "armed" : "visible";
+    return drag?.isOverDeleteTarget ? "hovered" : "visible";
   });
   const animatedStyle = useAnimatedStyle(() => ({
     opacity: withTiming(appearance.get() === "hidden" ? 0 : 1, TIMING),
-    backgroundColor: withTiming(appearance.get() === "armed" ? colors.destructive : `${colors.background}A6`, TIMING),
-    transform: [{ scale: withTiming(appearance.get() === "armed" ? 1.2 : 1, TIMING) }],
+    backgroundColor: withTiming(appearance.get() === "hovered" ? colors.destructive : `${colors.background}A6`, TIMING),
+    transform: [{ scale: withTiming(appearance.get() === "hovered" ? 1.2 : 1, TIMING) }],
   }));
 
   return (

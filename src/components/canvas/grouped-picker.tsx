@@ -3,6 +3,7 @@ import { FlatList } from "react-native";
 
 import { ChipGroup } from "@/components/ui/chip-group";
 import { PressableScale } from "@/components/ui/pressable-scale";
+import { useBottomPadding } from "@/components/ui/screen";
 
 import { PickerPanel } from "./picker-panel";
 
@@ -19,6 +20,7 @@ interface GroupedPickerProps<Option> {
 export function GroupedPicker<Option extends { name: string }>(props: GroupedPickerProps<Option>) {
   const { title, groups, columnCount, rowHeight, renderOption, onPick, onClose } = props;
   const [groupName, setGroupName] = useState(groups[0]?.name ?? "");
+  const paddingBottom = useBottomPadding();
   return (
     <PickerPanel title={title} onClose={onClose}>
       <ChipGroup
@@ -34,8 +36,9 @@ export function GroupedPicker<Option extends { name: string }>(props: GroupedPic
         numColumns={columnCount}
         initialNumToRender={6}
         windowSize={5}
-        className="h-66 shrink grow-0"
+        className="h-76 shrink grow-0"
         contentContainerClassName="px-3"
+        contentContainerStyle={{ paddingBottom }}
         renderItem={({ item: option }) => (
           <PressableScale
             aria-label={option.name}

@@ -1,5 +1,6 @@
 import { View } from "react-native";
 
+import { useBottomPadding } from "@/components/ui/screen";
 import { PREMIUM_COLORS } from "@/utils/pen";
 
 import { ColorSwatch } from "./color-swatch";
@@ -14,9 +15,10 @@ export function PalettePicker({
   onPick: (color: string) => void;
   onClose: () => void;
 }) {
+  const paddingBottom = useBottomPadding();
   return (
     <PickerPanel title="Colours" onClose={onClose}>
-      <View role="radiogroup" aria-label="Colour" className="flex-row flex-wrap gap-y-2 px-3 pb-2">
+      <View role="radiogroup" aria-label="Colour" className="flex-row flex-wrap gap-y-2 px-3" style={{ paddingBottom }}>
         {PREMIUM_COLORS.map((option) => (
           <View key={option.value} className="w-[16.66%] items-center">
             <ColorSwatch color={option} value={color} onChange={onPick} />

@@ -3,23 +3,22 @@ import { View } from "react-native";
 import Animated, { useAnimatedStyle, useDerivedValue, useSharedValue, withTiming } from "react-native-reanimated";
 
 import { SyncBanner } from "@/components/sync/sync-banner";
-import { ErrorState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/screen";
-import { Skeleton } from "@/components/ui/skeleton";
 import { type CanvasTool, type OpenPhoto, useCanvasEditor } from "@/hooks/canvas/use-canvas-editor";
 import { usePhotoPicture } from "@/hooks/canvas/use-photo-picture";
+import { useTextDraftStorage } from "@/hooks/canvas/use-text-draft";
 import { useElementSize } from "@/hooks/use-element-size";
 import { DoodleBounds } from "@/rendering/doodles/bounds";
 import type { RenderResources } from "@/rendering/resources";
-import { getErrorMessage } from "@/services/api/error-messages";
 import { INITIAL_TOUCH_STATE, isEditingByTouch } from "@/utils/canvas/touch-state";
 import { getCanvasLayout } from "@/utils/canvas/view";
 import { getSpaceSize } from "@/utils/doodle-geometry";
 
 import { CanvasControls } from "./canvas-controls";
 import { CanvasHeader } from "./canvas-header";
-import { CanvasOverlay, type Overlay } from "./canvas-overlay";
+import { CanvasOverlay, createEditTextOverlay, type Overlay } from "./canvas-overlay";
 import { CanvasSurface } from "./canvas-surface";
+import { PhotoPlaceholder } from "./photo-placeholder";
 
 interface PhotoEditorProps {
   openPhoto: OpenPhoto;
@@ -44,13 +43,18 @@ export function PhotoEditor({ openPhoto, resources, tool, onToolChange, onStepPh
     tool,
     bounds,
     layout,
-    onEditText: (itemId, data) => setOverlay({ type: "editText", itemId, data }),
+    onEditText: (itemId, data) => setOverlay(createEditTextOverlay(itemId, data)),
     onStepPhoto,
+  });
+  const draftStorage = useTextDraftStorage(photo.id, (draft) => {
+    if (!isReadOnly) {
+      setOverlay((current) => current ?? { type: "text", draft });
+    }
   });
 
   const touch = useSharedValue(INITIAL_TOUCH_STATE);
   const isEditing = useDerivedValue(() => isEditingByTouch(touch.get()));
-  const isTyping = overlay?.type === "text" || overlay?.type === "editText";
+  const isTyping = overlay?.type === "text";
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: withTiming(isTyping ? 0 : isEditing.get() ? FADED_OPACITY : 1, { duration: 180 }),
   }));
@@ -64,8 +68,7 @@ export function PhotoEditor({ openPhoto, resources, tool, onToolChange, onStepPh
             <CanvasHeader openPhoto={openPhoto} edits={editor.edits} />
           </Animated.View>
           <View className="flex-1 items-center justify-center overflow-hidden" testID="photo-area" onLayout={onLayout}>
-            {error && <ErrorState title="Couldn't load this photo" message={getErrorMessage(error)} onRetry={retry} />}
-            {size && !picture && !error && <Skeleton style={{ width: layout.fit.width, height: layout.fit.height }} />}
+            {size && !picture && <PhotoPlaceholder size={layout.fit} error={error} onRetry={retry} />}
             {size && picture && (
               <CanvasSurface
                 openPhoto={openPhoto}
@@ -76,9 +79,9 @@ export function PhotoEditor({ openPhoto, resources, tool, onToolChange, onStepPh
                 hasCropMarks={canCrop}
               />
             )}
-            {/* Above the photo, because a row of its own would move the photo under the finger when the signal drops. */}
+            {/* An overlay, because a row of its own would move the photo during a stroke when the connection drops. */}
             <Animated.View className="absolute inset-x-4 top-0" style={[{ pointerEvents: "box-none" }, fadeStyle]}>
-              {kind !== "draft" && <SyncBanner className="rounded-2xl bg-background" />}
+              {kind !== "draft" && <SyncBanner isCompact className="rounded-2xl bg-background" />}
             </Animated.View>
           </View>
           <Animated.View className="gap-1 pt-1" style={fadeStyle}>
@@ -94,7 +97,9 @@ export function PhotoEditor({ openPhoto, resources, tool, onToolChange, onStepPh
           </Animated.View>
         </Screen>
       </View>
-      {overlay && <CanvasOverlay overlay={overlay} editor={editor} onClose={() => setOverlay(null)} />}
+      {overlay && (
+        <CanvasOverlay overlay={overlay} editor={editor} draftStorage={draftStorage} onClose={() => setOverlay(null)} />
+      )}
     </View>
   );
 }

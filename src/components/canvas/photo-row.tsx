@@ -7,7 +7,8 @@ import type { OpenPhoto } from "@/hooks/canvas/use-canvas-editor";
 import type { Playback } from "@/hooks/canvas/use-playback";
 import { useSyncValue } from "@/hooks/use-account";
 
-import { ControlRow, RowText, Stepper } from "./stepper";
+import { ControlRow, RowText } from "./control-row";
+import { Stepper } from "./stepper";
 
 interface PhotoRowProps {
   openPhoto: OpenPhoto;

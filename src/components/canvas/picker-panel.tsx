@@ -5,11 +5,9 @@ import Animated, { FadeIn, FadeInDown } from "react-native-reanimated";
 
 import { AppText } from "@/components/ui/app-text";
 import { IconButton } from "@/components/ui/icon-button";
-import { useBottomPadding } from "@/components/ui/screen";
 
-/** A panel over the lower part of the canvas. It is not a route, because its choice goes to the canvas's own state. */
+/** A panel over the lower part of the canvas. Its content runs under the home indicator. */
 export function PickerPanel({ title, onClose, children }: PropsWithChildren<{ title: string; onClose: () => void }>) {
-  const paddingBottom = useBottomPadding();
   usePreventRemove(true, onClose);
   return (
     <Animated.View entering={FadeIn.duration(150)} className="absolute inset-0 justify-end bg-black/40">
@@ -21,7 +19,6 @@ export function PickerPanel({ title, onClose, children }: PropsWithChildren<{ ti
         aria-modal
         onAccessibilityEscape={onClose}
         className="max-h-[75%] gap-2 rounded-t-[28px] bg-card"
-        style={{ paddingBottom }}
       >
         <View className="flex-row items-center justify-between pt-3 pr-3 pl-5">
           <AppText variant="heading">{title}</AppText>

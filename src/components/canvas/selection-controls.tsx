@@ -10,7 +10,8 @@ import { applyTransformStep, type TransformStep } from "@/utils/canvas/item-tran
 import type { DoodleDataOf } from "@/utils/doodle-geometry";
 import type { IconName } from "@/utils/icons";
 
-import { ControlRow, RowText, Stepper } from "./stepper";
+import { ControlRow, RowText } from "./control-row";
+import { Stepper } from "./stepper";
 
 const STEP_BUTTONS: { icon: IconName; label: string; step: TransformStep }[] = [
   { icon: "rotateLeft", label: "Rotate left", step: { rotation: -Math.PI / 12 } },
@@ -73,16 +74,10 @@ export function SelectionControls({
         <ControlRow className="justify-evenly gap-0 px-1">
           <IconButton icon="delete" label="Delete" className="bg-destructive/30" onPress={deleteItem} />
           {data.type === "text" && (
-            <IconButton icon="edit" label="Edit text" className="bg-transparent" onPress={() => onEditText(id, data)} />
+            <IconButton icon="edit" label="Edit text" variant="plain" onPress={() => onEditText(id, data)} />
           )}
           {STEP_BUTTONS.map(({ icon, label, step }) => (
-            <IconButton
-              key={label}
-              icon={icon}
-              label={label}
-              className="bg-transparent"
-              onPress={() => applyStep(step)}
-            />
+            <IconButton key={label} icon={icon} label={label} variant="plain" onPress={() => applyStep(step)} />
           ))}
           <IconButton icon="check" label="Done" variant="primary" onPress={deselectItem} />
         </ControlRow>

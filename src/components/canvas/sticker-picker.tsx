@@ -1,10 +1,10 @@
 import Svg, { Path, Text } from "react-native-svg";
 
+import { FONT_FAMILIES } from "@/components/ui/font-families";
 import { WHITE_INK } from "@/utils/pen";
 import type { Sticker } from "@/utils/sticker-types";
 import { STICKER_BORDER_WIDTH, STICKER_PACKS } from "@/utils/stickers";
 
-import { FONT_FAMILIES } from "./font-families";
 import { GroupedPicker } from "./grouped-picker";
 
 /** Moves the baseline down, as a share of the font size, so that lower-case letters look centred. */

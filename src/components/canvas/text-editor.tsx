@@ -5,8 +5,10 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
+import { FONT_FAMILIES } from "@/components/ui/font-families";
 import { NavigationBar } from "@/components/ui/navigation-bar";
 import { useBottomPadding } from "@/components/ui/screen";
+import type { TextDraft } from "@/hooks/canvas/use-text-draft";
 import { useServices } from "@/hooks/use-services";
 import { TEXT_FONT_SIZES, TEXT_LINE_HEIGHT, TEXT_WRAP_WIDTH } from "@/rendering/doodles/create-artwork";
 import { countRemainingCharacters } from "@/utils/canvas/doodle-rules";
@@ -15,13 +17,13 @@ import type { DoodleDataOf } from "@/utils/doodle-geometry";
 import { getContrastingInk } from "@/utils/pen";
 import { formatCount } from "@/utils/text";
 
-import { FONT_FAMILIES } from "./font-families";
 import { TextStyleControls } from "./text-style-controls";
 
 type TextData = DoodleDataOf<"text">;
 
 interface TextEditorProps {
-  initialData: TextData;
+  draft: TextDraft;
+  onChange: (data: TextData) => void;
   /** `data` is null when the text is blank. */
   onSave: (data: TextData | null) => void;
   onClose: () => void;
@@ -32,15 +34,21 @@ const COUNTER_THRESHOLD = 40;
 const LONG_TEXT_LENGTH = 48;
 const LONG_TEXT_SCALE = 0.65;
 
-/** Every way out saves the text or asks before discarding it. Text over the limit is shown in full, never cut. */
-export function TextEditor({ initialData, onSave, onClose }: TextEditorProps) {
+/** Closing the editor saves the text or asks before discarding it. Text over the limit is never truncated. */
+export function TextEditor({ draft: { initialData, changedData }, onChange, onSave, onClose }: TextEditorProps) {
   const { feedback } = useServices();
   const { top } = useSafeAreaInsets();
   const bottomPadding = useBottomPadding();
-  const [data, setData] = useState(initialData);
+  const [data, setData] = useState(changedData ?? initialData);
   const text = data.text.replaceAll("\0", "").trim();
   const remainingCount = countRemainingCharacters(text);
   const isTooLong = remainingCount < 0;
+
+  function changeData(changes: Partial<TextData>): void {
+    const nextData = { ...data, ...changes };
+    setData(nextData);
+    onChange(nextData);
+  }
 
   async function discardText(): Promise<void> {
     const confirmation = {
@@ -98,7 +106,7 @@ export function TextEditor({ initialData, onSave, onClose }: TextEditorProps) {
                 variant="caption"
                 role={isTooLong ? "alert" : undefined}
                 maxFontSizeMultiplier={1.2}
-                className={isTooLong ? "text-center font-semibold text-destructive" : "text-secondary"}
+                className={isTooLong ? "max-w-28 text-center font-semibold text-destructive" : "text-secondary"}
               >
                 {isTooLong ? `${formatCount(-remainingCount, "character")} too many` : `${remainingCount} left`}
               </AppText>
@@ -132,13 +140,13 @@ export function TextEditor({ initialData, onSave, onClose }: TextEditorProps) {
               selectionColor={colors.primary}
               textAlignVertical="top"
               value={data.text}
-              onChangeText={(nextText) => setData((current) => ({ ...current, text: nextText }))}
+              onChangeText={(nextText) => changeData({ text: nextText })}
               className="absolute inset-0 px-3.5 py-1"
               style={[fontStyle, { color: textColor }]}
             />
           </View>
         </View>
-        <TextStyleControls data={data} onChange={(changes) => setData((current) => ({ ...current, ...changes }))} />
+        <TextStyleControls data={data} onChange={changeData} />
       </View>
     </KeyboardAvoidingView>
   );

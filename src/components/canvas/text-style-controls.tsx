@@ -1,6 +1,7 @@
 import { ScrollView, View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
+import { FONT_FAMILIES } from "@/components/ui/font-families";
 import { IconButton } from "@/components/ui/icon-button";
 import { PressableScale } from "@/components/ui/pressable-scale";
 import { useCurrentUser } from "@/hooks/use-account";
@@ -10,7 +11,6 @@ import type { DoodleDataOf } from "@/utils/doodle-geometry";
 import { FREE_COLORS, PREMIUM_COLORS } from "@/utils/pen";
 
 import { ColorSwatch, PaletteSwatch } from "./color-swatch";
-import { FONT_FAMILIES } from "./font-families";
 
 type TextData = DoodleDataOf<"text">;
 

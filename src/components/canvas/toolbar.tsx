@@ -3,8 +3,8 @@ import { View } from "react-native";
 import { AppText } from "@/components/ui/app-text";
 import { Icon } from "@/components/ui/icon";
 import { PressableScale } from "@/components/ui/pressable-scale";
-import { openPremium } from "@/hooks/canvas/open-premium";
 import type { CanvasTool } from "@/hooks/canvas/use-canvas-editor";
+import { openPremium } from "@/hooks/open-premium";
 import { useCurrentUser } from "@/hooks/use-account";
 import type { LockedFeature } from "@/utils/canvas/doodle-rules";
 import { mergeClassNames } from "@/utils/class-names";
@@ -30,7 +30,11 @@ interface ToolbarProps {
 export function Toolbar({ tool, hasAiResult, onAction }: ToolbarProps) {
   const { isPremium } = useCurrentUser();
   return (
-    <View role="toolbar" aria-label="Tools" className="mx-3 flex-row rounded-full border border-border bg-card p-1">
+    <View
+      role="toolbar"
+      aria-label="Tools"
+      className="mx-3 mt-1 flex-row rounded-full border border-border bg-card p-1"
+    >
       {BUTTONS.map(({ action, label, icon, feature }) => {
         const isActive = action === tool;
         const lockedFeature = isPremium ? undefined : feature;

@@ -18,7 +18,7 @@ import { createAlbumKeepsake, FORMAT_LABELS } from "@/services/exports/keepsake"
 import type { ItemsByPhotoId } from "@/services/sync/state";
 import type { AlbumView } from "@/services/sync/types";
 
-import { PhotoPicker, ThemePicker } from "./format-options";
+import { ExportPhotoPicker, ThemePicker } from "./format-options";
 import { KeepsakePreview } from "./keepsake-preview";
 import { OutputButtons } from "./output-buttons";
 import { ResolutionPicker } from "./resolution-picker";
@@ -60,7 +60,7 @@ export function ExportEditor({ album, itemsByPhotoId }: { album: AlbumView; item
       <OfflineNotice album={album} />
       <KeepsakePreview keepsake={keepsake} />
       {format === "photo" && linkedPhotoId === photoId && <DoodleLinkBanner photoId={photoId} />}
-      {format === "photo" && <PhotoPicker photos={album.photos} value={photoId} onChange={setSelectedPhotoId} />}
+      {format === "photo" && <ExportPhotoPicker photos={album.photos} value={photoId} onChange={setSelectedPhotoId} />}
       {format === "scrapbook" && <ThemePicker value={themeName} onChange={setThemeName} />}
       <SegmentedControl label="Format" options={FORMAT_OPTIONS} value={format} onChange={setFormat} />
       <ResolutionPicker value={resolution} isPremium={isPremium} onChange={setSelectedResolution} />

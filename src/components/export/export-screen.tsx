@@ -1,8 +1,9 @@
 import { router } from "expo-router";
 import { View } from "react-native";
 
+import { MissingAlbumState } from "@/components/albums/missing-album-state";
 import { Button } from "@/components/ui/button";
-import { EmptyState, ErrorState } from "@/components/ui/empty-state";
+import { EmptyState } from "@/components/ui/empty-state";
 import { IconButton } from "@/components/ui/icon-button";
 import { NavigationBar } from "@/components/ui/navigation-bar";
 import { Screen } from "@/components/ui/screen";
@@ -31,25 +32,12 @@ export function ExportScreen({ albumId }: { albumId: string }) {
 function ExportContent({ albumId }: { albumId: string }) {
   const { album, status, retry } = useAlbum(albumId);
   const { itemsByPhotoId, isLoaded } = useAlbumDoodles(albumId);
-  if (status === "error") {
-    return (
-      <ErrorState title="Couldn't load the album" message="Check your connection and try again." onRetry={retry} />
-    );
-  }
-  if (status === "unavailable") {
-    return (
-      <EmptyState
-        icon="photosOff"
-        title="This album isn't available"
-        message="It was deleted, or you're no longer in it."
-      >
-        <Button label="Go to Albums" onPress={() => router.dismissTo("/")} />
-      </EmptyState>
-    );
+  if (status === "error" || status === "unavailable") {
+    return <MissingAlbumState status={status} onRetry={retry} />;
   }
   if (!album || !isLoaded) {
     return (
-      <View className="flex-1 gap-2.5 px-4">
+      <View accessible aria-busy aria-label="Loading export" className="flex-1 gap-2.5 px-4">
         <Skeleton className="flex-1" />
         <Skeleton className="h-11" />
         <Skeleton className="h-11" />
@@ -63,7 +51,7 @@ function ExportContent({ albumId }: { albumId: string }) {
       <EmptyState
         icon="albums"
         title={`${missingPhotoCount} more to fill the grid`}
-        message="An album can be exported once every cell has a photo."
+        message="You can export once every square has a photo."
       >
         <Button label="Back to the album" onPress={navigateBack} />
       </EmptyState>

@@ -73,7 +73,7 @@ export function ThemePicker({ value, onChange }: { value: PaperThemeName; onChan
   );
 }
 
-export function PhotoPicker({
+export function ExportPhotoPicker({
   photos,
   value,
   onChange,

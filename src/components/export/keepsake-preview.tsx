@@ -1,18 +1,29 @@
 import { ActivityIndicator, View } from "react-native";
 
+import { Banner } from "@/components/ui/banner";
 import { ErrorState } from "@/components/ui/empty-state";
+import { FittedImage } from "@/components/ui/fitted-image";
 import { useKeepsakePreview } from "@/hooks/use-exports";
 import { getErrorMessage } from "@/services/api/error-messages";
 import { FORMAT_LABELS, type Keepsake } from "@/services/exports/keepsake";
 import { colors } from "@/utils/colors";
 
-import { FittedImage } from "./fitted-image";
-
-export function KeepsakePreview({ keepsake }: { keepsake: Keepsake }) {
+/** With `isCompact`, a failure is a banner, which fits a sheet. */
+export function KeepsakePreview({ keepsake, isCompact }: { keepsake: Keepsake; isCompact?: boolean }) {
   const { data: preview, error, isPlaceholderData, refetch } = useKeepsakePreview(keepsake);
   if (error && !preview) {
-    return (
-      <ErrorState title="Couldn't load the photos" message={getErrorMessage(error)} onRetry={() => void refetch()} />
+    const reloadPreview = () => void refetch();
+    return isCompact ? (
+      <View className="flex-1 justify-center">
+        <Banner
+          icon="error"
+          color="warning"
+          message="Couldn't load the photo."
+          action={{ label: "Retry", onPress: reloadPreview }}
+        />
+      </View>
+    ) : (
+      <ErrorState title="Couldn't load the photos" message={getErrorMessage(error)} onRetry={reloadPreview} />
     );
   }
   return (

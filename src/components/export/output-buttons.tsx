@@ -11,7 +11,7 @@ interface OutputButtonsProps {
   onPress: (target: OutputTarget) => void;
 }
 
-/** Save and Share, which give way to the progress and Cancel while the image is being made. */
+/** Save and Share. The progress and Cancel replace them while the image renders. */
 export function OutputButtons({ output: { progress, cancelOutput }, disabled, onPress }: OutputButtonsProps) {
   if (progress !== null) {
     return (

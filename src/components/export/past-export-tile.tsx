@@ -13,8 +13,12 @@ import { EXPORT_LONG_EDGES } from "@/services/exports/export-files";
 import { FORMAT_LABELS } from "@/services/exports/keepsake";
 import { mergeClassNames } from "@/utils/class-names";
 
-export function formatExportDetails({ createdAt, resolution }: PastExport): string {
-  return `${dayjs(createdAt).format("MMM D, YYYY")} · ${EXPORT_LONG_EDGES[resolution]} px`;
+function formatExportDate({ createdAt }: PastExport): string {
+  return dayjs(createdAt).format("MMM D, YYYY");
+}
+
+export function formatExportDetails(pastExport: PastExport): string {
+  return `${formatExportDate(pastExport)} · ${EXPORT_LONG_EDGES[pastExport.resolution]} px`;
 }
 
 export function PastExportTile({ albumId, pastExport }: { albumId: string; pastExport: PastExport }) {
@@ -45,7 +49,7 @@ export function PastExportTile({ albumId, pastExport }: { albumId: string; pastE
           {FORMAT_LABELS[format]}
         </AppText>
         <AppText variant="caption" className={mergeClassNames(isUploaded ? "text-muted" : "text-warning")}>
-          {details}
+          {isUploaded ? formatExportDate(pastExport) : details}
         </AppText>
       </View>
     </PressableScale>

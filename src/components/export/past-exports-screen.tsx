@@ -49,11 +49,7 @@ function PastExportList({ albumId }: { albumId: string }) {
     );
   }
   return (
-    <EmptyState
-      icon="photos"
-      title="No exports yet"
-      message="Whatever anyone saves or shares from this album's full grid is kept here."
-    >
+    <EmptyState icon="photos" title="No exports yet" message="Everything saved or shared from this album is kept here.">
       <Button label="Go back" variant="secondary" onPress={navigateBack} />
     </EmptyState>
   );

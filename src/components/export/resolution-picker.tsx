@@ -1,15 +1,13 @@
-import { router } from "expo-router";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
 import { Icon } from "@/components/ui/icon";
 import { PressableScale } from "@/components/ui/pressable-scale";
+import { useIsNarrowScreen } from "@/components/ui/screen-size";
 import { SegmentedControl } from "@/components/ui/segmented-control";
+import { openPremium } from "@/hooks/open-premium";
 import type { ExportResolution } from "@/services/api/types";
 import { EXPORT_LONG_EDGES } from "@/services/exports/export-files";
-
-/** The screen width, at the default text size, below which the pixel sizes do not fit beside the names. */
-const MIN_DETAILED_WIDTH = 340;
 
 interface ResolutionPickerProps {
   value: ExportResolution;
@@ -18,10 +16,10 @@ interface ResolutionPickerProps {
 }
 
 export function ResolutionPicker({ value, isPremium, onChange }: ResolutionPickerProps) {
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrowScreen = useIsNarrowScreen();
   const createOption = (resolution: ExportResolution, name: string) => ({
     value: resolution,
-    label: width / fontScale < MIN_DETAILED_WIDTH ? name : `${name} · ${EXPORT_LONG_EDGES[resolution]} px`,
+    label: isNarrowScreen ? name : `${name} · ${EXPORT_LONG_EDGES[resolution]} px`,
   });
   const standard = createOption("standard", "Standard");
   const high = createOption("high", "High");
@@ -37,7 +35,7 @@ export function ResolutionPicker({ value, isPremium, onChange }: ResolutionPicke
       <PressableScale
         aria-label={`${high.label}, needs Premium`}
         className="min-h-11 flex-row items-center gap-1"
-        onPress={() => router.push("/premium?feature=export")}
+        onPress={() => openPremium("export")}
       >
         <Icon name="lock" size={14} color="premium" />
         <AppText variant="detail" maxFontSizeMultiplier={1.3} className="font-semibold text-premium">

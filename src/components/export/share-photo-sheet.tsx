@@ -1,11 +1,11 @@
-import { router } from "expo-router";
 import { ActivityIndicator, useWindowDimensions, View } from "react-native";
 
-import { Button } from "@/components/ui/button";
+import { AlbumsButton } from "@/components/navigation/albums-button";
 import { Icon } from "@/components/ui/icon";
 import { ListGroup, ListRow } from "@/components/ui/list-group";
 import { Sheet } from "@/components/ui/sheet";
 import { Skeleton } from "@/components/ui/skeleton";
+import { openPremium } from "@/hooks/open-premium";
 import { useAccount, useCurrentUser } from "@/hooks/use-account";
 import { useRevokeDoodleLink, useShareDoodleLink } from "@/hooks/use-doodle-link";
 import { type ImageOutput, type OutputTarget, useImageOutput } from "@/hooks/use-image-output";
@@ -25,12 +25,7 @@ const PREVIEW_SCREEN_FRACTION = 0.24;
 export function SharePhotoSheet({ photoId }: { photoId: string }) {
   const { photo, items, areItemsLoaded, kind, album } = usePhoto(photoId);
   if (!photo) {
-    return (
-      <Sheet
-        title="This photo isn't available"
-        footer={<Button label="Go to Albums" onPress={() => router.dismissTo("/")} />}
-      />
-    );
+    return <Sheet title="This photo isn't available" footer={<AlbumsButton />} />;
   }
   // The options stay mounted while the doodles load, because keeping a draft reloads them in the middle of a share.
   return (
@@ -76,14 +71,14 @@ function SharePhotoOptions({ photo, isLoaded, kind, ownerId }: SharePhotoOptions
       footer={<OutputButtons output={output} disabled={!isLoaded} onPress={startOutput} />}
     >
       <View style={{ height: previewHeight }}>
-        {isLoaded ? <KeepsakePreview keepsake={keepsake} /> : <Skeleton className="flex-1 bg-raised" />}
+        {isLoaded ? <KeepsakePreview keepsake={keepsake} isCompact /> : <Skeleton className="flex-1 bg-raised" />}
       </View>
       {kind !== "shared" && (
         <ListGroup isRaised>
           <ListRow
             icon="link"
             title="Send a doodle link"
-            subtitle="Friends can draw on this photo only."
+            subtitle="Friends draw on just this photo."
             trailing={shareLink.isPending && <ActivityIndicator aria-label="Making the link" color={colors.muted} />}
             disabled={shareLink.isPending}
             onPress={() => shareLink.mutate()}
@@ -113,7 +108,7 @@ function FullResolutionRow({ photo, isLoaded, output }: { photo: ScenePhoto; isL
 
   function saveFullResolution(): void {
     if (!isPremium) {
-      router.replace("/premium?feature=export");
+      openPremium("export", "replace");
     } else if (original) {
       output.outputImage("save", (controls) =>
         createFullResolutionFile({ services, account }, photo, original, controls),
@@ -127,7 +122,7 @@ function FullResolutionRow({ photo, isLoaded, output }: { photo: ScenePhoto; isL
       iconColor="premium"
       title="Save in full resolution"
       subtitle={original ? planNote : "The original isn't available."}
-      trailing={!isPremium && <Icon name="lock" size={18} color="premium" />}
+      trailing={!isPremium && original && <Icon name="lock" size={18} color="premium" />}
       disabled={!original || !isLoaded || output.progress !== null}
       onPress={saveFullResolution}
     />

@@ -14,23 +14,23 @@ import { CodeScanner } from "./code-scanner";
 
 export function JoinScreen() {
   const { sharing } = useServices();
-  const join = useJoin();
+  const joinRequest = useJoin();
   const [text, setText] = useState("");
   const lastScannedText = useRef<string | null>(null);
   const pasteText = useAction(async () => setText(await sharing.readClipboard()));
 
   function handleCodeScanned(scannedText: string) {
     // The scanner reports a code on every frame, and each refused code counts towards the server's hourly limit.
-    if (scannedText !== lastScannedText.current && !join.isPending) {
+    if (scannedText !== lastScannedText.current && !joinRequest.isPending) {
       lastScannedText.current = scannedText;
       setText(scannedText);
-      join.mutate(scannedText);
+      joinRequest.mutate(scannedText);
     }
   }
 
   function handleSubmit() {
     if (text.trim()) {
-      join.mutate(text);
+      joinRequest.mutate(text);
     }
   }
 
@@ -49,10 +49,10 @@ export function JoinScreen() {
             value={text}
             onChangeText={setText}
             onSubmitEditing={handleSubmit}
-            error={join.isError && join.variables === text ? getErrorMessage(join.error) : null}
+            error={joinRequest.isError && joinRequest.variables === text ? getErrorMessage(joinRequest.error) : null}
             accessory={<Button label="Paste" variant="link" isCompact onPress={() => pasteText.mutate()} />}
           />
-          <Button label="Join" disabled={!text.trim()} isLoading={join.isPending} onPress={handleSubmit} />
+          <Button label="Join" disabled={!text.trim()} isLoading={joinRequest.isPending} onPress={handleSubmit} />
         </View>
       </KeyboardAvoidingView>
     </Screen>

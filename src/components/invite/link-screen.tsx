@@ -1,8 +1,7 @@
-import { router } from "expo-router";
 import { useEffect } from "react";
 import { ActivityIndicator } from "react-native";
 
-import { Button } from "@/components/ui/button";
+import { AlbumsButton } from "@/components/navigation/albums-button";
 import { EmptyState, ErrorState } from "@/components/ui/empty-state";
 import { NavigationBar } from "@/components/ui/navigation-bar";
 import { Screen } from "@/components/ui/screen";
@@ -13,9 +12,9 @@ import { colors } from "@/utils/colors";
 
 /** Opens the invite or doodle link with which the app was opened. */
 export function LinkScreen({ link }: { link: string }) {
-  const { mutate: join, error } = useJoin();
+  const { mutate: openLink, error } = useJoin();
 
-  useEffect(() => join(link), [join, link]);
+  useEffect(() => openLink(link), [openLink, link]);
 
   return (
     <Screen>
@@ -26,11 +25,11 @@ export function LinkScreen({ link }: { link: string }) {
         </EmptyState>
       )}
       {error && !isRefusal(error) && (
-        <ErrorState title="Couldn't open this link" message={getErrorMessage(error)} onRetry={() => join(link)} />
+        <ErrorState title="Couldn't open this link" message={getErrorMessage(error)} onRetry={() => openLink(link)} />
       )}
       {error && isRefusal(error) && (
         <EmptyState icon="linkOff" title={getErrorMessage(error)} message="Ask your friend for a new one.">
-          <Button label="Go to Albums" onPress={() => router.dismissTo("/")} />
+          <AlbumsButton />
         </EmptyState>
       )}
     </Screen>

@@ -61,14 +61,14 @@ function MemberRow({ album, member }: { album: AlbumView; member: Member }) {
               <IconButton
                 icon="removeMember"
                 label={`Remove ${member.displayName}`}
-                variant="raised"
+                variant="quiet"
                 onPress={() => removeMember.mutate(member)}
               />
             )}
             <IconButton
               icon="report"
               label={`Report or block ${member.displayName}`}
-              variant="raised"
+              variant="quiet"
               onPress={() => router.replace({ pathname: "/report", params: { albumId: album.id, userId: member.id } })}
             />
           </View>

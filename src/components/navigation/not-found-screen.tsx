@@ -1,8 +1,7 @@
-import { router } from "expo-router";
-
-import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/screen";
+
+import { AlbumsButton } from "./albums-button";
 
 export function NotFoundScreen() {
   return (
@@ -12,7 +11,7 @@ export function NotFoundScreen() {
         title="This link leads nowhere"
         message="It may be incomplete. Ask your friend to send it again."
       >
-        <Button label="Go to Albums" onPress={() => router.dismissTo("/")} />
+        <AlbumsButton />
       </EmptyState>
     </Screen>
   );

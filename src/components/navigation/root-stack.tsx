@@ -1,10 +1,9 @@
-import { Caveat_700Bold } from "@expo-google-fonts/caveat/700Bold";
-import { Fraunces_700Bold } from "@expo-google-fonts/fraunces/700Bold";
 import { useFonts } from "expo-font";
 import { DarkTheme, Stack, ThemeProvider } from "expo-router";
 import { hideAsync } from "expo-splash-screen";
 import { useEffect } from "react";
 
+import { FONT_SOURCES } from "@/components/ui/font-families";
 import { useSession } from "@/hooks/use-session";
 import { colors } from "@/utils/colors";
 
@@ -15,7 +14,7 @@ const THEME = {
 
 export function RootStack() {
   const { status } = useSession();
-  const [areFontsLoaded, fontError] = useFonts({ Fraunces: Fraunces_700Bold, Caveat: Caveat_700Bold });
+  const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
   const isReady = status !== "loading" && (areFontsLoaded || fontError !== null);
 
   useEffect(() => {

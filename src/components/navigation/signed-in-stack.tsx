@@ -1,4 +1,4 @@
-import { type NativeStackNavigationOptions, Stack } from "expo-router";
+import { type NativeStackNavigationOptions, Stack, useSegments } from "expo-router";
 import { useEffect } from "react";
 
 import { UndoBanner } from "@/components/ui/undo-banner";
@@ -17,6 +17,7 @@ export function SignedInStack() {
     "(sheets)": sheetOptions,
     "(fullscreen)": FULLSCREEN_OPTIONS,
   };
+  const isModalOpen = useSegments().some((segment) => segment in optionsByGroup);
 
   useEffect(() => setPendingLink(null), []);
 
@@ -25,7 +26,7 @@ export function SignedInStack() {
       <Stack
         screenOptions={({ route }) => ({ headerShown: false, ...optionsByGroup[route.name.split("/")[0] ?? ""] })}
       />
-      <UndoBanner />
+      <UndoBanner isHidden={isModalOpen} />
       <NotificationEffects />
     </>
   );

@@ -1,9 +1,9 @@
 import { View } from "react-native";
 
-import { FittedImage } from "@/components/export/fitted-image";
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { ErrorState } from "@/components/ui/empty-state";
+import { FittedImage } from "@/components/ui/fitted-image";
 import { useAction } from "@/hooks/use-action";
 import { usePosterImage } from "@/hooks/use-posters";
 import { useServices } from "@/hooks/use-services";

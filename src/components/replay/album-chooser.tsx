@@ -8,6 +8,7 @@ import { ListGroup, ListRow } from "@/components/ui/list-group";
 import { Sheet } from "@/components/ui/sheet";
 import { useAccount } from "@/hooks/use-account";
 import { useAlbums } from "@/hooks/use-albums";
+import { getErrorMessage } from "@/services/api/error-messages";
 import { ensureReplayAlbum } from "@/services/replay/replay-album";
 import type { AlbumView } from "@/services/sync/types";
 import { MAX_PHOTO_COUNT } from "@/utils/grid-layout";
@@ -28,12 +29,12 @@ interface AlbumChooserProps {
 
 function getUnavailableReason(album: AlbumView): string | null {
   if (album.isReadOnly) {
-    return "Read-only";
+    return "Archived";
   }
-  return album.photoCount >= MAX_PHOTO_COUNT ? `Album is full (${MAX_PHOTO_COUNT} photos).` : null;
+  return album.photoCount >= MAX_PHOTO_COUNT ? getErrorMessage({ code: "album_full" }) : null;
 }
 
-/** Says who will see the photo. */
+/** Includes the member count, so that the user knows who will see the photo. */
 function describeAlbum({ photoCount, members }: Pick<AlbumView, "photoCount" | "members">): string {
   return `${photoCount}/${MAX_PHOTO_COUNT} · ${members.length > 1 ? formatCount(members.length, "member") : "Only you"}`;
 }

@@ -62,7 +62,7 @@ function DraftRow({ day, photoId }: { day: Day; photoId: string }) {
           onPress={() => router.replace(`/photos/${photoId}`)}
         />
       </View>
-      <IconButton icon="delete" label={`Discard ${title}`} variant="raised" onPress={() => discardDraft.mutate()} />
+      <IconButton icon="delete" label={`Discard ${title}`} variant="quiet" onPress={() => discardDraft.mutate()} />
     </View>
   );
 }

@@ -10,7 +10,11 @@ export function ImportSheet({ assetId }: { assetId: string }) {
       title="Import to an album"
       subtitle="Only this photo leaves your phone."
       isBusy={loader.isBusy}
-      footer={<LoaderStatus loader={loader} onRetry={retryImport} />}
+      footer={
+        ["downloading", "failed"].includes(loader.state.status) && (
+          <LoaderStatus loader={loader} onRetry={retryImport} />
+        )
+      }
       onChoose={(resolveAlbumId) => importAsset(assetId, resolveAlbumId)}
     />
   );

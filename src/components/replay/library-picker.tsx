@@ -9,26 +9,23 @@ import { Screen } from "@/components/ui/screen";
 import { navigateBack } from "@/hooks/navigate-back";
 import { useAddPhotos } from "@/hooks/use-add-photos";
 import { useAlbum } from "@/hooks/use-albums";
+import type { CellParams } from "@/hooks/use-cell-params";
 import { useLibrary, useLibraryPhotos } from "@/hooks/use-library";
 import { useOriginalLoader } from "@/hooks/use-original-loader";
 import { usePermission } from "@/hooks/use-permission";
 import { useServices } from "@/hooks/use-services";
+import { getErrorMessage } from "@/services/api/error-messages";
 import { MAX_PHOTO_COUNT } from "@/utils/grid-layout";
 import { formatCount } from "@/utils/text";
 
+import { LibraryGrid, LibraryGridSkeleton } from "./library-grid";
 import { NoAccessState, NoPhotosState, SelectMoreButton } from "./library-states";
 import { LoaderStatus } from "./loader-status";
-import { PhotoGrid, PhotoGridSkeleton } from "./photo-grid";
 
 const COLUMN_COUNT = 3;
 
-interface LibraryPickerProps {
-  albumId: string;
-  cellIndex: number | undefined;
-}
-
 /** Picks from the photos that the app may read. The iOS system picker would list the whole library. */
-export function LibraryPicker(props: LibraryPickerProps) {
+export function LibraryPicker(props: CellParams) {
   const { status } = usePermission("photos");
   return (
     <Screen>
@@ -42,7 +39,7 @@ export function LibraryPicker(props: LibraryPickerProps) {
   );
 }
 
-function GrantedPhotos({ albumId, cellIndex, isAccessLimited }: LibraryPickerProps & { isAccessLimited: boolean }) {
+function GrantedPhotos({ albumId, cellIndex, isAccessLimited }: CellParams & { isAccessLimited: boolean }) {
   const { feedback } = useServices();
   const library = useLibrary(isAccessLimited);
   const { page, loadMore } = useLibraryPhotos(null);
@@ -60,7 +57,7 @@ function GrantedPhotos({ albumId, cellIndex, isAccessLimited }: LibraryPickerPro
     } else if (selectedIds.length < freeCellCount) {
       setTappedIds([...selectedIds, assetId]);
     } else {
-      feedback.showToast({ kind: "error", title: `Album is full (${MAX_PHOTO_COUNT} photos).` });
+      feedback.showToast({ kind: "error", title: getErrorMessage({ code: "album_full" }) });
     }
   }
 
@@ -80,14 +77,14 @@ function GrantedPhotos({ albumId, cellIndex, isAccessLimited }: LibraryPickerPro
       {isAccessLimited && (
         <View className="flex-row items-center gap-3">
           <AppText variant="detail" className="flex-1 text-secondary" maxFontSizeMultiplier={1.3}>
-            Only the photos you selected
+            Selected photos
           </AppText>
           <SelectMoreButton library={library} isCompact />
         </View>
       )}
       <Card className={loader.isBusy ? "pointer-events-none flex-1 bg-background opacity-60" : "flex-1 bg-background"}>
         {page && library.status === "ready" ? (
-          <PhotoGrid
+          <LibraryGrid
             photos={page.photos}
             columnCount={COLUMN_COUNT}
             selectedIds={selectedIds}
@@ -95,7 +92,7 @@ function GrantedPhotos({ albumId, cellIndex, isAccessLimited }: LibraryPickerPro
             onEndReached={loadMore}
           />
         ) : (
-          <PhotoGridSkeleton columnCount={COLUMN_COUNT} />
+          <LibraryGridSkeleton columnCount={COLUMN_COUNT} />
         )}
       </Card>
       <LoaderStatus loader={loader} onRetry={addSelection} />

@@ -11,13 +11,13 @@ import { ReplayIllustration } from "./replay-illustration";
 /** Shown while photo access is undetermined or denied. */
 export function NoAccessState() {
   const { status, requestAccess } = usePermission("photos");
-  const request = useAction(requestAccess);
+  const accessRequest = useAction(requestAccess);
   if (status === "denied") {
     return (
       <PermissionDeniedState
         icon="photosOff"
         title="Photo access is off"
-        message="Allow it in Settings to look back through your camera roll. Your photos stay on this phone until you import one."
+        message="Turn it on in your phone's settings. Photos stay on this phone until you import one."
       />
     );
   }
@@ -25,9 +25,9 @@ export function NoAccessState() {
     <EmptyState
       illustration={<ReplayIllustration />}
       title="Turn back the months"
-      message="Dial through your photos and get a card a day. Nothing leaves this phone until you import it."
+      message="Dial through your photos and get a card a day. Only what you import leaves this phone."
     >
-      <Button label="Continue" isLoading={request.isPending} onPress={() => request.mutate()} />
+      <Button label="Continue" isLoading={accessRequest.isPending} onPress={() => accessRequest.mutate()} />
     </EmptyState>
   );
 }
@@ -66,6 +66,8 @@ export function NoPhotosState({ library, isAccessLimited }: { library: Library; 
       illustration={<ReplayIllustration />}
       title="No photos yet"
       message="Photos you take will show up here, month by month."
-    />
+    >
+      <Button label="Check again" variant="secondary" onPress={library.rescanLibrary} />
+    </EmptyState>
   );
 }

@@ -1,24 +1,25 @@
 import { router } from "expo-router";
 import { useState } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
 import { Banner } from "@/components/ui/banner";
 import { Card } from "@/components/ui/card";
+import { useIsShortScreen } from "@/components/ui/screen-size";
 import { type Library, useLibraryPhotos, useMonthVisit } from "@/hooks/use-library";
 import { findMonthIndex } from "@/utils/dial";
 import type { Month } from "@/utils/local-dates";
 
 import { DailyCardView } from "./daily-card-view";
+import { LibraryGrid, LibraryGridSkeleton } from "./library-grid";
 import { MonthDial } from "./month-dial";
-import { PhotoGrid, PhotoGridSkeleton } from "./photo-grid";
 
-/** Below this window height, the card and the dial shrink to leave the grid two rows. */
-const COMPACT_HEIGHT = 700;
+/** A month with at most this many photos shows them in one column fewer. */
+const SPARSE_PHOTO_COUNT = 4;
 
 /** The card, one month's photos and the dial, for a library that is loading or ready. */
 export function MonthBrowser({ library }: { library: Library }) {
   const { months, isComplete, hasScanFailed, rescanLibrary } = library;
-  const isCompact = useWindowDimensions().height < COMPACT_HEIGHT;
+  const isCompact = useIsShortScreen();
   const columnCount = isCompact ? 4 : 3;
   // Null follows the newest month.
   const [selectedMonth, setSelectedMonth] = useState<Month | null>(null);
@@ -41,7 +42,7 @@ export function MonthBrowser({ library }: { library: Library }) {
           {month ? (
             <MonthPhotos month={month} columnCount={columnCount} />
           ) : (
-            <PhotoGridSkeleton columnCount={columnCount} />
+            <LibraryGridSkeleton columnCount={columnCount} />
           )}
         </Card>
       </View>
@@ -62,14 +63,14 @@ function MonthPhotos({ month, columnCount }: { month: Month; columnCount: number
   const { page, loadMore } = useLibraryPhotos(month);
   useMonthVisit(month);
   if (!page) {
-    return <PhotoGridSkeleton columnCount={columnCount} />;
+    return <LibraryGridSkeleton columnCount={columnCount} />;
   }
   return (
-    <PhotoGrid
+    <LibraryGrid
       // Each month starts scrolled to the top.
       key={page.month}
       photos={page.photos}
-      columnCount={columnCount}
+      columnCount={page.photos.length <= SPARSE_PHOTO_COUNT ? columnCount - 1 : columnCount}
       onPressPhoto={(_photo, index) => router.push(`/camera-roll/${page.month}?index=${index}`)}
       onEndReached={loadMore}
     />

@@ -14,7 +14,7 @@ import { formatCount } from "@/utils/text";
 import { DialFace } from "./dial-face";
 
 /** During a drag, the grid follows once the finger has stayed on a month for this long. */
-const DRAG_DWELL_MILLISECONDS = 140;
+const DRAG_DEBOUNCE_MS = 140;
 
 const ACCESSIBILITY_ACTIONS = [
   { name: "increment" },
@@ -38,9 +38,9 @@ export function MonthDial({ months, selectedIndex, isComplete, isCompact, onSele
   const { width } = useWindowDimensions();
   const bottomPadding = useBottomPadding();
   // The month at the top while the dial moves. Null at rest.
-  const [passingIndex, setPassingIndex] = useState<number | null>(null);
-  const centerIndex = passingIndex ?? selectedIndex;
-  const dwellTimeout = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const [movingIndex, setMovingIndex] = useState<number | null>(null);
+  const centerIndex = movingIndex ?? selectedIndex;
+  const debounceTimeout = useRef<ReturnType<typeof setTimeout>>(undefined);
   const geometry = { centerX: width / 2, radius: Math.max(width * 0.74, 260) };
 
   function selectIndex(index: number): void {
@@ -50,18 +50,18 @@ export function MonthDial({ months, selectedIndex, isComplete, isCompact, onSele
     }
   }
 
-  function cancelDwell(): void {
-    clearTimeout(dwellTimeout.current);
+  function cancelDebounce(): void {
+    clearTimeout(debounceTimeout.current);
   }
 
   function handleIndexChange(index: number, currentPhase: DialPhase): void {
-    setPassingIndex(currentPhase === "resting" ? null : index);
-    cancelDwell();
+    setMovingIndex(currentPhase === "resting" ? null : index);
+    cancelDebounce();
     if (currentPhase !== "resting") {
       feedback.playHaptic("tick");
     }
     if (currentPhase === "dragging") {
-      dwellTimeout.current = setTimeout(() => selectIndex(index), DRAG_DWELL_MILLISECONDS);
+      debounceTimeout.current = setTimeout(() => selectIndex(index), DRAG_DEBOUNCE_MS);
     }
   }
 
@@ -70,9 +70,9 @@ export function MonthDial({ months, selectedIndex, isComplete, isCompact, onSele
     monthCount: months.length,
     initialIndex: selectedIndex,
     onIndexChange: handleIndexChange,
-    onRelease: cancelDwell,
+    onRelease: cancelDebounce,
     onSettle(index) {
-      setPassingIndex(null);
+      setMovingIndex(null);
       selectIndex(index);
     },
   });

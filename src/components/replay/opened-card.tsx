@@ -1,11 +1,10 @@
-import { useSyncExternalStore } from "react";
 import { View } from "react-native";
 
 import { PhotoTile } from "@/components/albums/photo-tile";
 import { AppText } from "@/components/ui/app-text";
 import { Icon } from "@/components/ui/icon";
 import { PressableScale } from "@/components/ui/pressable-scale";
-import { useAccount } from "@/hooks/use-account";
+import { useSyncValue } from "@/hooks/use-account";
 import { useServices } from "@/hooks/use-services";
 import { countDraftDoodles } from "@/services/replay/card-drafts";
 import type { DailyCard } from "@/services/replay/daily-cards";
@@ -24,12 +23,11 @@ interface OpenedCardProps {
   onHide: () => void;
 }
 
-/** What lies under the wrapper: the photo as a print on paper. */
+/** The daily card's photo as a print on paper, shown once `SealedCard` is gone. */
 export function OpenedCard({ card, title, height, isCompact, isBusy, onPress, onHide }: OpenedCardProps) {
-  const { sync } = useAccount();
   const date = formatDay(getLocalDay(card.takenAt, useServices().getTimezone()), "MMM D, YYYY");
-  const context = useSyncExternalStore(sync.subscribe, () => (card.photoId ? sync.findPhoto(card.photoId) : null));
-  const draftItems = useSyncExternalStore(sync.subscribe, () =>
+  const context = useSyncValue((sync) => (card.photoId ? sync.findPhoto(card.photoId) : null));
+  const draftItems = useSyncValue((sync) =>
     card.photoId && countDraftDoodles(sync, card.photoId) ? sync.getPhotoItems(null, card.photoId) : null,
   );
 

@@ -83,7 +83,7 @@ export function PhotoViewer({ month, initialIndex }: { month: Month; initialInde
         <AppText variant="caption" className="text-center text-muted" maxFontSizeMultiplier={1.4}>
           {isInCloud ? "Import downloads it from iCloud first." : "Imports go to your private Replay album."}
         </AppText>
-        <View className="flex-row gap-3">
+        <View className="flex-row gap-2">
           <Button
             label="Choose album"
             variant="secondary"

@@ -31,7 +31,7 @@ import { WrapperHalf } from "./wrapper-half";
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
-const TEAR_MILLISECONDS = 750;
+const TEAR_MS = 750;
 const KNOB_SIZE = 22;
 const POINTS_PER_DOT = 3;
 
@@ -63,7 +63,7 @@ export function SealedCard({ day, title, size, isCompact, onOpen }: SealedCardPr
     }
     isTorn.set(true);
     scheduleOnRN(playHaptic, "success");
-    const config = { duration: TEAR_MILLISECONDS, easing: Easing.inOut(Easing.cubic) };
+    const config = { duration: TEAR_MS, easing: Easing.inOut(Easing.cubic) };
     tearProgress.set(withTiming(1, config, (isFinished) => isFinished && scheduleOnRN(onOpen)));
   }
 

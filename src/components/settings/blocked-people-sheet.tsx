@@ -8,7 +8,7 @@ import { useBlockedPeople } from "@/hooks/use-blocked-people";
 
 export function BlockedPeopleSheet() {
   const { blockedPeople, unblockPerson } = useBlockedPeople();
-  const unblock = useAction(unblockPerson);
+  const unblockRequest = useAction(unblockPerson);
 
   if (blockedPeople.length === 0) {
     return (
@@ -20,7 +20,7 @@ export function BlockedPeopleSheet() {
     );
   }
   return (
-    <Sheet title="Blocked people" subtitle="Their doodles are hidden from you. They aren't told.">
+    <Sheet title="Blocked people" subtitle="You don't see their doodles. They aren't told.">
       <ListGroup isRaised>
         {blockedPeople.map((person) => (
           <ListRow
@@ -34,7 +34,7 @@ export function BlockedPeopleSheet() {
                 variant="link"
                 isCompact
                 className="-my-2 -mr-2"
-                onPress={() => unblock.mutate(person.id)}
+                onPress={() => unblockRequest.mutate(person.id)}
               />
             }
           />

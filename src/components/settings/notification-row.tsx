@@ -23,7 +23,7 @@ export function NotificationRow() {
   return (
     <ListRow
       {...ROW_PROPS}
-      subtitle="Posters and album reminders"
+      subtitle="Posters and reminders"
       trailing={
         <Switch
           accessible

@@ -18,15 +18,16 @@ export function PermissionRow({ kind, ...rowProps }: { kind: PermissionKind } & 
   const { status, requestAccess } = usePermission(kind);
   // The phone's settings list a permission only after the app has asked for it.
   const canAsk = status === "undetermined";
+  const hasAccess = status === "granted" || status === "limited";
 
   return (
     <ListRow
       {...rowProps}
       subtitle={status && STATUS_LABELS[status]}
       onPress={() => void (canAsk ? requestAccess() : permissions.openSettings())}
-      hasChevron={status === "granted"}
+      hasChevron={hasAccess}
       trailing={
-        status !== "granted" && (
+        !hasAccess && (
           <AppText
             variant="detail"
             maxFontSizeMultiplier={1.2}

@@ -33,8 +33,8 @@ export function SignInScreen({ hasPendingLink }: { hasPendingLink: boolean }) {
         <AppText role="heading" allowFontScaling={false} className="text-center font-display text-[46px]">
           Gridoodle
         </AppText>
-        <AppText maxFontSizeMultiplier={1.4} className="max-w-72 self-center text-center text-secondary">
-          Fill one grid with your friends, then draw all over it.
+        <AppText maxFontSizeMultiplier={1.4} className="px-2 text-center text-secondary">
+          {"Fill one grid with your friends,\nthen draw all over it."}
         </AppText>
       </View>
       <View className="gap-3 px-4">

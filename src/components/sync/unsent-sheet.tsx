@@ -42,8 +42,8 @@ function RefusedOperationCard({ operation }: { operation: RefusedOperation }) {
   const { subject, photo, albumId, operationCount } = operation;
   const label = subject === "doodle" ? formatCount(operationCount, "doodle change") : SUBJECT_LABELS[subject];
   const albumTitle = albumId && sync.getAlbum(albumId)?.title;
-  const retry = useAction(() => sync.retryOperation(operation.id));
-  const discard = useConfirmedAction(
+  const retryOperation = useAction(() => sync.retryOperation(operation.id));
+  const discardOperation = useConfirmedAction(
     () => ({
       title: photo ? "Discard this photo?" : "Discard this change?",
       message: photo ? "Its doodles go with it. This can't be undone." : "This can't be undone.",
@@ -76,8 +76,14 @@ function RefusedOperationCard({ operation }: { operation: RefusedOperation }) {
         />
       )}
       <View className="flex-row py-1">
-        <Button isCompact label="Discard" variant="quiet" className="flex-1" onPress={() => discard.mutate()} />
-        <Button isCompact label="Retry" variant="link" className="flex-1" onPress={() => retry.mutate()} />
+        <Button
+          isCompact
+          label="Discard"
+          variant="quiet"
+          className="flex-1"
+          onPress={() => discardOperation.mutate()}
+        />
+        <Button isCompact label="Retry" variant="link" className="flex-1" onPress={() => retryOperation.mutate()} />
       </View>
     </Card>
   );

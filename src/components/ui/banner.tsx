@@ -33,18 +33,14 @@ export function Banner({ icon, color, message, action, className }: BannerProps)
         {message}
       </AppText>
       {action && (
-        <AppText variant="detail" className="font-semibold" maxFontSizeMultiplier={1.3}>
+        <AppText variant="detail" className="pl-1 font-semibold" maxFontSizeMultiplier={1.3}>
           {action.label}
         </AppText>
       )}
     </View>
   );
   return action ? (
-    <PressableScale
-      aria-label={`${message} ${action.label}`}
-      onPress={action.onPress}
-      className={mergeClassNames(className)}
-    >
+    <PressableScale aria-label={`${message} ${action.label}`} onPress={action.onPress} className={className}>
       {content}
     </PressableScale>
   ) : (

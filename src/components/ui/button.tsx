@@ -1,4 +1,4 @@
-import { ActivityIndicator, useWindowDimensions } from "react-native";
+import { ActivityIndicator, View } from "react-native";
 
 import { mergeClassNames } from "@/utils/class-names";
 import { colors } from "@/utils/colors";
@@ -7,6 +7,7 @@ import type { IconName } from "@/utils/icons";
 import { AppText } from "./app-text";
 import { Icon } from "./icon";
 import { PressableScale, type PressableScaleProps } from "./pressable-scale";
+import { useIsNarrowScreen } from "./screen-size";
 
 const VARIANTS = {
   primary: { background: "bg-primary", foreground: "onPrimary" },
@@ -15,9 +16,6 @@ const VARIANTS = {
   link: { background: "", foreground: "primary" },
   quiet: { background: "", foreground: "muted" },
 } as const;
-
-/** On a narrower screen, or with larger text, a row of buttons has room only for its labels. */
-const MIN_WIDTH_FOR_ICONS = 340;
 
 interface ButtonProps extends Omit<PressableScaleProps, "children"> {
   label: string;
@@ -38,8 +36,7 @@ export function Button({
   className,
   ...props
 }: ButtonProps) {
-  const { width, fontScale } = useWindowDimensions();
-  const visibleIcon = width / fontScale >= MIN_WIDTH_FOR_ICONS ? icon : undefined;
+  const visibleIcon = useIsNarrowScreen() ? undefined : icon;
   const { background } = VARIANTS[variant];
   const foreground = disabled ? "muted" : VARIANTS[variant].foreground;
   return (
@@ -48,26 +45,30 @@ export function Button({
       aria-busy={isLoading}
       disabled={disabled || isLoading}
       className={mergeClassNames(
-        "flex-row items-center justify-center gap-1.5 px-3 py-2",
+        "flex-row items-center justify-center px-3 py-2",
         isCompact ? "min-h-11 rounded-full px-4" : "min-h-[50px] rounded-2xl",
         disabled && background ? "bg-raised/50" : background,
         className,
       )}
       {...props}
     >
-      {isLoading ? (
-        <ActivityIndicator color={colors[foreground]} />
-      ) : (
-        visibleIcon && <Icon name={visibleIcon} size={20} color={foreground} />
+      {/* The label stays in the layout while loading, so that the button keeps its size. */}
+      <View className={mergeClassNames("shrink flex-row items-center gap-1.5", isLoading && "opacity-0")}>
+        {visibleIcon && <Icon name={visibleIcon} size={20} color={foreground} />}
+        <AppText
+          variant={isCompact ? "detail" : "body"}
+          maxFontSizeMultiplier={1.4}
+          className="shrink text-center font-semibold"
+          style={{ color: colors[foreground] }}
+        >
+          {label}
+        </AppText>
+      </View>
+      {isLoading && (
+        <View className="absolute inset-0 items-center justify-center">
+          <ActivityIndicator color={colors[foreground]} />
+        </View>
       )}
-      <AppText
-        variant={isCompact ? "detail" : "body"}
-        maxFontSizeMultiplier={1.4}
-        className="shrink text-center font-semibold"
-        style={{ color: colors[foreground] }}
-      >
-        {label}
-      </AppText>
     </PressableScale>
   );
 }

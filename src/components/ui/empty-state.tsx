@@ -1,11 +1,13 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 
+import { mergeClassNames } from "@/utils/class-names";
 import type { IconName } from "@/utils/icons";
 
 import { AppText } from "./app-text";
 import { Button } from "./button";
 import { TintedIcon } from "./icon";
+import { useIsShortScreen } from "./screen-size";
 
 interface EmptyStateProps extends PropsWithChildren {
   title: string;
@@ -16,10 +18,17 @@ interface EmptyStateProps extends PropsWithChildren {
 
 /** Fills its parent and scrolls when it overflows. Children are its buttons. */
 export function EmptyState({ title, message, icon, illustration, children }: EmptyStateProps) {
+  const isShortScreen = useIsShortScreen();
   return (
-    <ScrollView className="flex-1" contentContainerClassName="grow items-center justify-center gap-5 px-7 py-4">
+    <ScrollView
+      className="flex-1"
+      contentContainerClassName={mergeClassNames(
+        "grow items-center justify-center",
+        isShortScreen ? "gap-3.5 px-5 py-2" : "gap-6 px-8 py-4",
+      )}
+    >
       {illustration}
-      {icon && <TintedIcon name={icon} size={80} />}
+      {icon && <TintedIcon name={icon} size={isShortScreen ? 56 : 80} />}
       <View className="gap-2">
         <AppText variant="heading" className="text-center">
           {title}

@@ -7,6 +7,8 @@ import { PressableScale, type PressableScaleProps } from "./pressable-scale";
 const VARIANTS = {
   default: { background: "bg-card", foreground: "foreground" },
   raised: { background: "bg-raised", foreground: "foreground" },
+  plain: { background: "", foreground: "foreground" },
+  quiet: { background: "", foreground: "muted" },
   primary: { background: "bg-primary", foreground: "onPrimary" },
   overlay: { background: "bg-black/60", foreground: "foreground" },
 } as const;

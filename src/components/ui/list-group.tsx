@@ -31,12 +31,25 @@ export function ListGroup({ title, isRaised, children }: PropsWithChildren<{ tit
   );
 }
 
+function RadioMark({ isChecked }: { isChecked: boolean }) {
+  return (
+    <View
+      className={mergeClassNames(
+        "size-6 items-center justify-center rounded-full",
+        isChecked ? "bg-primary" : "border-[1.5px] border-muted",
+      )}
+    >
+      {isChecked && <Icon name="check" size={16} color="onPrimary" />}
+    </View>
+  );
+}
+
 interface ListRowProps {
   title: string;
   subtitle?: string;
   icon?: IconName;
   iconColor?: ColorToken;
-  /** Shown in place of `icon`. */
+  /** Replaces `icon`. */
   leading?: ReactNode;
   trailing?: ReactNode;
   hasChevron?: boolean;
@@ -60,11 +73,17 @@ export function ListRow({
   disabled,
   onPress,
 }: ListRowProps) {
+  const leadingContent =
+    leading ?? (icon && <TintedIcon name={icon} color={isDestructive ? "destructive" : iconColor} />);
   const content = (
     <View className="min-h-14 flex-row items-center gap-3 px-3.5 py-2">
-      {leading ?? (icon && <TintedIcon name={icon} color={isDestructive ? "destructive" : iconColor} />)}
+      {/* A disabled row's subtitle gives the reason, so it keeps its contrast. */}
+      {leadingContent && <View className={mergeClassNames(disabled && "opacity-50")}>{leadingContent}</View>}
       <View className="flex-1 gap-0.5">
-        <AppText numberOfLines={2} className={mergeClassNames(isDestructive && "text-destructive")}>
+        <AppText
+          numberOfLines={2}
+          className={mergeClassNames(isDestructive && "text-destructive", disabled && "text-muted")}
+        >
           {title}
         </AppText>
         {subtitle && (
@@ -74,7 +93,7 @@ export function ListRow({
         )}
       </View>
       {trailing}
-      {isChecked && <Icon name="check" color="primary" />}
+      {isChecked !== undefined && <RadioMark isChecked={isChecked} />}
       {hasChevron && <Icon name="chevronRight" size={18} color="muted" />}
     </View>
   );
@@ -84,7 +103,6 @@ export function ListRow({
       aria-checked={isChecked}
       disabled={disabled}
       onPress={onPress}
-      className={mergeClassNames(disabled && "opacity-50")}
     >
       {content}
     </PressableScale>

@@ -8,7 +8,7 @@ import { IconButton } from "./icon-button";
 
 interface NavigationBarProps {
   title?: string;
-  /** Shown in place of `title`. */
+  /** Replaces `title`. */
   center?: ReactNode;
   actions?: ReactNode;
   dismissIcon?: "back" | "close";
@@ -23,17 +23,20 @@ export function NavigationBar({
   onDismiss = navigateBack,
 }: NavigationBarProps) {
   return (
-    <View className="flex-row items-center gap-2 px-4 py-2">
-      <IconButton icon={dismissIcon} label={dismissIcon === "back" ? "Back" : "Close"} onPress={onDismiss} />
-      <View className="flex-1 items-center">
+    // The sides share the free width equally, which centres the middle on the screen.
+    <View className="flex-row items-center px-4 py-2">
+      <View className="min-w-11 flex-1">
+        <IconButton icon={dismissIcon} label={dismissIcon === "back" ? "Back" : "Close"} onPress={onDismiss} />
+      </View>
+      <View className="shrink items-center">
         {center ??
           (title && (
-            <AppText variant="label" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+            <AppText variant="label" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.3} className="px-2">
               {title}
             </AppText>
           ))}
       </View>
-      <View className="min-w-11 flex-row justify-end gap-2">{actions}</View>
+      <View className="min-w-11 flex-1 flex-row items-center justify-end gap-2">{actions}</View>
     </View>
   );
 }

@@ -29,15 +29,16 @@ function SheetContent({ title, subtitle, footer, children }: SheetProps) {
   const maxHeight = useWindowDimensions().height - useSafeAreaInsets().top - 48;
   const paddingBottom = useBottomPadding();
   return (
-    <View className="gap-3 bg-card pt-7" style={{ maxHeight, paddingBottom }}>
+    <View className="bg-card pt-7" style={{ maxHeight }}>
       <ScrollView
         nestedScrollEnabled
         keyboardShouldPersistTaps="handled"
         className="shrink grow-0"
         contentContainerClassName="gap-4 px-4"
+        contentContainerStyle={footer ? undefined : { paddingBottom }}
       >
         {title && (
-          <View className="gap-1">
+          <View className="gap-1 px-3">
             <AppText variant="heading" className="text-center">
               {title}
             </AppText>
@@ -50,7 +51,11 @@ function SheetContent({ title, subtitle, footer, children }: SheetProps) {
         )}
         {children}
       </ScrollView>
-      {footer && <View className="gap-1 px-4">{footer}</View>}
+      {footer && (
+        <View className="gap-1 px-4 pt-4" style={{ paddingBottom }}>
+          {footer}
+        </View>
+      )}
     </View>
   );
 }

@@ -8,7 +8,7 @@ export function TabHeader({ title, subtitle, children }: PropsWithChildren<{ tit
   return (
     <View className="gap-0.5 px-4 pt-2 pb-3">
       <View className="min-h-11 flex-row items-center gap-2">
-        <AppText variant="largeTitle" className="flex-1" numberOfLines={1}>
+        <AppText variant="largeTitle" className="flex-1" numberOfLines={1} adjustsFontSizeToFit>
           {title}
         </AppText>
         {children}

@@ -8,11 +8,11 @@ import { AppText } from "./app-text";
 import { Button } from "./button";
 import { useBottomPadding } from "./screen";
 
-const VISIBLE_MILLISECONDS = 8000;
-const TOOLBAR_CLEARANCE = 72;
+const VISIBLE_MS = 8000;
+const TOOLBAR_CLEARANCE = 62;
 
-/** Floats above the current screen's toolbar after `offerUndo`. */
-export function UndoBanner() {
+/** Shown above the current screen's toolbar after `offerUndo`. `isHidden` does not stop the offer's timeout. */
+export function UndoBanner({ isHidden }: { isHidden: boolean }) {
   const offer = useUndoStore((state) => state.offer);
   const bottom = useBottomPadding() + TOOLBAR_CLEARANCE;
 
@@ -21,29 +21,29 @@ export function UndoBanner() {
       return undefined;
     }
     AccessibilityInfo.announceForAccessibility(offer.message);
-    const timeout = setTimeout(dismissUndo, VISIBLE_MILLISECONDS);
+    const timeout = setTimeout(dismissUndo, VISIBLE_MS);
     return () => clearTimeout(timeout);
   }, [offer]);
 
   // The offer belongs to the signed-in account, whose layout this banner is part of.
   useEffect(() => dismissUndo, []);
 
-  if (!offer) {
+  if (!offer || isHidden) {
     return null;
   }
   return (
     <Animated.View
       entering={FadeInDown}
       exiting={FadeOut}
-      className="absolute inset-x-4 flex-row items-center rounded-2xl border border-border bg-raised py-1 pl-4"
+      className="absolute inset-x-4 flex-row items-center rounded-2xl bg-foreground p-1.5 pl-4"
       style={{ bottom }}
     >
-      <AppText variant="detail" className="flex-1">
+      <AppText variant="detail" className="flex-1 font-semibold text-background">
         {offer.message}
       </AppText>
       <Button
         label="Undo"
-        variant="link"
+        className="rounded-xl"
         isCompact
         onPress={() => {
           dismissUndo();

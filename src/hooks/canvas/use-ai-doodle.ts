@@ -24,7 +24,7 @@ interface AiDoodle {
   state: AiState;
   startJob: (trace: DoodleDataOf<"stroke">) => void;
   retryJob: () => void;
-  /** A job that the server may count goes on, and its result waits in the AI tool. Resolves with true in that case. */
+  /** Resolves with true when the job keeps running, because the server may already have counted it. */
   cancelJob: () => Promise<boolean>;
   stepVariant: (step: number) => void;
   clearJob: () => void;

@@ -28,7 +28,7 @@ import { useTouchEffects } from "./use-touch-effects";
 export type CanvasTool = "pen" | "ai" | "select";
 
 /** Why an AI job cannot start. */
-export type AiObstacle = "draft" | "offline" | "limit";
+export type AiUnavailableReason = "draft" | "offline" | "limit";
 
 export interface OpenPhoto extends PhotoState {
   photo: PhotoView;
@@ -81,7 +81,7 @@ export function useCanvasEditor({ openPhoto, tool, bounds, layout, onEditText, o
   const selectedItem = (isSelectable && items.find(({ id }) => id === selectedId)) || null;
   const isEditable = (item: DoodleView) => item.authorId === userId && !isReadOnly;
   const pen = { color: isPremium || isFreeColor(chosenColor) ? chosenColor : DEFAULT_PEN_COLOR, width: penWidth };
-  const aiObstacle: AiObstacle | null =
+  const aiUnavailableReason: AiUnavailableReason | null =
     kind === "draft" ? "draft" : isOffline ? "offline" : aiUsesLeft === 0 ? "limit" : null;
 
   function handleTap(point: Point, tolerance: number): boolean {
@@ -135,7 +135,7 @@ export function useCanvasEditor({ openPhoto, tool, bounds, layout, onEditText, o
     // An AI doodle can frame the whole photo, so it must be selected before it is dragged.
     const otherItems =
       tool === "select" && isSelectable ? getMovableItems(items.filter(({ data }) => data.type !== "ai")) : [];
-    const canTrace = ai.state.status === "idle" && aiObstacle === null;
+    const canTrace = ai.state.status === "idle" && aiUnavailableReason === null;
     const pens = { pen, ai: canTrace ? AI_PEN : null, select: null };
     return {
       layout,
@@ -195,6 +195,6 @@ export function useCanvasEditor({ openPhoto, tool, bounds, layout, onEditText, o
     pen,
     edits,
     playback,
-    ai: { ...ai, obstacle: aiObstacle, usesLeft: aiUsesLeft },
+    ai: { ...ai, unavailableReason: aiUnavailableReason, usesLeft: aiUsesLeft },
   };
 }

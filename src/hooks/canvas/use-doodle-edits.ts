@@ -1,3 +1,4 @@
+import { openPremium } from "@/hooks/open-premium";
 import { useAccount, useCurrentUser } from "@/hooks/use-account";
 import { useServices } from "@/hooks/use-services";
 import { getErrorMessage } from "@/services/api/error-messages";
@@ -14,14 +15,12 @@ import {
   takeChange,
 } from "@/utils/canvas/history";
 
-import { openPremium } from "./open-premium";
-
 export interface DoodleEdits {
   /** Resolves with true once the item is stored on the phone. */
-  addItem(itemId: string, data: DoodleData): Promise<boolean>;
+  addItem: (itemId: string, data: DoodleData) => Promise<boolean>;
   /** Null deletes the item. Does nothing to an item of another author. */
-  changeItem(itemId: string, data: DoodleData | null): void;
-  stepHistory(direction: HistoryDirection): void;
+  changeItem: (itemId: string, data: DoodleData | null) => void;
+  stepHistory: (direction: HistoryDirection) => void;
   canUndo: boolean;
   canRedo: boolean;
 }
@@ -53,7 +52,7 @@ export function useDoodleEdits(photoId: string, scope: Scope | null): DoodleEdit
     );
   }
 
-  function makeChange(change: DoodleChange): Promise<boolean> {
+  function recordAndSaveChange(change: DoodleChange): Promise<boolean> {
     setHistory(historyKey, recordChange(getHistory(), change));
     return saveChange(change);
   }
@@ -61,11 +60,11 @@ export function useDoodleEdits(photoId: string, scope: Scope | null): DoodleEdit
   return {
     canUndo: undo.length > 0,
     canRedo: redo.length > 0,
-    addItem: (itemId, data) => makeChange({ itemId, before: null, after: data }),
+    addItem: (itemId, data) => recordAndSaveChange({ itemId, before: null, after: data }),
     changeItem(itemId, data) {
       const item = findOwnItem(itemId);
       if (item) {
-        void makeChange({ itemId, before: item.data, after: data });
+        void recordAndSaveChange({ itemId, before: item.data, after: data });
       }
     },
     stepHistory(direction) {

@@ -5,7 +5,7 @@ import { useAccount } from "@/hooks/use-account";
 import { type LiveStroke, LiveStrokes } from "@/services/canvas/live-strokes";
 import type { Scope } from "@/services/sync/scope";
 
-interface FriendStrokes {
+interface RemoteStrokes {
   strokes: SharedValue<LiveStroke[]>;
   /** Changes only when somebody starts or stops drawing. */
   authorIds: string[];
@@ -13,7 +13,7 @@ interface FriendStrokes {
 }
 
 /** The strokes that others are drawing on the photo right now. */
-export function useLiveStrokes(photoId: string, scope: Scope | null): FriendStrokes {
+export function useLiveStrokes(photoId: string, scope: Scope | null): RemoteStrokes {
   const { sync } = useAccount();
   const strokes = useSharedValue<LiveStroke[]>([]);
   const [authorIds, setAuthorIds] = useState<string[]>([]);

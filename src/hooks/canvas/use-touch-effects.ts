@@ -12,7 +12,7 @@ import type { Point } from "@/utils/point-codec";
 import { useStableCallback } from "./use-stable-callback";
 
 interface TouchHandlers {
-  /** False for a stroke that friends must not see. */
+  /** False for a stroke that is not sent to other members. */
   isStrokeRelayed: boolean;
   onStroke: (stroke: FinishedStroke) => void;
   /** Returns true when the tap should leave a dot. */

@@ -1,8 +1,6 @@
-import { useLocalSearchParams } from "expo-router";
-
 import { LibraryPicker } from "@/components/replay/library-picker";
+import { useCellParams } from "@/hooks/use-cell-params";
 
 export default function LibraryRoute() {
-  const { albumId, cellIndex } = useLocalSearchParams<{ albumId: string; cellIndex?: string }>();
-  return <LibraryPicker albumId={albumId} cellIndex={cellIndex ? Number(cellIndex) : undefined} />;
+  return <LibraryPicker {...useCellParams()} />;
 }

@@ -13,13 +13,13 @@ import { useRenderResources } from "@/hooks/use-render-resources";
 import type { RenderResources } from "@/rendering/resources";
 import { getErrorMessage } from "@/services/api/error-messages";
 
-interface PhotoGateProps {
+interface PhotoLoaderProps {
   photoId: string;
   children: (openPhoto: OpenPhoto, resources: RenderResources) => ReactNode;
 }
 
 /** Opens the photo, and shows the loading, error and unavailable states in place of `children`. */
-export function PhotoGate({ photoId, children }: PhotoGateProps) {
+export function PhotoLoader({ photoId, children }: PhotoLoaderProps) {
   const { photo, ...state } = usePhoto(photoId);
   const { data: resources, error, refetch } = useRenderResources();
   useAnnouncePresence(state.scope, photoId);

@@ -11,7 +11,7 @@ import { formatDay, getLocalDay } from "@/utils/local-dates";
 
 import { LibraryImage } from "./library-image";
 
-interface PhotoGridProps {
+interface LibraryGridProps {
   photos: readonly LibraryPhoto[];
   columnCount: number;
   /** Turns the cells into checkboxes, numbered in this order. */
@@ -20,7 +20,7 @@ interface PhotoGridProps {
   onEndReached: () => void;
 }
 
-export function PhotoGrid({ photos, columnCount, selectedIds, onPressPhoto, onEndReached }: PhotoGridProps) {
+export function LibraryGrid({ photos, columnCount, selectedIds, onPressPhoto, onEndReached }: LibraryGridProps) {
   const timezone = useServices().getTimezone();
   return (
     // The negative margin cancels the outer half of the cells' padding.
@@ -72,7 +72,7 @@ function SelectionMark({ selectionIndex }: { selectionIndex: number }) {
   );
 }
 
-export function PhotoGridSkeleton({ columnCount }: { columnCount: number }) {
+export function LibraryGridSkeleton({ columnCount }: { columnCount: number }) {
   return (
     <View accessible aria-label="Loading photos" aria-busy className="-m-px flex-1 flex-row flex-wrap overflow-hidden">
       <Skeleton className="absolute inset-0" />
