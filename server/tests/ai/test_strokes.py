@@ -2,7 +2,7 @@ import numpy as np
 import pytest
 
 from gridoodle.ai.drawing.strokes import classify_stroke
-from tests.ai.strokes import ANGLES, STEPS, create_polar_curve, create_stroke
+from tests.ai.strokes import ANGLES, FRACTIONS, create_polar_curve, create_stroke
 
 
 @pytest.mark.parametrize(
@@ -40,7 +40,7 @@ def test_vertical_wave_is_a_wave():
 
 @pytest.mark.parametrize("turn_count", [0.87, 1.3, 2])
 def test_circle_may_stop_short_or_overshoot(turn_count):
-    assert classify_stroke(create_polar_curve(100 + 8 * STEPS, ANGLES * turn_count) + 250).shape == "circle"
+    assert classify_stroke(create_polar_curve(100 + 8 * FRACTIONS, ANGLES * turn_count) + 250).shape == "circle"
 
 
 def test_caret_is_a_triangle_without_a_loop():
@@ -49,5 +49,15 @@ def test_caret_is_a_triangle_without_a_loop():
     assert (stroke.shape, stroke.loop) == ("triangle", None)
 
 
-def test_scribble_is_freeform():
+def test_line_with_a_shallow_bend_is_a_line():
+    assert classify_stroke(np.array([(0.0, 40), (130, 0), (260, 40)])).shape == "line"
+
+
+def test_wave_with_a_low_amplitude_is_a_wave():
+    points = np.column_stack([400 * FRACTIONS, 14 * np.cos(2 * ANGLES)])
+
+    assert classify_stroke(points).shape == "wave"
+
+
+def test_random_points_are_freeform():
     assert classify_stroke(np.random.default_rng(0).uniform(0, 500, (4000, 2))).shape == "freeform"

@@ -1,5 +1,3 @@
-from functools import cache
-
 import cv2
 import numpy as np
 import pytest
@@ -12,37 +10,11 @@ from gridoodle.ai.drawing.recipes import load_recipes
 from gridoodle.ai.drawing.strokes import classify_stroke
 from gridoodle.ai.drawing.targets import find_target
 from gridoodle.ai.variants import compose_variants, generate_variants
-from gridoodle.vision.scene import analyze_scene
-from tests.ai.painting import list_polylines, paint_variant
+from tests.ai.rasterizer import list_polylines, rasterize_variant
+from tests.ai.scenes import PHOTOS, get_scene, get_target
 from tests.ai.strokes import CURVE_NAMES, create_stroke
 from tests.vision.fake_detector import FakeDetector
-from tests.vision.photos import GRASS_GREEN, SKY_BLUE, draw_photo, encode_photo
-
-BODY = (0.5, 0.85, 0.17, 0.32)
-HEAD = (0.5, 0.42, 0.09, 0.16)
-PET = (0.5, 0.62, 0.16, 0.3)
-PHOTOS = {
-    "person": (draw_photo(SKY_BLUE, ground=GRASS_GREEN), FakeDetector(((0.5, 0.45, 0.2, 0),), (BODY, HEAD))),
-    "tilted person": (draw_photo("gray"), FakeDetector(((0.5, 0.45, 0.2, 0.3),), (BODY, HEAD))),
-    "group": (draw_photo("white"), FakeDetector(tuple((x, 0.4, 0.16, 0) for x in (0.3, 0.5, 0.7)))),
-    "close-up": (draw_photo("tan", size=(384, 512)), FakeDetector(((0.5, 0.45, 0.95, -0.2),), ((0.5, 0.5, 0.6, 0.6),))),
-    "pet": (draw_photo(GRASS_GREEN, ellipses=[(*PET, "tan")]), FakeDetector(subject_ellipses=(PET,))),
-    "landscape": (draw_photo(SKY_BLUE, ground=GRASS_GREEN), FakeDetector()),
-    "night": (draw_photo((12, 12, 25)), FakeDetector()),
-    "sea": (draw_photo((20, 180, 190), size=(512, 128)), FakeDetector()),
-    "white": (draw_photo("white"), FakeDetector()),
-    "orange": (draw_photo((255, 130, 20)), FakeDetector()),
-}
-
-
-@cache
-def get_scene(photo_name):
-    photo, detector = PHOTOS[photo_name]
-    return analyze_scene(np.asarray(photo), detector)
-
-
-def get_target(photo_name, curve_name, center, size):
-    return find_target(get_scene(photo_name), classify_stroke(create_stroke(curve_name, center, size)))
+from tests.vision.photos import SKY_BLUE, encode_photo
 
 
 def draw_recipe(recipe_name, target):
@@ -67,9 +39,15 @@ def get_first_polyline(variant, fill):
         ("landscape", "line", (256, 330), (380, 0), "flower-bed"),
         ("pet", "heart", (256, 210), (420, 340), "heart-frame"),
         ("night", "star", (256, 100), (100, 100), "star"),
+        ("person", "circle", (256, 165), (150, 190), "sparkle-frame"),
+        ("person", "wave", (256, 181), (50, 8), "moustache"),
+        ("person and ball", "zigzag", (410, 280), (36, 20), "crown"),
+        ("landscape", "scribble", (256, 320), (110, 70), "bouquet"),
+        ("landscape", "line", (100, 300), (0, 130), "tall-flower"),
+        ("white", "line", (256, 40), (420, 0), "bunting"),
     ],
 )
-def test_first_variant_suits_the_stroke_and_the_photo(photo_name, curve_name, center, size, expected_recipe):
+def test_first_variant_matches_the_shape_and_the_setting(photo_name, curve_name, center, size, expected_recipe):
     target = get_target(photo_name, curve_name, center, size)
 
     assert next(iter(compose_variants(target, seed=1))) == expected_recipe
@@ -90,10 +68,32 @@ def test_crown_tilts_with_the_head():
     assert np.arctan2(2 * moments["mu11"], moments["mu20"] - moments["mu02"]) / 2 == pytest.approx(0.3, abs=0.03)
 
 
-def test_stroke_above_a_group_crowns_every_head():
+def test_head_at_the_top_edge_gets_a_crown_of_full_width():
+    composition = next(iter(compose_variants(get_target("pet at top", "zigzag", (256, 14), (90, 20)), seed=1).values()))
+
+    crown = get_first_polyline(encode_composition(composition), "#FFD84D")
+
+    assert np.ptp(crown[:, 0]) > 85
+
+
+def test_vertical_wave_becomes_steam():
+    stroke = classify_stroke(create_stroke("wave", (256, 190), (160, 30), rotation=np.pi / 2))
+
+    assert next(iter(compose_variants(find_target(get_scene("white"), stroke), seed=1))) == "steam"
+
+
+def test_arc_that_opens_upward_is_not_a_rainbow():
+    assert "rainbow" not in compose_variants(get_target("landscape", "arc", (256, 110), (300, -90)), seed=1)
+
+
+def test_long_arc_is_traced_instead_of_becoming_a_figure():
+    assert next(iter(compose_variants(get_target("night", "arc", (256, 170), (400, 120)), seed=1))) != "moon"
+
+
+def test_stroke_above_a_group_adds_a_crown_to_every_head():
     variant = draw_recipe("crown", get_target("group", "zigzag", (256, 95), (280, 30)))
 
-    painted, _ = paint_variant(variant, 512, 384)
+    painted, _ = rasterize_variant(variant, 512, 384)
 
     assert painted[100, [154, 256, 358]].all()
 
@@ -101,17 +101,25 @@ def test_stroke_above_a_group_crowns_every_head():
 def test_ground_decoration_passes_behind_the_subject():
     variant = draw_recipe("flower-vine", get_target("person", "wave", (256, 320), (440, 40)))
 
-    painted, _ = paint_variant(variant, 512, 384)
+    painted, _ = rasterize_variant(variant, 512, 384)
 
     assert [painted[:, 60:150].any(), painted[280:, 190:320].any(), painted[:, 360:450].any()] == [True, False, True]
 
 
-def test_no_variant_hides_what_a_loop_encloses():
-    compositions = compose_variants(get_target("pet", "heart", (256, 210), (420, 340)), seed=1)
+@pytest.mark.parametrize(
+    ("photo_name", "curve_name", "center", "size", "content_window"),
+    [
+        ("pet", "heart", (256, 210), (420, 340), np.s_[170:300, 210:300]),
+        ("person and ball", "circle", (410, 307), (44, 44), np.s_[298:316, 401:419]),
+        ("person and ball", "dot", (410, 307), (0, 0), np.s_[298:316, 401:419]),
+    ],
+)
+def test_no_variant_hides_the_selected_content(photo_name, curve_name, center, size, content_window):
+    compositions = compose_variants(get_target(photo_name, curve_name, center, size), seed=1)
 
     for composition in compositions.values():
-        painted, _ = paint_variant(encode_composition(composition), 512, 384)
-        assert not painted[170:300, 210:300].any()
+        painted, _ = rasterize_variant(encode_composition(composition), 512, 384)
+        assert not painted[content_window].any()
 
 
 def test_decoration_drawn_on_the_subject_stays_in_front():
@@ -136,10 +144,14 @@ def test_accent_comes_from_the_photo(photo_name, expected_accent):
 
 @pytest.mark.parametrize("recipe", load_recipes(), ids=lambda recipe: recipe.name)
 def test_every_recipe_draws_a_compact_variant(recipe):
-    if recipe.settings & {"head", "face"} and recipe.guide == "none":
+    if recipe.settings & {"head", "face", "upper_lip"} and recipe.guide == "none":
         target = get_target("person", "zigzag", (256, 90), (90, 35))
     elif recipe.guide in ("outline", "loop"):
         target = get_target("pet", "circle", (256, 225), (260, 280))
+    elif recipe.guide == "area":
+        target = get_target("landscape", "scribble", (256, 150), (160, 120))
+    elif recipe.guide == "vertical":
+        target = get_target("landscape", "line", (256, 220), (0, 200))
     else:
         target = get_target("landscape", "arc", (256, 150), (360, 90))
 
@@ -183,7 +195,7 @@ def test_any_stroke_gives_three_variants_inside_the_frame_and_off_the_eyes(photo
 
     assert len(compositions) == 3
     for composition in compositions.values():
-        painted, outside_count = paint_variant(encode_composition(composition), *scene.size.astype(int))
+        painted, outside_count = rasterize_variant(encode_composition(composition), *scene.size.astype(int))
         assert painted.any()
         assert outside_count == 0
         assert not (painted & scene.eyes).any()

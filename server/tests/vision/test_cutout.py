@@ -78,18 +78,18 @@ def test_landscape_falls_back_to_a_shape():
     assert compute_cutout(FakeDetector(), PHOTO_ID, encode_photo("skyblue", ground="green")).kind == "scissor"
 
 
-@pytest.mark.parametrize("photo_number", range(6))
-def test_fallback_shape_contains_faces_at_both_ends_of_a_panorama(photo_number):
+@pytest.mark.parametrize("photo_id_value", range(6))
+def test_fallback_shape_contains_faces_at_both_ends_of_a_panorama(photo_id_value):
     detector = FakeDetector(faces=((0.1, 0.4, 0.2, 0), (0.9, 0.4, 0.2, 0)))
 
-    cutout = compute_cutout(detector, UUID(int=photo_number), encode_photo("gray", size=(1200, 400)))
+    cutout = compute_cutout(detector, UUID(int=photo_id_value), encode_photo("gray", size=(1200, 400)))
 
     assert contains_point(cutout, 0.07, 0.25)
     assert contains_point(cutout, 0.93, 0.25)
 
 
 def test_fallback_shape_varies_with_the_photo_id():
-    assert [create_fallback_cutout(UUID(int=number), 400, 300).kind for number in range(3)] == [
+    assert [create_fallback_cutout(UUID(int=value), 400, 300).kind for value in range(3)] == [
         "scissor",
         "stamp",
         "torn",
@@ -97,9 +97,9 @@ def test_fallback_shape_varies_with_the_photo_id():
 
 
 @pytest.mark.parametrize("size", [(1, 1), (44, 2048), (2048, 44)])
-@pytest.mark.parametrize("photo_number", range(3))
-def test_extreme_photo_size_gives_a_polygon_on_the_grid(size, photo_number):
-    cutout = compute_cutout(FakeDetector(), UUID(int=photo_number), encode_photo("gray", size=size))
+@pytest.mark.parametrize("photo_id_value", range(3))
+def test_extreme_photo_size_gives_a_polygon_on_the_grid(size, photo_id_value):
+    cutout = compute_cutout(FakeDetector(), UUID(int=photo_id_value), encode_photo("gray", size=size))
 
     assert 8 <= len(cutout.outline) < 600
     assert 0 <= np.min(cutout.outline) < np.max(cutout.outline) <= 4096

@@ -19,6 +19,7 @@ def list_regions_at(photo, x, y):
         pytest.param(draw_photo("wheat", ground=(60, 120, 190)), 330, ["water"], id="lake"),
         pytest.param(draw_photo((0, 80, 220)), 50, ["water"], id="aquarium"),
         pytest.param(draw_photo((12, 12, 25)), 50, ["night"], id="night"),
+        pytest.param(draw_photo((60, 190, 190), ground="wheat"), 50, [], id="teal wall"),
         pytest.param(draw_photo("white"), 50, [], id="white wall"),
     ],
 )
@@ -34,3 +35,12 @@ def test_dark_spots_on_a_subject_without_a_face_count_as_eyes():
     scene = analyze_scene(np.asarray(photo), FakeDetector(subject_ellipses=(body,)))
 
     assert scene.eyes[134, [215, 256, 297]].tolist() == [True, False, True]
+
+
+def test_animal_eye_next_to_a_dark_background_is_found():
+    body = (0.5, 0.55, 0.25, 0.4)
+    photo = draw_photo("black", ellipses=[(*body, "tan"), (0.31, 0.4, 0.014, 0.018, "black")])
+
+    scene = analyze_scene(np.asarray(photo), FakeDetector(subject_ellipses=(body,)))
+
+    assert scene.eyes[154, 159]

@@ -38,6 +38,17 @@ def split_components(mask: Mask, min_relative_area: float) -> list[Mask]:
     return [labels == index + 1 for index in np.argsort(-areas) if areas[index] >= min_relative_area * areas.max()]
 
 
+def partition_mask(mask: Mask, seed: Mask, other_seed: Mask) -> Mask:
+    """Return the pixels of `mask` that a path inside it connects to `seed` sooner than to `other_seed`."""
+    labels = (seed + 2 * other_seed).astype(np.uint8)
+    while True:
+        dilated_labels = cv2.dilate(labels, np.ones((3, 3), np.uint8))
+        frontier = mask & (labels == 0) & (dilated_labels > 0)
+        if not frontier.any():
+            return np.asarray(labels == 1)
+        labels[frontier] = dilated_labels[frontier]
+
+
 def find_outlines(mask: Mask) -> list[FloatArray]:
     """Return the outer contour of each component, clockwise on screen with one point per pixel, largest first."""
     contours, _ = cv2.findContours(mask.astype(np.uint8), cv2.RETR_EXTERNAL, cv2.CHAIN_APPROX_NONE)
@@ -56,6 +67,19 @@ def fill_circle(center: FloatArray, radius: float, shape: tuple[int, ...]) -> Ma
 def get_mask_bounds(mask: Mask) -> tuple[FloatArray, FloatArray]:
     left, top, width, height = cv2.boundingRect(mask.astype(np.uint8))
     return np.array([left, top], np.float64), np.array([left + width, top + height], np.float64)
+
+
+def get_mask_window(mask: Mask, margin: float) -> tuple[slice, slice]:
+    """Return the index of the bounding box of `mask`, extended by `margin` pixels."""
+    low, high = get_mask_bounds(mask)
+    (left, top), (right, bottom) = np.maximum(low - margin, 0).astype(int), (high + margin).astype(int)
+    return np.s_[top:bottom, left:right]
+
+
+def measure_solidity(mask: Mask) -> float:
+    """Return the ratio of the mask's area to the area of its convex hull."""
+    points = np.argwhere(mask).astype(np.int32)
+    return min(1, len(points) / max(1, cv2.contourArea(cv2.convexHull(points)))) if len(points) else 0
 
 
 def measure_border_contact(mask: Mask) -> float:

@@ -10,6 +10,7 @@ from gridoodle.vision.image import blur_values, convert_to_hsv, convert_to_lab
 from gridoodle.vision.masks import smooth_mask, split_components
 
 MAX_NIGHT_LIGHTNESS = 25
+MIN_SKY_HUE = 190
 MAX_SKY_TEXTURE = 2.2
 MIN_REGION_AREA = 0.12
 
@@ -36,7 +37,9 @@ def find_regions(image: RgbImage, subject: Mask) -> dict[Region, Mask]:
     is_dark_photo = np.median(lightness[~subject]) < MAX_NIGHT_LIGHTNESS if not subject.all() else False
     night = remainder & is_dark_photo & (blur_values(lightness, 6) < MAX_NIGHT_LIGHTNESS)
     is_smooth = blur_values(np.abs(lightness - blur_values(lightness, 2)), 5) < MAX_SKY_TEXTURE
-    sky = _find_sky((is_smooth | is_blue) & (value > 0.25) & remainder & ~night, is_blue, is_smooth, subject)
+    # Teal at the top of a photo is a wall or a lamp more often than a sky.
+    is_sky_blue = is_blue & (hue >= MIN_SKY_HUE)
+    sky = _find_sky((is_smooth | is_blue) & (value > 0.25) & remainder & ~night, is_sky_blue, is_smooth, subject)
     return {Region.SKY: sky, Region.NIGHT: night, Region.WATER: water, Region.FOLIAGE: foliage}
 
 
@@ -45,7 +48,7 @@ def _find_water(is_blue: Mask, hue: FloatArray, saturation: FloatArray) -> Mask:
     water = np.zeros_like(is_blue)
     for component in split_components(smooth_mask(is_blue, 6), 0.2):
         rows = np.nonzero(component)[0] / len(component)
-        has_water_color = np.median(hue[component]) < 190 or np.median(saturation[component]) > 0.85
+        has_water_color = np.median(hue[component]) < MIN_SKY_HUE or np.median(saturation[component]) > 0.85
         if component.mean() > MIN_REGION_AREA and (rows.min() > 0.3 or (rows.max() > 0.7 and has_water_color)):
             water |= component
     return water

@@ -1,19 +1,15 @@
 from dataclasses import dataclass
 
-import cv2
 import numpy as np
 
 from gridoodle.vision.arrays import FloatArray, Mask, RgbImage
 from gridoodle.vision.detector import Detector, Face
+from gridoodle.vision.face_masks import estimate_animal_faces, mark_faces
 from gridoodle.vision.image import blur_values, convert_to_hsv, convert_to_lab, get_size
-from gridoodle.vision.masks import dilate_mask, erode_mask, fill_circle, get_mask_bounds, split_components
 from gridoodle.vision.regions import Region, find_regions
 from gridoodle.vision.subject import segment_with_model, segment_with_saliency
 
-EYE_RADIUS_PER_FACE_SIZE = 0.12
-FACE_RADIUS_PER_FACE_SIZE = 0.62
-MAX_DARK_SPOT_COUNT = 4
-MIN_DARK_SPOT_CONTRAST = 9
+EDGE_CONTRAST_RANGE = (3.5, 5)
 
 
 @dataclass(frozen=True)
@@ -29,6 +25,7 @@ class Scene:
     lightness: FloatArray
     # From 0 on a flat background to 1 on a small object that stands out, such as a distant person.
     prominence: FloatArray
+    sharp_edges: Mask
     hue_histogram: FloatArray
 
     @property
@@ -39,50 +36,48 @@ class Scene:
     def short_edge(self) -> float:
         return float(self.size.min())
 
+    @property
+    def unit(self) -> float:
+        """1% of the photo's typical edge, in pixels. Layout lengths are multiples of it."""
+        return min(float(np.sqrt(self.size.prod())), 1.3 * self.short_edge) / 100
+
 
 def analyze_scene(image: RgbImage, detector: Detector) -> Scene:
     faces = detector.detect_faces(image)
-    empty = np.zeros(image.shape[:2], np.bool_)
-    eyes, face_area = empty.copy(), empty.copy()
-    for face in faces:
-        face_area |= fill_circle(face.center, face.size * FACE_RADIUS_PER_FACE_SIZE, image.shape)
-        for eye in (face.left_eye, face.right_eye):
-            eyes |= fill_circle(eye, face.size * EYE_RADIUS_PER_FACE_SIZE, image.shape)
-
     lightness = convert_to_lab(image)[..., 0]
+    eyes, face_area = mark_faces(faces, lightness.shape)
     subject = segment_with_model(image, detector, faces)
-    if subject is not None and not faces:
-        eyes = _estimate_animal_eyes(lightness, subject)
-        face_area = dilate_mask(eyes, 0.08 * np.sqrt(subject.sum()))
     if subject is not None:
+        if not faces:
+            eyes, face_area = estimate_animal_faces(lightness, subject)
         face_area &= subject
     elif not faces:
         subject = segment_with_saliency(image)
     if subject is None:
-        subject = empty
-    regions = find_regions(image, subject)
-    hue_histogram = _compute_hue_histogram(image, subject)
-    prominence = np.minimum(blur_values(np.abs(blur_values(lightness, 2) - blur_values(lightness, 14)), 6) / 16, 1)
-    return Scene(image, faces, subject, eyes, face_area | eyes, regions, lightness, prominence, hue_histogram)
+        subject = np.zeros_like(eyes)
+    return Scene(
+        image=image,
+        faces=faces,
+        subject=subject,
+        eyes=eyes,
+        face_area=face_area | eyes,
+        regions=find_regions(image, subject),
+        lightness=lightness,
+        prominence=_compute_prominence(lightness),
+        sharp_edges=_find_sharp_edges(lightness),
+        hue_histogram=_compute_hue_histogram(image, subject),
+    )
 
 
-def _estimate_animal_eyes(lightness: FloatArray, subject: Mask) -> Mask:
-    """The face model only knows people, so mark the darkest round spots in the upper part of each subject."""
-    eyes = np.zeros_like(subject)
-    for component in split_components(subject, 0.2):
-        low, high = get_mask_bounds(component)
-        sigma = max(1.5, 0.025 * float(np.sqrt(component.sum())))
-        contrast = (blur_values(lightness, 2.5 * sigma) - blur_values(lightness, sigma)) * erode_mask(
-            component, 1.5 * sigma
-        )
-        contrast[round(low[1] + 0.6 * (high[1] - low[1])) :] = 0
-        for _ in range(MAX_DARK_SPOT_COUNT):
-            _, max_contrast, _, location = cv2.minMaxLoc(contrast)
-            if max_contrast < MIN_DARK_SPOT_CONTRAST:
-                break
-            eyes |= fill_circle(np.array(location), 3 * sigma, eyes.shape)
-            contrast[eyes] = 0
-    return eyes & subject
+def _compute_prominence(lightness: FloatArray) -> FloatArray:
+    local_contrast = np.abs(blur_values(lightness, 2) - blur_values(lightness, 14))
+    return np.minimum(blur_values(local_contrast, 6) / 16, 1)
+
+
+def _find_sharp_edges(lightness: FloatArray) -> Mask:
+    """The threshold is lower in a photo that is soft throughout."""
+    contrast = np.abs(lightness - blur_values(lightness, 2))
+    return np.asarray(contrast > np.clip(np.quantile(contrast, 0.97), *EDGE_CONTRAST_RANGE))
 
 
 def _compute_hue_histogram(image: RgbImage, subject: Mask) -> FloatArray:

@@ -8,11 +8,13 @@ from gridoodle.vision.masks import (
     close_gaps,
     fill_circle,
     get_mask_bounds,
+    get_mask_window,
     measure_border_contact,
+    measure_solidity,
     smooth_mask,
     split_components,
 )
-from gridoodle.vision.saliency import compute_saliency, measure_edge_support, measure_solidity, run_grabcut
+from gridoodle.vision.saliency import compute_saliency, measure_edge_support, run_grabcut
 
 MIN_CERTAINTY_WITH_FACE = 0.6
 MIN_CERTAINTY_WITHOUT_FACE = 0.76
@@ -59,9 +61,7 @@ def segment_with_saliency(image: RgbImage) -> Mask | None:
 def _refine_probabilities(image: RgbImage, detector: Detector, probabilities: FloatArray) -> FloatArray:
     """Segment the subject's bounding box again, where a small subject gets more of the model's resolution."""
     low, high = get_mask_bounds(probabilities > 0.5)
-    margin = 0.15 * (high - low).max()
-    (left, top), (right, bottom) = np.maximum(low - margin, 0).astype(int), (high + margin).astype(int)
+    window = get_mask_window(probabilities > 0.5, 0.15 * (high - low).max())
     refined = probabilities.copy()
-    window = np.s_[top:bottom, left:right]
     refined[window] = (probabilities[window] + detector.segment_subject(image[window])) / 2
     return refined

@@ -39,7 +39,7 @@ def create_sticker(name: str, matrix: FloatArray, position: FloatArray, accents:
         subpaths = [subpath @ matrix + position for subpath in part.layer.subpaths]
         stroke_width = part.layer.stroke_width * scale
         if part.layer.stroke == DARK_INK:
-            # Outlines vary less than the motif's size, as if one pen had drawn them all.
+            # Outlines vary less than the motif's size, so that all motifs have a similar line weight.
             stroke_width = float(np.clip(stroke_width, 0.3 * unit, 0.85 * unit if part.layer.fill else np.inf))
         fill = part.layer.fill if part.accent_index is None else accents[part.accent_index]
         layers.append(replace(part.layer, subpaths=subpaths, fill=fill, stroke_width=stroke_width))

@@ -4,7 +4,7 @@ from gridoodle.vision.arrays import FloatArray
 
 DARK_INK = "#3D2B4F"
 LIGHT_INK = "#FFFFFF"
-# The CIE lightness at which both inks have the same contrast ratio is near 54. Light ink is preferred a little longer.
+# The CIE lightness at which both inks have the same contrast ratio is near 54. The higher value favours light ink.
 MAX_LIGHTNESS_FOR_LIGHT_INK = 62
 MAX_LOW_CONTRAST_FRACTION = 0.15
 

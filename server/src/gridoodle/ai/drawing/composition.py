@@ -12,11 +12,14 @@ from gridoodle.ai.drawing.curves import create_rotation, sample_pixels, split_cu
 from gridoodle.ai.drawing.guides import Guide, create_guide_curves
 from gridoodle.ai.drawing.paths import Layer, measure_bounds, rasterize_layers
 from gridoodle.ai.drawing.targets import Target
-from gridoodle.vision.arrays import FloatArray
+from gridoodle.vision.arrays import FloatArray, Mask
 from gridoodle.vision.masks import compute_clearance, dilate_mask
 
 # In pixels. It absorbs the rounding of rasterized footprints and of the encoded coordinates.
 SAFETY_MARGIN = 2
+MAX_HIDDEN_FRACTION = 0.55
+# A frame needs most of its length to be recognized.
+MAX_HIDDEN_FRAME_FRACTION = 0.25
 
 
 @dataclass(frozen=True)
@@ -45,17 +48,18 @@ class Composition:
     def __init__(self, target: Target, guide: Guide, is_behind_subject: bool, random: np.random.Generator) -> None:
         self.target = target
         self.scene = target.scene
-        self.unit = target.unit
+        self.unit = target.scene.unit
         self.random = random
         self.elements: list[Element] = []
         self.painted_area = np.zeros_like(self.scene.subject)
         self._guide = guide
-        self.is_behind_subject = is_behind_subject and not self._is_guide_hidden()
+        # What hides the elements that pass behind the subject.
+        self.occluder = self._choose_occluder() if is_behind_subject else np.zeros_like(self.scene.subject)
         self._accents = choose_accents(self.scene.hue_histogram)
         self._accent_indexes = count()
-        self._subject_area = dilate_mask(self.scene.subject, SAFETY_MARGIN)
+        self._occluder_area = dilate_mask(self.occluder, SAFETY_MARGIN)
         self._eye_area = dilate_mask(self.scene.eyes, SAFETY_MARGIN)
-        self._eye_area_outside_subject = dilate_mask(self.scene.eyes & ~self.scene.subject, SAFETY_MARGIN)
+        self._unoccluded_eye_area = dilate_mask(self.scene.eyes & ~self.occluder, SAFETY_MARGIN)
 
     def create_curves(self, offset: float = 0) -> list[FloatArray]:
         return create_guide_curves(self._guide, self.target, offset * self.unit)
@@ -65,31 +69,30 @@ class Composition:
         name: str,
         layers: list[Layer],
         *,
-        is_behind_subject: bool | None = None,
+        is_in_front: bool = False,
         min_visible_fraction: float = 0.5,
         max_protected_fraction: float = 0.1,
         max_overlap_fraction: float = 1,
     ) -> bool:
         """Add the element and return True, unless it leaves the frame, covers an eye or exceeds a limit.
 
-        The limits are the fraction of the element that the subject leaves visible, and the fractions of its visible
+        The limits are the fraction of the element that the occluder leaves visible, and the fractions of its visible
         part that lie on `Target.protected_area` and on earlier elements.
         """
         low, high = measure_bounds(layers)
         if (low < SAFETY_MARGIN / 2).any() or (high > self.scene.size - SAFETY_MARGIN / 2).any():
             return False
         footprint = rasterize_layers(layers, self.painted_area.shape)
-        is_behind = self.is_behind_subject if is_behind_subject is None else is_behind_subject
-        visible = footprint & ~self.scene.subject if is_behind else footprint
+        visible = footprint if is_in_front else footprint & ~self.occluder
         footprint_area, visible_area = np.count_nonzero(footprint), np.count_nonzero(visible)
         if (
-            (footprint & (self._eye_area_outside_subject if is_behind else self._eye_area)).any()
+            (footprint & (self._eye_area if is_in_front else self._unoccluded_eye_area)).any()
             or visible_area <= min_visible_fraction * footprint_area
             or np.count_nonzero(visible & self.target.protected_area) > max_protected_fraction * visible_area
             or np.count_nonzero(visible & self.painted_area) > max_overlap_fraction * visible_area
         ):
             return False
-        is_occluded = is_behind and bool((footprint & self._subject_area).any())
+        is_occluded = not is_in_front and bool((footprint & self._occluder_area).any())
         self.elements.append(Element(name, layers, is_behind_subject=is_occluded))
         self.painted_area |= visible
         return True
@@ -109,15 +112,21 @@ class Composition:
 
     def split_around_obstacles(self, curve: FloatArray, width: float) -> list[FloatArray]:
         """Return the parts of `curve` where a line of `width` stays inside the frame and off every visible face."""
-        faces = self.scene.face_area & ~self.scene.subject if self.is_behind_subject else self.scene.face_area
+        faces = self.scene.face_area & ~self.occluder
         is_clear = sample_pixels(compute_clearance(faces), curve) > width / 2 + 2 * SAFETY_MARGIN
         return split_curve(curve, is_clear, round(3 * self.unit) + 3)
 
-    def _is_guide_hidden(self) -> bool:
-        """What the user drew on the subject stays in front of it. A frame needs most of its length to be recognized."""
-        if self._guide is Guide.OUTLINE:
-            return False
+    def _choose_occluder(self) -> Mask:
+        """Return the subject, unless it would hide most of the guide, as it does for a stroke drawn on it."""
+        subject = self.scene.subject
         if self._guide is Guide.NONE:
-            return self.target.is_on_subject
-        hidden_fraction = sample_pixels(self.scene.subject, np.concatenate(self.create_curves())).mean()
-        return bool(hidden_fraction > (0.4 if self._guide is Guide.LOOP else 0.55))
+            is_hidden = self.target.is_on_subject and not self.target.heads
+        else:
+            curves = self.create_curves(offset=2 if self._guide is Guide.OUTLINE else 0)
+            hidden_count = sum(sample_pixels(subject, curve).sum() for curve in curves)
+            max_fraction = (
+                MAX_HIDDEN_FRAME_FRACTION if self._guide in (Guide.LOOP, Guide.OUTLINE) else MAX_HIDDEN_FRACTION
+            )
+            is_hidden = hidden_count > max_fraction * sum(map(len, curves))
+        occluder = np.zeros_like(subject) if is_hidden else subject
+        return occluder if self.target.enclosed_object is None else occluder | self.target.enclosed_object

@@ -57,6 +57,12 @@ def create_rotation(angle: float) -> FloatArray:
     return np.array([[np.cos(angle), np.sin(angle)], [-np.sin(angle), np.cos(angle)]])
 
 
+def create_ellipse(center: FloatArray, radii: FloatArray) -> FloatArray:
+    """Return a closed, clockwise polyline."""
+    angles = np.linspace(0, 2 * np.pi, 90)
+    return np.asarray(center + radii * np.column_stack([np.cos(angles), np.sin(angles)]))
+
+
 def fit_curve_inside(points: FloatArray, low: FloatArray, high: FloatArray) -> FloatArray:
     """Shrink and move `points` as little as necessary to lie between the corners `low` and `high`."""
     curve_low, curve_high = get_bounds(points)
@@ -75,6 +81,6 @@ def split_curve(points: FloatArray, is_kept: Mask, min_point_count: int) -> list
 
 
 def sample_pixels(values: FloatArray | Mask, points: FloatArray) -> FloatArray:
-    """Return `values` at the pixel nearest to each point."""
+    """Return `values` at the pixel nearest to each of `points`, which can also be a single point."""
     columns, rows = np.clip(np.rint(points), 0, np.array(values.shape[::-1]) - 1).astype(int).T
     return np.asarray(values[rows, columns], np.float64)

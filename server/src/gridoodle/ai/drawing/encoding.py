@@ -9,9 +9,8 @@ from gridoodle.ai.drawing.curves import close_curve
 from gridoodle.ai.drawing.paths import Subpath, create_polyline_subpath, format_subpath, measure_bounds
 from gridoodle.doodles.data import AiData, Transform, VectorShape
 from gridoodle.doodles.points import GRID_SIZE
-from gridoodle.vision.arrays import FloatArray
+from gridoodle.vision.arrays import FloatArray, Mask
 from gridoodle.vision.masks import find_outlines, simplify_polyline
-from gridoodle.vision.scene import Scene
 
 
 @dataclass(frozen=True)
@@ -50,10 +49,11 @@ def encode_composition(composition: Composition) -> AiData:
         )
         for batch in _batch_layers(elements, scale)
     ]
+    is_occluded = any(element.is_behind_subject for element in elements)
     return AiData(
         type="ai",
         shapes=shapes,
-        subject_path=_format_subject(scene) if any(element.is_behind_subject for element in elements) else None,
+        subject_path=_format_mask(composition.occluder, scene.size) if is_occluded else None,
         transform=Transform(x=int(grid_center[0]), y=int(grid_center[1]), scale=1, rotation=0),
     )
 
@@ -82,7 +82,7 @@ def _find_batch(batches: list[_Batch], style: _Style, bounds: tuple[FloatArray, 
     return None
 
 
-def _format_subject(scene: Scene) -> str:
-    polygons = [simplify_polyline(outline + 0.5, 0.9, is_closed=True) for outline in find_outlines(scene.subject)]
-    subpaths = [create_polyline_subpath(close_curve(polygon) / scene.size * GRID_SIZE) for polygon in polygons]
+def _format_mask(mask: Mask, image_size: FloatArray) -> str:
+    polygons = [simplify_polyline(outline + 0.5, 0.9, is_closed=True) for outline in find_outlines(mask)]
+    subpaths = [create_polyline_subpath(close_curve(polygon) / image_size * GRID_SIZE) for polygon in polygons]
     return "".join(map(format_subpath, subpaths))

@@ -1,4 +1,4 @@
-"""Recipe steps that draw along the guide. Lengths are in `Target.unit`; `draw` returns False when it does not fit."""
+"""Recipe steps that draw along the guide. Lengths are in `Scene.unit`; `draw` returns False when it does not fit."""
 
 from itertools import pairwise
 from typing import Literal
@@ -33,17 +33,20 @@ class LineStep(BaseModel, extra="forbid"):
     style: Literal["solid", "dashed", "rays"] = "solid"
     color: Color | None = None
     width: float = 0.8
+    # `offset` is perpendicular to the guide, and `shift` is to the right.
     offset: float = 0
+    shift: float = 0
+    is_required: bool = True
 
     def draw(self, composition: Composition) -> bool:
         unit = composition.unit
-        curves = composition.create_curves(self.offset)
+        curves = [curve + np.array([self.shift * unit, 0]) for curve in composition.create_curves(self.offset)]
         casing_width = (self.width + 2 * OUTLINE_WIDTH) * unit
         clearance = casing_width + (7 * unit if self.style == "rays" else 0)
         runs = [run for curve in curves for run in composition.split_around_obstacles(curve, clearance)]
         length = sum(map(measure_length, runs))
         if length <= MIN_DRAWN_FRACTION * sum(map(measure_length, curves)):
-            return False
+            return not self.is_required
         spacing = max(2.2 * unit, length / MAX_SEGMENT_COUNT)
         subpaths = [subpath for run in runs for subpath in self._create_subpaths(run, spacing, unit)]
         color, casing = choose_ink(sample_pixels(composition.scene.lightness, np.concatenate(runs)))
@@ -51,7 +54,7 @@ class LineStep(BaseModel, extra="forbid"):
             color, casing = self.color, DARK_INK if color == DARK_INK or casing else None
         layers = [Layer(subpaths, None, casing, casing_width)] if casing else []
         layers.append(Layer(subpaths, None, color, self.width * unit * (0.8 if color == DARK_INK else 1)))
-        return composition.add_element("line", layers, min_visible_fraction=0.3)
+        return composition.add_element("line", layers, min_visible_fraction=0.3) or not self.is_required
 
     def _create_subpaths(self, run: FloatArray, spacing: float, unit: float) -> list[Subpath]:
         if self.style == "solid":
@@ -126,9 +129,7 @@ class RepeatStep(BaseModel, extra="forbid"):
                 before, position, after = interpolate_points(curve, np.linspace(start, end, 5)[1:4])
                 scale = 1 + self.growth * (start + end - 1) / 2
                 is_added = self._add_motif(composition, len(results), position, after - before, size * scale)
-                is_hidden = (
-                    composition.is_behind_subject and sample_pixels(composition.scene.subject, position[None])[0]
-                )
+                is_hidden = sample_pixels(composition.occluder, position)
                 if is_added or not is_hidden:
                     results.append(is_added)
         return sum(results) >= max(self.min_count, MIN_DRAWN_FRACTION * len(results))

@@ -1,24 +1,24 @@
-"""Recipe steps that place single motifs. Lengths are in `Target.unit`; `draw` returns False when it does not fit."""
+"""Recipe steps that place single motifs. Lengths are in `Scene.unit`; `draw` returns False when it does not fit."""
 
-from itertools import cycle, islice, product
+from itertools import cycle, islice
 from typing import Literal
 
 import numpy as np
 from pydantic import BaseModel
 
 from gridoodle.ai.drawing.composition import Composition, Placement
-from gridoodle.ai.drawing.curves import create_rotation, measure_length, sample_pixels
+from gridoodle.ai.drawing.curves import measure_length, sample_pixels
 from gridoodle.ai.drawing.paths import measure_bounds
-from gridoodle.ai.drawing.targets import Head
+from gridoodle.ai.drawing.targets import Setting
 from gridoodle.vision.arrays import FloatArray, Mask
-from gridoodle.vision.detector import Face
 from gridoodle.vision.image import blur_values
-from gridoodle.vision.masks import compute_clearance, compute_distance_to
+from gridoodle.vision.masks import compute_clearance, compute_distance_to, fill_polygon
 
 MIN_FIGURE_SIZE = 21
 MAX_FIGURE_SIZE = 42
 MAX_FIGURE_SIZE_ON_SUBJECT = 27
-MIN_HEADWEAR_WIDTH = 14
+MAX_CLUSTER_MOTIF_SIZE = 19
+MIN_CLUSTER_COUNT = 3
 SEARCH_STRIDE = 4
 
 
@@ -31,20 +31,20 @@ class FigureStep(BaseModel, extra="forbid"):
     def draw(self, composition: Composition) -> bool:
         for placement in self._rank_placements(composition):
             layers = composition.move_into_frame(composition.create_sticker(self.motif, placement), placement.size)
-            if composition.add_element(self.motif, layers, min_visible_fraction=0.8, max_protected_fraction=1):
+            if composition.add_element(self.motif, layers, min_visible_fraction=0.9, max_protected_fraction=1):
                 return True
         return False
 
     def _rank_placements(self, composition: Composition) -> list[Placement]:
-        """Return the cheapest position for each of several sizes, cheapest first."""
+        """Return the lowest-cost placement for each of several sizes, in order of cost."""
         target, scene = composition.target, composition.scene
         extent = 0.7 * target.stroke.size.max() + 0.35 * target.stroke.size.min()
         max_size = MAX_FIGURE_SIZE_ON_SUBJECT if target.is_on_subject else MAX_FIGURE_SIZE
-        full_size = np.clip(extent, MIN_FIGURE_SIZE * target.unit, max_size * target.unit)
+        full_size = np.clip(extent, MIN_FIGURE_SIZE * target.scene.unit, max_size * target.scene.unit)
         positions = _list_pixels(np.ones_like(scene.subject))
         distance_costs = np.linalg.norm(positions - target.stroke.center, axis=1) / full_size
         eye_clearances = sample_pixels(compute_clearance(scene.eyes), positions)
-        landmark_clearances = sample_pixels(compute_distance_to(scene.prominence > 0.9), positions)
+        prominence_clearances = sample_pixels(compute_distance_to(scene.prominence > 0.9), positions)
         pixel_costs = 8.0 * target.protected_area + (0.6 if target.is_on_subject else 3.0) * scene.subject
         rotation = composition.random.uniform(-0.16, 0.16)
         candidates = []
@@ -53,8 +53,8 @@ class FigureStep(BaseModel, extra="forbid"):
             overlap_costs = blur_values(
                 pixel_costs[::SEARCH_STRIDE, ::SEARCH_STRIDE], size / (3.5 * SEARCH_STRIDE)
             ).ravel()
-            clearance_costs = 0.6 * (landmark_clearances < 0.5 * size) + 100 * (eye_clearances < 0.58 * size)
-            costs = distance_costs + overlap_costs + clearance_costs + 1.6 * (1 - scale)
+            clearance_costs = 0.6 * (prominence_clearances < 0.5 * size) + 100 * (eye_clearances < 0.58 * size)
+            costs = distance_costs + overlap_costs + clearance_costs + 0.8 * (1 - scale) + 4 * (1 - scale) ** 2
             position = positions[costs.argmin()]
             # Motifs face right, so one in the right half is mirrored to look into the photo.
             candidates.append((costs.min(), Placement(position, size, rotation, position[0] > scene.size[0] / 2)))
@@ -70,7 +70,7 @@ class EndStep(BaseModel, extra="forbid"):
     is_at_both_ends: bool = False
     max_pitch: float | None = None
     # The distance from the end of the guide to the motif's centre, as a multiple of its size.
-    lead: float = 0.35
+    offset: float = 0.35
 
     def draw(self, composition: Composition) -> bool:
         [curve] = composition.create_curves()
@@ -83,7 +83,7 @@ class EndStep(BaseModel, extra="forbid"):
         delta_x, delta_y = curve[-1] - curve[max(0, len(curve) - round(0.4 * size) - 2)]
         angle = float(np.arctan2(delta_y, delta_x))
         for scale in (1, 0.75):
-            position = curve[-1] + self.lead * scale * size * np.array([np.cos(angle), np.sin(angle)])
+            position = curve[-1] + self.offset * scale * size * np.array([np.cos(angle), np.sin(angle)])
             placement = Placement(position, scale * size, composition.random.uniform(-0.1, 0.1))
             if self.max_pitch is not None:
                 placement = Placement.create_heading(position, scale * size, angle, self.max_pitch)
@@ -92,62 +92,33 @@ class EndStep(BaseModel, extra="forbid"):
                 is_added = composition.add_element(self.motif, layers, min_visible_fraction=0.1)
             else:
                 # A single motif is the drawing's main figure, so the subject never hides it.
-                is_added = composition.add_element(self.motif, layers, is_behind_subject=False)
+                is_added = composition.add_element(self.motif, layers, is_in_front=True, max_protected_fraction=0.02)
             if is_added:
                 return True
         return False
 
 
-class HeadwearStep(BaseModel, extra="forbid"):
-    """A motif that fits and tilts with each head. Near the top of the frame it sits lower, then shrinks."""
+class ClusterStep(BaseModel, extra="forbid"):
+    """Motifs of decreasing size that fill a closed guide from its centre."""
 
-    type: Literal["headwear"]
-    motif: str
-    min_scale: float = 0.72
-
-    def draw(self, composition: Composition) -> bool:
-        return sum(self._add_to_head(composition, head) for head in composition.target.heads) > 0
-
-    def _add_to_head(self, composition: Composition, head: Head) -> bool:
-        down = np.array([0.0, 1.0]) @ create_rotation(head.rotation)
-        width = max(head.width, min(MIN_HEADWEAR_WIDTH * composition.unit, 1.7 * head.width))
-        for scale, sink in product(np.linspace(1, self.min_scale, 4), np.linspace(0, head.max_sink, 3)):
-            layers = composition.create_sticker(
-                self.motif, Placement(head.top + sink * down, scale * width, head.rotation)
-            )
-            if composition.add_element(
-                self.motif, composition.move_into_frame(layers, 0.04 * width), max_protected_fraction=1
-            ):
-                return True
-        return False
-
-
-class FacePairStep(BaseModel, extra="forbid"):
-    """A mirrored pair of motifs on each frontal face. `offset` from its middle and `size` are multiples of the face."""
-
-    type: Literal["face_pair"]
-    motif: str
-    offset: tuple[float, float]
-    size: float
-    is_behind_subject: bool = False
-    is_required: bool = False
+    type: Literal["cluster"]
+    motifs: list[str]
+    max_count: int = 9
 
     def draw(self, composition: Composition) -> bool:
-        faces = [head.face for head in composition.target.heads if head.face and head.face.is_frontal]
-        return sum(self._add_to_face(composition, face) for face in faces) > 0 or not self.is_required
-
-    def _add_to_face(self, composition: Composition, face: Face) -> bool:
-        if self.is_behind_subject and not composition.scene.subject.any():
-            return False
-        layers = []
-        for side in (-1, 1):
-            offset = np.multiply(self.offset, (side, 1)) * face.size @ create_rotation(face.rotation)
-            position = (face.eye_center + face.mouth) / 2 + offset
-            placement = Placement(position, self.size * face.size, face.rotation, is_mirrored=side < 0)
-            layers += composition.create_sticker(self.motif, placement)
-        return composition.add_element(
-            self.motif, layers, is_behind_subject=self.is_behind_subject, max_protected_fraction=1
-        )
+        [curve] = composition.create_curves()
+        area = fill_polygon(curve, composition.painted_area.shape)
+        max_size = min(0.6 * np.sqrt(area.sum()), MAX_CLUSTER_MOTIF_SIZE * composition.unit)
+        positions = _list_pixels(area)
+        center_distances = np.linalg.norm((positions - curve.mean(axis=0)) / np.ptp(curve, axis=0), axis=1)
+        for name, size in zip(cycle(self.motifs), max_size * np.geomspace(1, 0.45, self.max_count), strict=False):
+            obstacles = composition.painted_area | composition.target.protected_area | composition.occluder
+            is_free = sample_pixels(compute_clearance(obstacles), positions) > 0.54 * size
+            if is_free.any():
+                position = positions[is_free][center_distances[is_free].argmin()]
+                placement = Placement(position, size, composition.random.uniform(-0.3, 0.3))
+                composition.add_element(name, composition.create_sticker(name, placement))
+        return len(composition.elements) >= MIN_CLUSTER_COUNT
 
 
 class ScatterStep(BaseModel, extra="forbid"):
@@ -157,16 +128,18 @@ class ScatterStep(BaseModel, extra="forbid"):
     motifs: list[str]
     count: int = 5
     size: float = 8.5
-    reach: float = 4
+    max_distance: float = 4
 
     def draw(self, composition: Composition) -> bool:
         target, scene, unit = composition.target, composition.scene, composition.unit
         obstacles = composition.painted_area | target.protected_area
-        if not target.is_on_subject:
+        if Setting.HEAD in target.settings or not target.is_on_subject:
             obstacles |= scene.subject
         low, high = measure_bounds([layer for element in composition.elements for layer in element.layers])
-        max_size = float(np.clip(0.34 * (high - low).max(), 0.6 * self.size * unit, self.size * unit))
-        positions = _list_pixels(compute_distance_to(composition.painted_area) < max_size / 2 + self.reach * unit)
+        max_size = float(np.clip(0.27 * (high - low).max(), 0.6 * self.size * unit, self.size * unit))
+        positions = _list_pixels(
+            compute_distance_to(composition.painted_area) < max_size / 2 + self.max_distance * unit
+        )
         clearances = sample_pixels(compute_clearance(obstacles), positions)
         flatness = 1 - 0.8 * sample_pixels(scene.prominence, positions)
         separations = np.full(len(positions), float(scene.size.max()))

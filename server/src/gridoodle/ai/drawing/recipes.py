@@ -1,15 +1,16 @@
 import tomllib
 from functools import cache
 from pathlib import Path
-from typing import Annotated
+from typing import Annotated, Literal
 
 import numpy as np
 from pydantic import BaseModel, Field
 
 from gridoodle.ai.drawing.composition import Composition
 from gridoodle.ai.drawing.guides import Guide, is_guide_available
+from gridoodle.ai.drawing.head_steps import FacePairStep, HeadwearStep
 from gridoodle.ai.drawing.line_steps import LineStep, RepeatStep, RibbonStep
-from gridoodle.ai.drawing.motif_steps import EndStep, FacePairStep, FigureStep, HeadwearStep, ScatterStep
+from gridoodle.ai.drawing.motif_steps import MAX_FIGURE_SIZE, ClusterStep, EndStep, FigureStep, ScatterStep
 from gridoodle.ai.drawing.strokes import StrokeShape
 from gridoodle.ai.drawing.targets import Setting, Target
 
@@ -17,22 +18,27 @@ RECIPE_DIRECTORY = Path(__file__).parent / "recipes"
 
 # The more specific a setting is, the more a recipe made for it outranks a general one.
 SETTING_WEIGHTS = {
+    Setting.UPPER_LIP: 3.6,
     Setting.HEAD: 3.2,
-    Setting.OBJECT: 3.0,
-    Setting.FACE: 2.6,
-    Setting.LARGE_LOOP: 2.3,
+    Setting.OBJECT: 3.2,
+    Setting.ENCLOSURE: 2.8,
+    Setting.FACE: 2.4,
     Setting.WATER: 1.7,
     Setting.NIGHT: 1.5,
     Setting.SKY: 1.5,
     Setting.FOLIAGE: 1.5,
+    Setting.GROUND: 1.4,
+    Setting.TOP: 1.3,
     Setting.PLAIN: 1.1,
     Setting.ANY: 1.0,
 }
-SECONDARY_SHAPE_WEIGHT = 0.68
+SECONDARY_SHAPE_WEIGHT = 0.6
 OTHER_SHAPE_WEIGHT = 0.3
+# A single figure represents a long open stroke poorly.
+LONG_PATH_FIGURE_WEIGHT = 0.6
 
 Step = Annotated[
-    LineStep | RibbonStep | RepeatStep | FigureStep | EndStep | HeadwearStep | FacePairStep | ScatterStep,
+    LineStep | RibbonStep | RepeatStep | FigureStep | EndStep | HeadwearStep | FacePairStep | ClusterStep | ScatterStep,
     Field(discriminator="type"),
 ]
 
@@ -45,6 +51,7 @@ class Recipe(BaseModel, extra="forbid"):
     family: str
     shapes: set[StrokeShape]
     secondary_shapes: set[StrokeShape] = set()
+    direction: Literal["horizontal", "vertical"] | None = None
     settings: set[Setting]
     weight: float = 1
     guide: Guide = Guide.NONE
@@ -52,7 +59,8 @@ class Recipe(BaseModel, extra="forbid"):
     steps: list[Step]
 
     def score_fit(self, target: Target) -> float:
-        if not is_guide_available(self.guide, target):
+        direction = "vertical" if target.stroke.is_vertical else "horizontal"
+        if self.direction not in (None, direction) or not is_guide_available(self.guide, target):
             return 0
         setting_weight = max((SETTING_WEIGHTS[setting] for setting in self.settings & target.settings), default=0)
         shape_weight = OTHER_SHAPE_WEIGHT
@@ -60,7 +68,10 @@ class Recipe(BaseModel, extra="forbid"):
             shape_weight = 1
         elif target.stroke.shape in self.secondary_shapes:
             shape_weight = SECONDARY_SHAPE_WEIGHT
-        return self.weight * setting_weight * shape_weight
+        is_figure = isinstance(self.steps[0], FigureStep)
+        is_long_path = target.stroke.loop is None and target.stroke.size.max() > MAX_FIGURE_SIZE * target.scene.unit
+        size_weight = LONG_PATH_FIGURE_WEIGHT if is_figure and is_long_path else 1
+        return self.weight * setting_weight * shape_weight * size_weight
 
     def compose(self, target: Target, random: np.random.Generator) -> Composition | None:
         composition = Composition(target, self.guide, self.is_behind_subject, random)

@@ -23,9 +23,12 @@ MAX_DOT_PIXELS = 12
 EXTENT = 100
 MAX_CLASSIFIED_LENGTH = 2000
 MAX_LOOP_GAP = 50
-MAX_TAIL_DISTANCE = 30
+MAX_END_DISTANCE = 30
 MAX_LINE_DEVIATION = 9
 MIN_PEAK_HEIGHT = 3.5
+MIN_CARET_HEIGHT = 30
+# The ratio of a stroke's length to the diagonal of its bounding box.
+MIN_SCRIBBLE_DENSITY = 3.4
 
 
 class StrokeShape(StrEnum):
@@ -59,6 +62,16 @@ class Stroke:
     @property
     def center(self) -> FloatArray:
         return np.asarray(self.points.min(axis=0) + self.size / 2)
+
+    @property
+    def is_vertical(self) -> bool:
+        return bool(self.size[1] > 1.5 * self.size[0])
+
+    @property
+    def is_scribble(self) -> bool:
+        """Whether an open stroke shades an area instead of describing a path."""
+        is_dense = measure_length(self.points) > MIN_SCRIBBLE_DENSITY * np.linalg.norm(self.size)
+        return bool(is_dense and self.loop is None and self.shape is not StrokeShape.SPIRAL)
 
 
 def classify_stroke(points: FloatArray) -> Stroke:
@@ -99,16 +112,16 @@ def _find_loop_outline(points: FloatArray) -> FloatArray | None:
     if size.min() < 0.15 * EXTENT:
         return None
     square = interpolate_points(points / size * EXTENT, np.linspace(0, 1, 400))
-    head, tail = _split_ends(square)
+    start_points, end_points = _split_ends(square)
     # The closest pair of points near the two ends closes the loop, which also removes an overshoot.
-    gaps = np.linalg.norm(head[:, None] - tail, axis=-1)
-    head_index, tail_index = np.unravel_index(gaps.argmin(), gaps.shape)
-    polygon = square[head_index : len(square) - len(tail) + tail_index + 1]
+    gaps = np.linalg.norm(start_points[:, None] - end_points, axis=-1)
+    start_index, end_index = np.unravel_index(gaps.argmin(), gaps.shape)
+    polygon = square[start_index : len(square) - len(end_points) + end_index + 1]
     if gaps.min() > min(MAX_LOOP_GAP, 0.19 * measure_length(polygon)):
         return None
     # Ends that extend far beyond the loop make it a curl within an open stroke.
     signed_distances = [cv2.pointPolygonTest(polygon.astype(np.float32), end, True) for end in square[[0, -1]].tolist()]
-    if -min(signed_distances) > MAX_TAIL_DISTANCE:
+    if -min(signed_distances) > MAX_END_DISTANCE:
         return None
     margin = 8
     area = fill_polygon(polygon + margin, (EXTENT + 2 * margin,) * 2)
@@ -166,15 +179,17 @@ def _classify_open_curve(points: FloatArray) -> StrokeShape:
         return StrokeShape.FREEFORM
     extrema = _find_extrema(across, max(MIN_PEAK_HEIGHT, 0.25 * np.ptp(across)))
     peak_count = len(extrema) - 2
-    if np.ptp(across) < MAX_LINE_DEVIATION and (peak_count < 4 or np.ptp(across) < 5):
+    if np.ptp(across) < MAX_LINE_DEVIATION and (peak_count < 3 or np.ptp(across) < 5):
         return StrokeShape.LINE
-    legs = [np.s_[start : end + 1] for start, end in pairwise(extrema)]
+    segments = [np.s_[start : end + 1] for start, end in pairwise(extrema)]
     if peak_count <= 1:
         # The area under a parabola is 2/3 of its bounding box; under a caret it is 1/2.
         area = cv2.contourArea(np.column_stack([along, across]).astype(np.float32))
-        return StrokeShape.ARC if area > 0.575 * np.ptp(along) * np.ptp(across) else StrokeShape.TRIANGLE
-    # The first and last legs can be partial, so only those between two peaks show the shape.
-    roundness = np.mean([_measure_roundness(along[leg], across[leg]) for leg in legs[1:-1]])
+        if area > 0.575 * np.ptp(along) * np.ptp(across):
+            return StrokeShape.ARC
+        return StrokeShape.TRIANGLE if np.ptp(across) > MIN_CARET_HEIGHT else StrokeShape.LINE
+    # The first and last segments can be partial, so only those between two peaks show the shape.
+    roundness = np.mean([_measure_roundness(along[segment], across[segment]) for segment in segments[1:-1]])
     return StrokeShape.WAVE if roundness > 0.585 else StrokeShape.ZIGZAG
 
 
@@ -200,6 +215,6 @@ def _find_extrema(values: FloatArray, min_height: float) -> list[int]:
 
 
 def _measure_roundness(along: FloatArray, across: FloatArray) -> float:
-    """Return the mean distance from the leg's middle height: 0.5 for a straight leg, 0.64 for a sine."""
+    """Return the mean distance from the segment's middle height: 0.5 for a straight segment, 0.64 for a sine."""
     heights = np.abs(2 * (across - across.min()) / np.ptp(across) - 1)
     return float(np.average(heights, weights=np.abs(np.gradient(along)) + 0.05))

@@ -1,4 +1,4 @@
-"""Paints a doodle item from its wire format, independently of the generator's own geometry code."""
+"""Rasterizes a doodle item from its wire format, independently of the generator's own geometry code."""
 
 import cv2
 import numpy as np
@@ -7,7 +7,7 @@ import svgelements
 MARGIN = 40
 
 
-def paint_variant(variant, width, height):
+def rasterize_variant(variant, width, height):
     """Return the painted pixels of a `width` x `height` photo, and the number of painted pixels outside it."""
     grid_scale = np.array([width, height]) / 4096
     origin = (variant.transform.x, variant.transform.y) * grid_scale + MARGIN
