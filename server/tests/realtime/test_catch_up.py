@@ -1,8 +1,9 @@
 import asyncio
 
+from gridoodle.doodles import download
 from gridoodle.doodles.schemas import DoodlesResponse
 from gridoodle.doodles.service import delete_author_items
-from tests.support.doodles import build_add, build_ai_doodle, build_delete, build_stroke
+from tests.support.doodles import build_add, build_ai_doodle, build_delete, build_stroke, build_update
 
 
 async def test_a_reconnecting_client_gets_only_what_it_missed(mia_socket, sockets, jun, album, photo):
@@ -145,6 +146,32 @@ async def test_the_first_load_equals_what_a_connected_client_holds(client, mia_s
     assert response.json() == {"sequence": 6, "items": mia_socket.get_items()}
     assert DoodlesResponse.model_validate_json(response.content).model_dump(mode="json") == response.json()
     assert response.headers["content-encoding"] == "gzip"
+
+
+async def test_the_first_load_joins_its_pages(client, mia_socket, mia, album, photo, monkeypatch):
+    monkeypatch.setattr(download, "SEQUENCES_PER_PAGE", 2)
+    item_ids = [await mia_socket.add_item(build_add(photo)) for _ in range(5)]
+    await mia_socket.submit(build_delete(item_ids[0]))
+    await mia_socket.submit(build_delete(item_ids[1]))
+
+    response = await client.get(f"/albums/{album.id}/doodles", headers=mia.headers)
+
+    assert [item["id"] for item in response.json()["items"]] == item_ids[2:]
+
+
+async def test_an_item_that_changes_during_the_first_load_arrives_in_the_catch_up(
+    app, sockets, mia_socket, jun, album, photo
+):
+    item_id = await mia_socket.add_item(build_add(photo))
+    chunks = download.stream_doodles_json(app.state.context.engine, album_id=album.id, photo_id=None, sequence=1)
+    first_chunk = await anext(chunks)
+
+    await mia_socket.submit(build_update(item_id, build_stroke([(5, 5)])))
+    response = DoodlesResponse.model_validate_json(first_chunk + "".join([chunk async for chunk in chunks]))
+    jun_socket = await sockets.connect(jun, album, last_sequence=response.sequence)
+
+    assert response.items == []
+    assert jun_socket.get_items() == mia_socket.get_items()
 
 
 async def test_the_first_load_of_an_album_without_doodles_is_empty(client, mia, album):

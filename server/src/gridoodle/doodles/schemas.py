@@ -20,7 +20,7 @@ class DoodleItemResponse(ApiModel):
 
 
 class DoodlesResponse(ApiModel):
-    """The items that are not deleted, in stacking order, as of `sequence`."""
+    """The current items whose latest change is at most `sequence`, in any order. A catch-up from it has the rest."""
 
     sequence: int
     items: list[DoodleItemResponse]

@@ -15,7 +15,7 @@ MAX_CATCH_UP_ITEM_COUNT = 500
 MAX_CATCH_UP_BYTES = 1024 * 1024
 
 
-def _select_items(album_id: UUID, photo_id: UUID | None) -> Select[UUID, UUID, UUID, int, object]:
+def select_items(album_id: UUID, photo_id: UUID | None) -> Select[UUID, UUID, UUID, int, object]:
     """Select the wire fields of the items on the album's current photos, or only on `photo_id`."""
     statement = (
         select(
@@ -31,17 +31,6 @@ def _select_items(album_id: UUID, photo_id: UUID | None) -> Select[UUID, UUID, U
     return statement.where(DoodleItem.photo_id == photo_id) if photo_id else statement
 
 
-async def load_doodles_json(session: AsyncSession, *, album_id: UUID, photo_id: UUID | None = None) -> str:
-    """Return a DoodlesResponse as JSON. One statement reads one snapshot, so `sequence` matches `items`.
-
-    PostgreSQL builds the text, because validating every stored item again would block the event loop.
-    """
-    items = _select_items(album_id, photo_id).where(DoodleItem.data.is_not(None)).order_by(DoodleItem.z).subquery()
-    item_array = func.array(select(items.table_valued()).scalar_subquery())
-    response = select(Album.sequence, item_array.label("items")).where(Album.id == album_id).subquery()
-    return (await session.execute(select(cast(func.row_to_json(response.table_valued()), Text)))).scalar_one()
-
-
 async def list_changed_items(
     session: AsyncSession, *, album_id: UUID, photo_id: UUID | None, after_sequence: int
 ) -> list[DoodleItemResponse] | None:
@@ -49,7 +38,7 @@ async def list_changed_items(
 
     Needs a repeatable-read transaction, so that the items that are returned are those that were measured.
     """
-    statement = _select_items(album_id, photo_id).where(DoodleItem.sequence > after_sequence)
+    statement = select_items(album_id, photo_id).where(DoodleItem.sequence > after_sequence)
     statement = statement.order_by(DoodleItem.sequence).limit(MAX_CATCH_UP_ITEM_COUNT + 1)
     sizes = statement.with_only_columns(func.coalesce(func.octet_length(cast(DoodleItem.data, Text)), 0))
     byte_counts = (await session.scalars(sizes)).all()
