@@ -29,15 +29,15 @@ class Base(DeclarativeBase):
     }
 
 
-def create_engine(database_url: str) -> AsyncEngine:
+def create_engine(database_url: str, *, pool_size: int = 10, max_overflow: int = 5) -> AsyncEngine:
     """Create an asyncpg engine for a standard `postgresql://` URL."""
     # asyncpg parses the URL itself, because SQLAlchemy does not translate parameters such as `sslmode`.
     connect_args = {"dsn": database_url, "timeout": CONNECT_TIMEOUT_SECONDS}
     engine = create_async_engine(
         "postgresql+asyncpg://",
         connect_args=connect_args,
-        pool_size=10,
-        max_overflow=5,
+        pool_size=pool_size,
+        max_overflow=max_overflow,
         # The most recently used connection has the statements prepared.
         pool_use_lifo=True,
         # Parameters include tokens and users' text, which must stay out of logged exceptions.

@@ -4,7 +4,8 @@ from typing import NamedTuple, Protocol
 import structlog
 from sqlalchemy.exc import IntegrityError
 
-from gridoodle.context import AppContext
+from gridoodle.clock import Clock
+from gridoodle.database import SessionFactory
 from gridoodle.doodles.batch import lock_and_read_state, write_changes
 from gridoodle.doodles.errors import WriteUnavailableError
 from gridoodle.doodles.rules import Actor, apply_operation
@@ -39,8 +40,9 @@ class Submission(NamedTuple):
 class DoodleWriter:
     """Commits whatever is queued as one transaction, so a batch grows with the load and needs no timer."""
 
-    def __init__(self, context: AppContext) -> None:
-        self._context = context
+    def __init__(self, session_factory: SessionFactory, clock: Clock) -> None:
+        self._session_factory = session_factory
+        self._clock = clock
         self._queue: asyncio.Queue[Submission] = asyncio.Queue()
 
     def submit(self, client: Client, operation: Operation) -> None:
@@ -81,8 +83,8 @@ class DoodleWriter:
     async def _commit_batch(self, batch: list[Submission]) -> list[Outcome]:
         requests = [(client.actor, operation) for client, operation in batch]
         outcomes: list[Outcome] = []
-        async with self._context.session_factory.begin() as session:
-            state = await lock_and_read_state(session, requests, self._context.clock.now())
+        async with self._session_factory.begin() as session:
+            state = await lock_and_read_state(session, requests, self._clock.now())
             for actor, operation in requests:
                 try:
                     outcomes.append(apply_operation(state, actor, operation))

@@ -4,12 +4,13 @@ from contextlib import asynccontextmanager
 from dataclasses import dataclass
 
 from gridoodle.context import AppContext
+from gridoodle.database import create_engine, create_session_factory
 from gridoodle.doodles.writer import DoodleWriter
 from gridoodle.realtime.hub import Hub
 from gridoodle.realtime.listener import Listener
 from gridoodle.realtime.relay import Relay
 
-# Leaves pooled connections for the writer and for requests when every socket catches up at once.
+# Leaves pooled connections for requests when every socket catches up at once.
 MAX_CONCURRENT_CATCH_UPS = 4
 
 
@@ -27,10 +28,13 @@ class Realtime:
 
 @asynccontextmanager
 async def run_realtime(context: AppContext) -> AsyncIterator[Realtime]:
-    relay = Relay(context.engine)
+    database_url = context.settings.database_url
+    # The writer and the relay each own a connection, so they never wait for requests or prepare statements again.
+    writer_engine, relay_engine = (create_engine(database_url, pool_size=1, max_overflow=0) for _ in range(2))
+    relay = Relay(relay_engine)
     hub = Hub(relay)
-    listener = Listener(context.settings.database_url, on_notification=hub.dispatch, on_subscribe=hub.resynchronize)
-    writer = DoodleWriter(context)
+    listener = Listener(database_url, on_notification=hub.dispatch, on_subscribe=hub.resynchronize)
+    writer = DoodleWriter(create_session_factory(writer_engine), context.clock)
     loops = (listener.run, relay.run, writer.run, hub.run_live_delivery, hub.run_presence_refresh)
     tasks = [asyncio.create_task(run()) for run in loops]
     try:
@@ -41,3 +45,5 @@ async def run_realtime(context: AppContext) -> AsyncIterator[Realtime]:
             task.cancel()
         await asyncio.wait(tasks)
         await relay.flush()
+        await writer_engine.dispose()
+        await relay_engine.dispose()
