@@ -24,13 +24,25 @@ def settings(settings, proxy):
     return settings.model_copy(update={"database_url": url.render_as_string(hide_password=False)})
 
 
-async def test_a_change_made_while_listen_is_down_arrives_in_a_catch_up(mia_socket, jun_socket, session_factory, photo):
-    terminate_listener = text(
+async def terminate_listener(session_factory):
+    statement = text(
         "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity"
         " WHERE datname = current_database() AND application_name = :name"
     )
     async with session_factory() as session:
-        assert list(await session.scalars(terminate_listener, {"name": APPLICATION_NAME})) == [True]
+        assert list(await session.scalars(statement, {"name": APPLICATION_NAME})) == [True]
+
+
+async def test_a_presence_sent_while_listen_is_down_is_repeated(mia_socket, jun_socket, session_factory, jun):
+    await terminate_listener(session_factory)
+
+    await jun_socket.send({"type": "presence", "photoId": None})
+
+    assert (await mia_socket.receive("presence"))["viewers"] == [{"userId": str(jun.id), "photoId": None}]
+
+
+async def test_a_change_made_while_listen_is_down_arrives_in_a_catch_up(mia_socket, jun_socket, session_factory, photo):
+    await terminate_listener(session_factory)
 
     item_id = await mia_socket.add_item(build_add(photo))
     await jun_socket.wait_for_item(item_id)

@@ -22,7 +22,7 @@ class NotificationKind(StrEnum):
     # The connection shows `photo_id`, or the grid when that is empty.
     PRESENCE = "presence"
     LEAVE = "leave"
-    # A process has opened a room, and asks the others to repeat their presence in it.
+    # A process has opened a room or missed notifications, and asks all processes to repeat their presence in it.
     PRESENCE_QUERY = "presence-query"
 
 

@@ -103,7 +103,8 @@ class Hub:
             await asyncio.sleep(0)
 
     def resynchronize(self) -> None:
-        for room in self._rooms.values():
+        for album_id, room in self._rooms.items():
+            self._relay.publish(Notification(NotificationKind.PRESENCE_QUERY, album_id))
             for subscriber in room.subscribers:
                 subscriber.request_catch_up()
 
