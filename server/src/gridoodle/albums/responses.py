@@ -12,7 +12,7 @@ from gridoodle.albums.models import Album, Membership
 from gridoodle.albums.schemas import AlbumResponse, AlbumState, Member, Role
 from gridoodle.context import AppContext
 from gridoodle.cooperative import iterate_cooperatively
-from gridoodle.photos.authors import select_authors
+from gridoodle.photos.authors import SELECT_NON_MEMBER_AUTHORS
 from gridoodle.photos.cells import get_layout_size, is_grid_complete
 from gridoodle.photos.models import Photo
 from gridoodle.photos.schemas import PhotoResponse
@@ -58,7 +58,7 @@ async def load_album_contents(session: AsyncSession, album_ids: Sequence[UUID]) 
     for photo in photos.values():
         contents[photo.album_id].photos.append(photo)
 
-    for photo_id, user, _ in await session.execute(select_authors(list(photos)).where(Membership.user_id.is_(None))):
+    for photo_id, user, _ in await session.execute(SELECT_NON_MEMBER_AUTHORS, {"photo_ids": list(photos)}):
         contents[photos[photo_id].album_id].other_authors[user.id] = user
     return contents
 

@@ -4,9 +4,9 @@ from collections.abc import Iterable
 from contextlib import suppress
 from datetime import timedelta
 
-from sqlalchemy import select, union_all
+from sqlalchemy import ARRAY, Text, any_, bindparam, select, union_all
 
-from gridoodle.batches import BATCH_SIZE, equals_any
+from gridoodle.batches import BATCH_SIZE
 from gridoodle.context import AppContext
 from gridoodle.exports.models import Export
 from gridoodle.photos.models import Photo
@@ -25,6 +25,8 @@ KEY_COLUMNS = (
     Export.image_key,
     Export.thumbnail_key,
 )
+_keys = bindparam("keys", type_=ARRAY(Text))
+SELECT_REFERENCED_KEYS = union_all(*(select(column).where(column == any_(_keys)) for column in KEY_COLUMNS))
 
 
 async def delete_unreferenced_objects(context: AppContext, keys: Iterable[str | None]) -> None:
@@ -32,9 +34,8 @@ async def delete_unreferenced_objects(context: AppContext, keys: Iterable[str | 
     candidates = list({key for key in keys if key is not None})
     for start in range(0, len(candidates), BATCH_SIZE):
         batch = set(candidates[start : start + BATCH_SIZE])
-        references = union_all(*(select(column).where(equals_any(column, batch)) for column in KEY_COLUMNS))
         async with context.session_factory() as session:
-            batch -= set(await session.scalars(references))
+            batch -= set(await session.scalars(SELECT_REFERENCED_KEYS, {"keys": list(batch)}))
         if batch:
             await context.storage.delete_objects(sorted(batch))
 

@@ -11,7 +11,7 @@ from gridoodle.cooperative import iterate_cooperatively
 from gridoodle.links.models import DoodleLink, LinkGuest
 from gridoodle.links.schemas import SharedPhoto
 from gridoodle.photos.access import is_photo_member
-from gridoodle.photos.authors import select_authors
+from gridoodle.photos.authors import SELECT_AUTHORS
 from gridoodle.photos.models import Photo
 from gridoodle.photos.schemas import PhotoResponse
 from gridoodle.users.models import User
@@ -61,7 +61,7 @@ async def build_shared_photos(
     # A guest can hold several members' links to one photo.
     row_by_photo_id = {row[0].id: row for row in await session.execute(statement)}
     authors_by_photo_id = defaultdict(list)
-    for photo_id, author, color_index in await session.execute(select_authors(list(row_by_photo_id))):
+    for photo_id, author, color_index in await session.execute(SELECT_AUTHORS, {"photo_ids": list(row_by_photo_id)}):
         authors_by_photo_id[photo_id].append(Person.from_user(author, color_index))
     is_premium = user.is_premium(context.clock.now())
     return [

@@ -1,7 +1,8 @@
 """Adding photos and originals.
 
 An upload is checked twice: before decoding, to refuse it cheaply, and again under the album's lock, where the answer
-is final. No database connection is held in between, while images are processed and stored.
+is final. The first check rolls back, because committing its lock would flush the WAL. No database connection is held in
+between, while images are processed and stored.
 """
 
 from dataclasses import dataclass
@@ -40,7 +41,7 @@ async def add_photo(context: AppContext, user_id: UUID, form: AddPhotoForm) -> P
     now = context.clock.now()
     is_plausible_time = form.added_at is not None and now - MAX_OFFLINE_DURATION < form.added_at < now
     added_at = form.added_at.astimezone(UTC) if form.added_at is not None and is_plausible_time else now
-    async with context.session_factory.begin() as session:
+    async with context.session_factory() as session:
         outcome = await find_duplicate_or_free_cell(session, user_id, form, added_at=added_at, now=now)
     if isinstance(outcome, Photo):
         return outcome
@@ -89,7 +90,7 @@ async def find_duplicate_or_free_cell(
 
 async def add_original(context: AppContext, user_id: UUID, photo_id: UUID, form: OriginalForm) -> Photo:
     """Store the first original that arrives. A later one changes nothing."""
-    async with context.session_factory.begin() as session:
+    async with context.session_factory() as session:
         _, photo = await lock_photo_for_original(session, user_id, photo_id)
     if photo.original_key is not None:
         return photo

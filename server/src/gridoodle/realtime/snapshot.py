@@ -6,6 +6,7 @@ from gridoodle.albums.access import get_member_album
 from gridoodle.albums.responses import build_album_response
 from gridoodle.context import AppContext
 from gridoodle.doodles.rules import Actor
+from gridoodle.doodles.schemas import DoodleItemResponse
 from gridoodle.doodles.service import list_changed_items
 from gridoodle.links.responses import find_shared_photo
 from gridoodle.photos.access import get_accessible_photo
@@ -35,9 +36,11 @@ async def load_sync_event(context: AppContext, actor: Actor, cursor: int) -> Syn
             if shared_photo is None:
                 raise PhotoNotFoundError(actor.guest_photo_id)
             sequence = shared_photo.sequence
-        items = await list_changed_items(
-            session, album_id=actor.album_id, photo_id=actor.guest_photo_id, after_sequence=cursor
-        )
+        items: list[DoodleItemResponse] | None = []
+        if cursor < sequence:
+            items = await list_changed_items(
+                session, album_id=actor.album_id, photo_id=actor.guest_photo_id, after_sequence=cursor
+            )
     is_reset = items is None or cursor > sequence
     return SyncEvent(sequence=sequence, is_reset=is_reset, album=album, shared_photo=shared_photo, items=items or [])
 
