@@ -26,6 +26,10 @@ PHOTOS = {
         draw_photo(GRASS_GREEN, ellipses=[(*PET, "tan"), (0.5, 0.27, 0.07, 0.09, "maroon")]),
         FakeDetector(subject_ellipses=(PET,)),
     ),
+    "pet below a ball": (
+        draw_photo(GRASS_GREEN, ellipses=[(*PET, "tan"), (0.5, 0.2, 0.04, 0.05, "white")]),
+        FakeDetector(subject_ellipses=(PET,)),
+    ),
     "person and ball": (draw_photo(GRASS_GREEN, ellipses=[BALL]), FakeDetector(((0.5, 0.45, 0.2, 0),), (BODY, HEAD))),
     "person": (draw_photo(SKY_BLUE, ground=GRASS_GREEN), FakeDetector(((0.5, 0.45, 0.2, 0),), (BODY, HEAD))),
     "tilted person": (draw_photo("gray"), FakeDetector(((0.5, 0.45, 0.2, 0.3),), (BODY, HEAD))),

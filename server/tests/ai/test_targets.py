@@ -23,6 +23,14 @@ def test_settings_follow_the_position_and_the_content(photo_name, curve_name, ce
     assert get_target(photo_name, curve_name, center, size).settings - {"any", "top"} == expected_settings
 
 
+def test_circle_around_an_object_above_the_subject_is_not_headwear():
+    assert "enclosure" in get_target("pet below a ball", "circle", (256, 77), (70, 70)).settings
+
+
+def test_spiral_above_a_subject_without_a_face_is_not_headwear():
+    assert get_target("pet", "spiral", (256, 80), (70, 70)).heads == []
+
+
 def test_shoulder_is_not_a_head():
     assert get_target("person", "arc", (322, 228), (40, 16)).heads == []
 

@@ -9,7 +9,7 @@ from gridoodle.ai.drawing.curves import create_rotation, sample_pixels
 from gridoodle.ai.drawing.strokes import Stroke, StrokeShape
 from gridoodle.vision.arrays import FloatArray, Mask
 from gridoodle.vision.detector import Face
-from gridoodle.vision.masks import compute_distance_to, fill_circle, fill_polygon
+from gridoodle.vision.masks import compute_distance_to, dilate_mask, fill_circle, fill_polygon
 from gridoodle.vision.scene import Scene
 
 MAX_FACE_ROTATION = 0.55
@@ -63,8 +63,19 @@ def find_heads_below_stroke(scene: Scene, stroke: Stroke) -> list[Head]:
     is_around_subject = scene.subject[loop_area].sum() > 0.35 * loop_area.sum()
     if is_around_subject or (scene.faces and sample_pixels(scene.face_area, stroke.center)):
         return []
+    # Without a face, a head is only an estimate, so another reading of the stroke takes precedence.
+    if stroke.shape is StrokeShape.SPIRAL or _is_circle_around_other_object(scene, stroke, loop_area):
+        return []
     head = _estimate_head_from_mask(scene, stroke) or _estimate_head_from_stroke(scene, stroke)
     return [head] if head else []
+
+
+def _is_circle_around_other_object(scene: Scene, stroke: Stroke, loop_area: Mask) -> bool:
+    """A flat ellipse is a halo, whatever lies behind it."""
+    if stroke.shape is not StrokeShape.CIRCLE or stroke.size[0] > 1.6 * stroke.size[1]:
+        return False
+    area = loop_area & ~dilate_mask(scene.subject, 2 * scene.unit)
+    return bool(area.any()) and has_content(scene, area, find_content_pixels(scene, area))
 
 
 def _is_above_head(stroke: Stroke, head: Head, unit: float) -> bool:
