@@ -107,7 +107,7 @@ test("an offline export is shared at once, listed as waiting and uploaded later"
   await screen.findByText("Waiting to upload");
   phone.network.setOnline(true);
 
-  expect(await screen.findByText(/· 2048 px$/)).toBeOnTheScreen();
+  expect(await screen.findByRole("button", { name: /^Collage, .* · 2048 px$/ })).toBeOnTheScreen();
   expect(await fetchExports(phone, album.id)).toHaveLength(1);
 });
 
