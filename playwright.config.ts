@@ -12,6 +12,6 @@ export default defineConfig<object, { isSeeded: boolean }>({
   use: { launchOptions: getChromiumOptions(), actionTimeout: 30_000, screenshot: "only-on-failure" },
   projects: [
     { name: "flows", testDir: "e2e/flows" },
-    { name: "gallery", testDir: "e2e/gallery", use: { isSeeded: true } },
+    { name: "gallery", testDir: "e2e/gallery", fullyParallel: true, use: { isSeeded: true } },
   ],
 });

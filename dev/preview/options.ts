@@ -9,8 +9,6 @@ export interface PreviewOptions {
   login?: TestLogin;
   permissions?: Partial<FakePermissions["statuses"]>;
   photoLibrary?: Partial<Parameters<typeof createFakePhotoLibrary>[0]>;
-  /** The app's clock starts at this ISO 8601 time. */
-  now?: string;
 }
 
 declare global {

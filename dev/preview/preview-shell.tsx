@@ -23,7 +23,6 @@ import { options } from "./options";
 import { persistFile, storedFiles } from "./stored-files";
 
 const apiUrl = options.apiUrl ?? getDevApiUrl(location.hostname);
-const clockOffset = options.now ? Date.parse(options.now) - Date.now() : 0;
 const createUuid = () => crypto.randomUUID();
 const getPhotoUrls = () => fetchSamplePhotoUrls(apiUrl);
 
@@ -42,7 +41,7 @@ Object.assign(globalThis, { preview: { ...fakes, router } });
 const services: Services = {
   ...fakes,
   apiUrl,
-  getCurrentTime: () => Date.now() + clockOffset,
+  getCurrentTime: () => Date.now(),
   getTimezone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
   createUuid,
   createBilling: fakes.billing.createBilling,

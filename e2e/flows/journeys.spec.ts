@@ -1,15 +1,15 @@
 import { createDoodleLink, deleteAccount } from "@/services/api/generated";
 
 import { drawStroke, expectDoodleCount } from "../support/canvas";
-import { answerDialog, expect, getButton, openRoute, test } from "../support/fixtures";
-import { addLibraryPhotos, createPlainPhoto, getPhotoCell, holdPhotoCell } from "../support/photos";
+import { answerDialog, expect, getButton, openRoute, signIn, test } from "../support/fixtures";
+import { addLibraryPhotos, createPlainPhoto, getPhotoCell, longPressPhotoCell } from "../support/photos";
 
 const LINE = [
   [0.3, 0.5],
   [0.7, 0.5],
 ] as const;
 
-test("a photo and a stroke made without signal survive a restart and merge with four friends' photos", async ({
+test("a photo and a stroke made offline survive a restart and merge with four friends' photos", async ({
   createUser,
   openApp,
   server,
@@ -20,9 +20,9 @@ test("a photo and a stroke made without signal survive a restart and merge with 
   const page = await openApp(mia, { path: `/albums/${album.id}` });
   await page.getByText("5 members").waitFor();
 
-  // Only the API is cut off, because the restart has to load the preview's bundle again.
-  let hasSignal = false;
-  await page.route(`${server.url}/**`, (route) => (hasSignal ? route.continue() : route.abort()));
+  // Only the API is blocked, because the restart has to load the preview's bundle again.
+  let isApiReachable = false;
+  await page.route(`${server.url}/**`, (route) => (isApiReachable ? route.continue() : route.abort()));
   await addLibraryPhotos(page, [await createPlainPhoto(page)]);
   await getPhotoCell(page, 1).click();
   await drawStroke(page, LINE);
@@ -32,7 +32,7 @@ test("a photo and a stroke made without signal survive a restart and merge with 
 
   await page.reload();
   await expect(getButton(page, /^Photo \d, 1 doodle, not uploaded yet/)).toBeVisible();
-  hasSignal = true;
+  isApiReachable = true;
   await page.evaluate(() => dispatchEvent(new Event("online")));
 
   await expect
@@ -47,7 +47,7 @@ test("a doodle link opened while signed out leads to the photo after sign-in", a
   const { data: link } = await createDoodleLink({ client: mia.api, path: { photoId: album.photos[0]!.id } });
   const page = await openApp(await createUser({ name: "Jun" }), { path: `/d/${link.token}`, isSignedOut: true });
 
-  await getButton(page, "Continue with Google").click({ timeout: 120_000 });
+  await signIn(page);
   await expectDoodleCount(page, 0);
   await drawStroke(page, LINE);
   await expect.poll(async () => (await mia.getAlbum(album.id)).photos[0]!.doodleCount).toBe(1);
@@ -74,7 +74,7 @@ test("a subscriber whose plan lapses is offered Premium again and gets it back",
   await expect(page.getByText("You have Premium")).toBeVisible();
 });
 
-test("when the owner deletes their account, the next member takes over and can rearrange, rename and delete", async ({
+test("when the owner deletes their account, the next member becomes the owner and can rearrange, rename and delete", async ({
   createUser,
   openApp,
 }) => {
@@ -88,7 +88,7 @@ test("when the owner deletes their account, the next member takes over and can r
   await deleteAccount({ client: mia.api });
   await page.getByText("Just you so far").waitFor();
 
-  await holdPhotoCell(page, 1, 2);
+  await longPressPhotoCell(page, 1, 2);
   await expect
     .poll(async () => (await jun.getAlbum(album.id)).photos.map(({ id }) => id))
     .toEqual(photoIds.toReversed());

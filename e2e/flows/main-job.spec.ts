@@ -3,13 +3,15 @@ import type { Page } from "@playwright/test";
 import { countInkPixels, drawStroke, expectDoodleCount } from "../support/canvas";
 import { expect, getButton, test } from "../support/fixtures";
 import { shareImage } from "../support/keepsakes";
-import { addLibraryPhotos, createPlainPhoto, getPhotoCell, countImageColors } from "../support/photos";
+import { addLibraryPhotos, createPlainPhoto, getPhotoCell } from "../support/photos";
+import { countImageColors } from "../support/pixels";
 
 const PINK = "#FF7AAE";
 const SKY_BLUE = "#64D2FF";
 
 async function drawLine(page: Page, colorName: string, y: number) {
   await page.getByRole("radio", { name: colorName }).click();
+  await getButton(page, /^Pen width/).click();
   await page.getByRole("radio", { name: /^Thick/ }).click();
   await drawStroke(
     page,

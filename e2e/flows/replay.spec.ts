@@ -1,7 +1,7 @@
 import { getAlbumDoodles, listAlbums } from "@/services/api/generated";
 
 import { expect, getButton, test } from "../support/fixtures";
-import { drawStroke, REPLAY_OPTIONS, SMALL_LIBRARY, traceCard, turnDial } from "../support/replay";
+import { doodleOnDraft, REPLAY_OPTIONS, SMALL_LIBRARY, traceCard, turnDial } from "../support/replay";
 
 test("a user turns the dial, traces the card, doodles, keeps and shares", async ({ createUser, openApp }) => {
   const user = await createUser();
@@ -20,7 +20,7 @@ test("a user turns the dial, traces the card, doodles, keeps and shares", async 
 
   await traceCard(page, 0, 0.5);
   await traceCard(page, 0.45, 1);
-  await drawStroke(page);
+  await doodleOnDraft(page);
   expect(await getAlbums()).toEqual([]);
 
   await getButton(page, "Keep").click();

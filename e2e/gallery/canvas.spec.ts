@@ -5,11 +5,12 @@ import {
   drawStroke,
   expectDoodleCount,
   getCanvas,
-  spreadFingers,
+  pinchCanvas,
   startStroke,
 } from "../support/canvas";
-import { captureScreen } from "../support/capture";
-import { expect, getButton, openRoute, test } from "../support/fixtures";
+import { captureScreen, captureTransientState } from "../support/capture";
+import { expect, getButton, openRoute, signIn, test } from "../support/fixtures";
+import { abortRequest, deferRequests, PHOTO_URL_PATTERN } from "../support/requests";
 
 const CROWN: CanvasPoint[] = [
   [0.36, 0.4],
@@ -55,7 +56,7 @@ test("canvas of a free user", async ({ createUser, openApp }) => {
     [0.5, 0.5],
     [0.5, 0.66],
   ]);
-  await page.screenshot({ path: "screenshots/390x844/canvas-dragging.png" });
+  await captureTransientState(page, "canvas-dragging");
   await page.mouse.up();
   await captureScreen(page, "canvas-own-selection");
   await getButton(page, "Done").click();
@@ -63,10 +64,13 @@ test("canvas of a free user", async ({ createUser, openApp }) => {
   await friendPage.getByRole("radio", { name: "Sky blue" }).click();
   await startStroke(friendPage, CURL, 1);
   await expect(page.getByLabel("Jun is drawing")).toBeVisible();
-  await page.screenshot({ path: "screenshots/390x844/canvas-live-stroke.png" });
+  await captureTransientState(page, "canvas-live-stroke");
   await friendPage.mouse.up();
   await expectDoodleCount(page, 3);
   await captureScreen(page, "canvas");
+  await getButton(page, /^Pen width/).click();
+  await captureScreen(page, "canvas-pen-width");
+  await page.getByRole("radio", { name: "Medium" }).click();
   await drawStroke(page, [CURL[4]!]);
   await captureScreen(page, "canvas-friend-selection");
   await getButton(page, "Select").click();
@@ -80,13 +84,13 @@ test("zoom, playback and crop", async ({ createUser, openApp }) => {
   const page = await openApp(mia, { path: `/photos/${album.photos[0]!.id}` });
   await drawStroke(page, CROWN);
   await drawStroke(page, CURL, 1);
-  await spreadFingers(page, [0.3, 0.45], 3);
+  await pinchCanvas(page, [0.3, 0.45], 3);
   await expect(getButton(page, "Show the whole photo")).toBeVisible();
   await expectDoodleCount(page, 2);
   await captureScreen(page, "canvas-zoomed");
   await getButton(page, "Show the whole photo").click();
   await getButton(page, "Play the doodles").click();
-  await page.screenshot({ path: "screenshots/390x844/canvas-playing.png" });
+  await captureTransientState(page, "canvas-playing");
   await openRoute(page, `/crop/${album.photos[0]!.id}`);
   await captureScreen(page, "canvas-crop");
   await openRoute(page, "/photos/unknown");
@@ -119,18 +123,31 @@ test("canvas of a Premium user", async ({ createUser, openApp }) => {
   await getButton(page, "AI").click();
   await captureScreen(page, "canvas-ai");
 
-  await page.route("**/ai/jobs", (route) => route.abort());
+  await page.route("**/ai/jobs", abortRequest);
   await drawStroke(page, ARC);
   await expect(getButton(page, "Try again")).toBeVisible();
   await captureScreen(page, "canvas-ai-failed");
   await page.unrouteAll();
-  const jobRequest = Promise.withResolvers<void>();
-  await page.route("**/ai/jobs", (route) => jobRequest.promise.then(() => route.continue()));
+  const releaseRequests = await deferRequests(page, "**/ai/jobs", (route) => route.continue());
   await getButton(page, "Try again").click();
   await captureScreen(page, "canvas-ai-waiting");
-  jobRequest.resolve();
-  await expect(page.getByText("Idea 1 of 3")).toBeVisible();
+  releaseRequests();
+  await expect(page.getByText("Idea 1 of 3")).toBeVisible({ timeout: 90_000 });
   await captureScreen(page, "canvas-ai-ideas");
+  await getButton(page, "Add to photo").click();
+  await page.context().setOffline(true);
+  await getButton(page, /^AI/).click();
+  await captureScreen(page, "canvas-ai-offline");
+});
+
+test("canvas with three viewers", async ({ createUser, openApp }) => {
+  const mia = await createUser({ name: "Mia" });
+  const members = await Promise.all(["Jun", "Sam"].map((name) => createUser({ name })));
+  const album = await mia.createAlbum({ photoCount: 3, members });
+  const path = `/photos/${album.photos[2]!.id}`;
+  const [page] = await Promise.all([mia, ...members].map((user) => openApp(user, { path })));
+  await page!.getByRole("img", { name: /^Mia, / }).waitFor();
+  await captureScreen(page!, "canvas-many-viewers");
 });
 
 test("canvas of a link guest", async ({ createUser, openApp }) => {
@@ -146,15 +163,17 @@ test("canvas whose photo is slow and then fails", async ({ createUser, openApp }
   const mia = await createUser({ name: "Mia" });
   const album = await mia.createAlbum({ photoCount: 1 });
   const page = await openApp(mia, { isSignedOut: true });
-  const download = Promise.withResolvers<void>();
-  await page.route(/\/photos\/.*\.jpg/, (route) => download.promise.then(() => route.abort()));
-  await getButton(page, "Continue with Google").click({ timeout: 120_000 });
+  const releaseRequests = await deferRequests(page, PHOTO_URL_PATTERN);
+  await signIn(page);
   await page.getByText(album.title).waitFor();
   await openRoute(page, `/photos/${album.photos[0]!.id}`);
   await captureScreen(page, "canvas-loading");
-  download.resolve();
+  releaseRequests();
   await page.getByText("Couldn't load this photo").waitFor();
   await captureScreen(page, "canvas-photo-error");
+  await getButton(page, "Share photo").click();
+  await page.getByText("Couldn't load the photo.").waitFor();
+  await captureScreen(page, "share-photo-error");
 });
 
 // Overriding a worker fixture starts another worker, so moving the clock purges no album of another test.

@@ -7,7 +7,7 @@ import { acceptLink, createDoodleLink, listPosters } from "@/services/api/genera
 import { formatWeek } from "@/utils/date-range";
 
 import { captureScreen } from "../support/capture";
-import { answerDialog, expect, getButton, openRoute, test } from "../support/fixtures";
+import { answerDialog, expect, getButton, openRoute, signIn, test } from "../support/fixtures";
 import {
   CAPTION_TEXT,
   createPoster,
@@ -17,6 +17,7 @@ import {
   shareImage,
   waitForImage,
 } from "../support/keepsakes";
+import { deferRequests, PHOTO_URL_PATTERN } from "../support/requests";
 import { signInUser } from "../support/users";
 
 const ALBUMS = [
@@ -127,20 +128,36 @@ test("past exports that are slow and then fail", async ({ createUser, openApp })
   const user = await createUser();
   const album = await user.createAlbum({ photoCount: 2 });
   const page = await openApp(user);
-  const request = Promise.withResolvers<void>();
-  await page.route("**/exports", (route) => request.promise.then(() => route.abort()));
+  const releaseRequests = await deferRequests(page, "**/exports");
   await openRoute(page, `/albums/${album.id}/exports`);
   await captureScreen(page, "past-exports-loading");
-  request.resolve();
+  releaseRequests();
   await page.getByText("Couldn't load the exports").waitFor();
   await captureScreen(page, "past-exports-error");
+  await openRoute(page, `/exports/unknown?albumId=${album.id}`);
+  await page.getByText("This export isn't available").waitFor();
+  await captureScreen(page, "past-export-unavailable");
+});
+
+test("an export whose photos are slow and then fail", async ({ createUser, openApp }) => {
+  const user = await createUser();
+  const album = await user.createAlbum({ photoCount: 4 });
+  const page = await openApp(user, { isSignedOut: true });
+  const releaseRequests = await deferRequests(page, PHOTO_URL_PATTERN);
+  await signIn(page);
+  await page.getByText(album.title).waitFor();
+  await openRoute(page, `/export/${album.id}`);
+  await captureScreen(page, "export-preview-loading");
+  releaseRequests();
+  await page.getByText("Couldn't load the photos").waitFor();
+  await captureScreen(page, "export-preview-error");
 });
 
 test("export screen with Premium, in progress and without photos", async ({ server, createUser, openApp }) => {
   const { owner, albumId } = await createFullAlbum(server, { photoCount: 9, isPremium: true });
   const page = await openApp(owner);
   // The screen's preview is drawn from thumbnails, and the export waits for these downloads.
-  await page.route(/preview[^/]*\.jpg/, () => undefined);
+  await deferRequests(page, /preview[^/]*\.jpg/);
   await openRoute(page, `/export/${albumId}`);
   await waitForImage(page, "Collage preview");
   await captureScreen(page, "export-premium");
@@ -177,13 +194,11 @@ test("share photo sheet", async ({ server, createUser, openApp }) => {
 test("this week", async ({ server, createUser, openApp }) => {
   const user = await createUser();
   const page = await openApp(user);
-  await page.route("**/posters*", () => undefined);
+  const releaseRequests = await deferRequests(page, "**/posters*");
   await openRoute(page, "/week");
   await captureScreen(page, "week-loading");
 
-  await page.unrouteAll({ behavior: "ignoreErrors" });
-  await page.route("**/posters*", (route) => route.abort());
-  await page.goto("/week");
+  releaseRequests();
   await expect(page.getByText("Couldn't load your week")).toBeVisible({ timeout: 60_000 });
   await captureScreen(page, "week-error");
 

@@ -1,20 +1,24 @@
 import type { Page } from "@playwright/test";
 
-import { getCanvas } from "../support/canvas";
+import { type CanvasPoint, startStroke } from "../support/canvas";
 import { getButton, openRoute, test } from "../support/fixtures";
 import { selectOption, waitForImage } from "../support/keepsakes";
-import { getPhotoCell } from "../support/photos";
+import { getPhotoCell, waitForCellDoodles } from "../support/photos";
 
-const RENDER_MILLISECONDS = 4000;
+const FRIEND_STROKE = Array.from({ length: 34 }, (_, index): CanvasPoint => [
+  0.14 + index * 0.008 + Math.cos(index / 2) * 0.045,
+  0.66 + Math.sin(index / 2) * 0.035,
+]);
 
-async function takePicture(page: Page): Promise<string> {
-  await page.waitForTimeout(RENDER_MILLISECONDS);
+/** Waits `delayMs` for animations, and returns the screen as an HTML image. */
+async function captureImageTag(page: Page, delayMs = 2000): Promise<string> {
+  await page.waitForTimeout(delayMs);
   return `<img src="data:image/png;base64,${(await page.screenshot()).toString("base64")}">`;
 }
 
-async function openAlbum(page: Page, title: string): Promise<void> {
+async function openAlbum(page: Page, title: string, photoCount: number): Promise<void> {
   await getButton(page, new RegExp(title)).click();
-  await getPhotoCell(page, 1).waitFor();
+  await waitForCellDoodles(page, photoCount);
 }
 
 /** Copy `screenshots/screens.jpg` to `docs/` to update the README. */
@@ -22,31 +26,35 @@ test("the README's picture of the default seed", async ({ createUser, openApp, s
   await server.callDevRoute("/dev/jobs/run", {});
   const page = await openApp(await createUser({ subject: "mia" }));
 
-  await openAlbum(page, "Our best week");
-  const grid = await takePicture(page);
-  await getPhotoCell(page, 1).click();
-  await getCanvas(page).waitFor();
-  const canvas = await takePicture(page);
+  await openAlbum(page, "Our best week", 9);
+  const grid = await captureImageTag(page);
+  await getPhotoCell(page, 2).click();
+  const friendPage = await openApp(await createUser({ subject: "jun", name: "Jun" }), {
+    path: new URL(page.url()).pathname,
+  });
+  await friendPage.getByRole("radio", { name: "White" }).click();
+  await startStroke(friendPage, FRIEND_STROKE, 1);
+  await page.getByLabel("Jun is drawing").waitFor();
+  const canvas = await captureImageTag(page, 500);
+  await friendPage.close();
   await getButton(page, "Back").click();
   await getButton(page, "Back").click();
 
-  await openAlbum(page, "Space camp");
-  await page.waitForTimeout(RENDER_MILLISECONDS);
+  await openAlbum(page, "Space camp", 4);
   await getButton(page, "Export").click();
   await selectOption(page, "Scrapbook");
   await waitForImage(page, "Scrapbook preview");
-  const scrapbook = await takePicture(page);
+  const scrapbook = await captureImageTag(page);
   await getButton(page, "Close").click();
   await getButton(page, "Back").click();
 
-  await openAlbum(page, "Coast road");
-  await page.waitForTimeout(RENDER_MILLISECONDS);
+  await openAlbum(page, "Coast road", 5);
   await getButton(page, "Back").click();
-  const albums = await takePicture(page);
+  const albums = await captureImageTag(page);
 
   await openRoute(page, "/week");
   await waitForImage(page, /^Poster for/);
-  const poster = await takePicture(page);
+  const poster = await captureImageTag(page);
 
   await page.goto("about:blank");
   await page.setViewportSize({ width: 1100, height: 474 });

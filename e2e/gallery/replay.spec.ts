@@ -1,6 +1,7 @@
 import { captureScreen } from "../support/capture";
 import { expect, getButton, openRoute, test } from "../support/fixtures";
-import { drawStroke, REPLAY_OPTIONS, SMALL_LIBRARY, traceCard, turnDial } from "../support/replay";
+import { waitForImage } from "../support/keepsakes";
+import { doodleOnDraft, REPLAY_OPTIONS, SMALL_LIBRARY, traceCard, turnDial } from "../support/replay";
 
 test("replay: dial, viewer and import", async ({ createUser, openApp }) => {
   const user = await createUser();
@@ -42,9 +43,16 @@ test("replay: dial, viewer and import", async ({ createUser, openApp }) => {
 });
 
 test("replay: opened card, drafts and Keep", async ({ createUser, openApp }) => {
-  const page = await openApp(await createUser(), REPLAY_OPTIONS);
+  const page = await openApp(await createUser({ isPremium: true }), REPLAY_OPTIONS);
   await traceCard(page);
-  await drawStroke(page);
+  await doodleOnDraft(page);
+  await captureScreen(page, "canvas-draft");
+  await getButton(page, "AI").click();
+  await captureScreen(page, "canvas-draft-ai");
+  await getButton(page, "Share photo").click();
+  await waitForImage(page, "Photo preview");
+  await captureScreen(page, "share-photo-draft");
+  await page.goBack();
   await page.goBack();
   await captureScreen(page, "replay-card-opened");
   await getButton(page, "Drafts").click();
@@ -68,6 +76,16 @@ test("replay: limited access", async ({ createUser, openApp }) => {
   await page.getByRole("checkbox").nth(1).click();
   await page.getByRole("checkbox").nth(3).click();
   await captureScreen(page, "library-limited");
+});
+
+test("replay: limited access to no photo", async ({ createUser, openApp }) => {
+  const page = await openApp(await createUser(), {
+    path: "/replay",
+    permissions: { photos: "limited" },
+    photoLibrary: { grantedCount: 0 },
+  });
+  await page.getByText("No photos selected").waitFor();
+  await captureScreen(page, "replay-limited-empty");
 });
 
 test("replay: first use, loading, error and empty library", async ({ createUser, openApp }) => {
@@ -97,4 +115,6 @@ test("replay: first use, loading, error and empty library", async ({ createUser,
 test("replay: denied access", async ({ createUser, openApp }) => {
   const page = await openApp(await createUser(), { path: "/replay", permissions: { photos: "denied" } });
   await captureScreen(page, "replay-denied");
+  await openRoute(page, "/drafts");
+  await captureScreen(page, "replay-drafts-empty");
 });

@@ -1,6 +1,6 @@
 import { expect, type Locator, type Page } from "@playwright/test";
 
-import { countImageColors } from "./photos";
+import { countImageColors } from "./pixels";
 
 /** Fractions of the canvas area's width and height. The photo is centred in that area. */
 export type CanvasPoint = readonly [number, number];
@@ -31,7 +31,7 @@ export async function drawStroke(page: Page, points: readonly CanvasPoint[], ste
 }
 
 /** Presses two fingers around `center`, moves them `factor` times further apart, and lifts them. */
-export async function spreadFingers(page: Page, center: CanvasPoint, factor: number): Promise<void> {
+export async function pinchCanvas(page: Page, center: CanvasPoint, factor: number): Promise<void> {
   const { x, y, width, height } = (await getCanvas(page).boundingBox())!;
   const getFingers = (distance: number) =>
     [-1, 1].map((side, id) => ({ id, x: x + width * center[0] + side * distance, y: y + height * center[1] }));

@@ -5,11 +5,12 @@ import { type DevServer, startDevServer } from "@tests/support/dev-server";
 import { signInUser, type TestUser } from "./users";
 import { LARGE_PHONE, setPhoneSize } from "./viewport";
 
+const LAUNCH_TIMEOUT_MS = 120_000;
+
 interface OpenAppOptions extends Omit<PreviewOptions, "apiUrl" | "login"> {
   path?: string;
   /** Stops on the sign-in screen. */
   isSignedOut?: boolean;
-  timezone?: string;
 }
 
 interface TestFixtures {
@@ -37,12 +38,12 @@ export const test = baseTest.extend<TestFixtures, { isSeeded: boolean; server: D
     const contexts: BrowserContext[] = [];
     const pageErrors: string[] = [];
 
-    await provide(async ({ login }, { path = "/", isSignedOut, timezone = "UTC", ...options } = {}) => {
+    await provide(async ({ login }, { path = "/", isSignedOut, ...options } = {}) => {
       const context = await browser.newContext({
         baseURL: process.env.E2E_APP_URL,
         deviceScaleFactor: isSeeded ? 2 : 1,
         hasTouch: true,
-        timezoneId: timezone,
+        timezoneId: "UTC",
       });
       contexts.push(context);
       await context.addInitScript((previewOptions) => Object.assign(globalThis, { previewOptions }), {
@@ -56,9 +57,9 @@ export const test = baseTest.extend<TestFixtures, { isSeeded: boolean; server: D
       const page = await context.newPage();
       page.on("pageerror", (error) => pageErrors.push(error.stack ?? error.message));
       await setPhoneSize(page, LARGE_PHONE);
-      await page.goto(isSignedOut ? path : "/", { timeout: 120_000 });
+      await page.goto(isSignedOut ? path : "/", { timeout: LAUNCH_TIMEOUT_MS });
       if (!isSignedOut) {
-        await getButton(page, "Continue with Google").click({ timeout: 120_000 });
+        await signIn(page);
         await expect(page.getByRole("heading", { name: "Albums", exact: true })).toBeVisible();
         await openRoute(page, path);
       }
@@ -72,9 +73,13 @@ export const test = baseTest.extend<TestFixtures, { isSeeded: boolean; server: D
 
 export { expect };
 
-/** The visible button with `name`. A sheet's button wins over one of the same name on the screen under it. */
+/** The visible button with `name`. Of two with that name, the one on the topmost sheet. */
 export function getButton(page: Page, name: string | RegExp) {
   return page.getByRole("button", { name, exact: true }).last();
+}
+
+export async function signIn(page: Page): Promise<void> {
+  await getButton(page, "Continue with Google").click({ timeout: LAUNCH_TIMEOUT_MS });
 }
 
 /** Navigates inside the running app, as a link would. `page.goto` restarts the app instead. */

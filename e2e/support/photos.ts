@@ -1,6 +1,4 @@
-import type { Page } from "@playwright/test";
-
-import type { Rect } from "@/utils/grid-layout";
+import { expect, type Page } from "@playwright/test";
 
 import { getButton } from "./fixtures";
 
@@ -18,8 +16,15 @@ export function getPhotoCell(page: Page, cellNumber: number) {
   return getButton(page, new RegExp(`^Photo ${cellNumber},`));
 }
 
-/** Holds a cell until it lifts, drags it onto `targetCellNumber` if given, and releases it. */
-export async function holdPhotoCell(page: Page, cellNumber: number, targetCellNumber?: number): Promise<void> {
+/** Waits until the first `cellCount` cells show their doodles, which are a second image over the thumbnail. */
+export async function waitForCellDoodles(page: Page, cellCount: number): Promise<void> {
+  for (let cellNumber = 1; cellNumber <= cellCount; cellNumber++) {
+    await expect(getPhotoCell(page, cellNumber).locator("img")).toHaveCount(2, { timeout: 60_000 });
+  }
+}
+
+/** Long-presses a cell, drags it onto `targetCellNumber` if given, and releases it. */
+export async function longPressPhotoCell(page: Page, cellNumber: number, targetCellNumber?: number): Promise<void> {
   await getPhotoCell(page, cellNumber).hover();
   await page.mouse.down();
   await page.waitForTimeout(900);
@@ -37,25 +42,4 @@ export async function createPlainPhoto(page: Page): Promise<Buffer> {
     return canvas.toDataURL("image/jpeg");
   });
   return Buffer.from(dataUrl.split(",")[1]!, "base64");
-}
-
-/** For each of `colors` (#RRGGBB), the number of pixels in `area` that match it within JPEG's error. */
-export function countImageColors(page: Page, content: Buffer, area: Rect, colors: string[]): Promise<number[]> {
-  return page.evaluate(
-    async ([base64, { x, y, width, height }, hexColors]) => {
-      const image = await createImageBitmap(await (await fetch(`data:;base64,${base64}`)).blob());
-      const context = new OffscreenCanvas(image.width, image.height).getContext("2d")!;
-      context.drawImage(image, 0, 0);
-      const { data } = context.getImageData(x, y, width, height);
-      return hexColors.map((color) => {
-        const channels = [1, 3, 5].map((index) => parseInt(color.slice(index, index + 2), 16));
-        let count = 0;
-        for (let offset = 0; offset < data.length; offset += 4) {
-          count += Number(channels.every((value, index) => Math.abs(data[offset + index]! - value) <= 6));
-        }
-        return count;
-      });
-    },
-    [content.toString("base64"), area, colors] as const,
-  );
 }

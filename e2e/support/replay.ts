@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 
-import { expect } from "./fixtures";
+import { drawStroke, expectDoodleCount } from "./canvas";
+import { expect, getButton } from "./fixtures";
 
 /** Small, because the browser's SQLite writes slowly. The Jest tests cover large libraries. */
 export const SMALL_LIBRARY = { photoCount: 300, yearCount: 2 };
@@ -47,14 +48,13 @@ export async function traceCard(page: Page, start = 0, end = 1): Promise<void> {
   await dragPointer(page, dots.slice(Math.floor(start * dots.length), Math.ceil(end * dots.length)));
 }
 
-/** Draws one stroke in the middle of the canvas. */
-export async function drawStroke(page: Page): Promise<void> {
-  await expect(page.getByRole("button", { name: "Keep", exact: true })).toBeVisible();
-  await expect(async () => {
-    await dragPointer(
-      page,
-      Array.from({ length: 16 }, (_, index) => ({ x: 100 + index * 12, y: 400 + 30 * Math.sin(index / 2) })),
-    );
-    await expect(page.getByRole("button", { name: "Undo", exact: true })).toBeEnabled({ timeout: 3000 });
-  }).toPass();
+/** Waits for the canvas of a draft, and draws one stroke in its middle. */
+export async function doodleOnDraft(page: Page): Promise<void> {
+  await expect(getButton(page, "Keep")).toBeVisible();
+  await drawStroke(
+    page,
+    Array.from({ length: 16 }, (_, index) => [0.25 + index * 0.03, 0.5 + 0.05 * Math.sin(index / 2)]),
+    1,
+  );
+  await expectDoodleCount(page, 1);
 }

@@ -12,10 +12,10 @@ export async function setPhoneSize(page: Page, { width, height, insets }: typeof
   await page.setViewportSize({ width, height });
 }
 
-/** Simulates the system's text size by scaling the stylesheet's body text tokens. */
+/** Simulates the system's text size by scaling the stylesheet's text tokens. */
 export async function setTextScale(page: Page, scale: number): Promise<void> {
   await page.evaluate((factor) => {
-    for (const [name, size] of Object.entries({ body: 17, detail: 15, caption: 13 })) {
+    for (const [name, size] of Object.entries({ title: 28, heading: 22, body: 17, detail: 15, caption: 13 })) {
       document.documentElement.style.setProperty(`--text-${name}`, `${size * factor}px`);
     }
   }, scale);

@@ -28,7 +28,7 @@ const NO_ITEMS: readonly DoodleView[] = [];
 
 function FirstPhotoPrompt() {
   return (
-    <View className="items-center gap-1 px-6">
+    <View className="max-w-72 items-center gap-1 px-6">
       <TintedIcon name="addPhoto" size={64} />
       <AppText variant="label" maxFontSizeMultiplier={1.4} className="pt-3 text-center">
         Add the first photo

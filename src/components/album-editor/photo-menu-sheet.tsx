@@ -3,8 +3,8 @@ import { ScrollView, View } from "react-native";
 
 import { PhotoTile } from "@/components/albums/photo-tile";
 import { AppText } from "@/components/ui/app-text";
-import { Button } from "@/components/ui/button";
 import { ListGroup, ListRow } from "@/components/ui/list-group";
+import { NoticeSheet } from "@/components/ui/notice-sheet";
 import { PressableScale } from "@/components/ui/pressable-scale";
 import { Sheet } from "@/components/ui/sheet";
 import { navigateBack } from "@/hooks/navigate-back";
@@ -18,11 +18,7 @@ import { getAlbumPeople } from "@/utils/album-people";
 export function PhotoMenuSheet({ album }: { album: AlbumView }) {
   const { photoId } = useLocalSearchParams<{ photoId: string }>();
   const photo = album.photos.find(({ id }) => id === photoId);
-  return photo ? (
-    <PhotoMenu album={album} photo={photo} />
-  ) : (
-    <Sheet title="This photo was removed" footer={<Button label="Done" onPress={navigateBack} />} />
-  );
+  return photo ? <PhotoMenu album={album} photo={photo} /> : <NoticeSheet title="This photo was removed" />;
 }
 
 function PhotoMenu({ album, photo }: { album: AlbumView; photo: PhotoView }) {

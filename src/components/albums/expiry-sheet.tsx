@@ -30,8 +30,8 @@ export function ExpirySheet({ album }: { album: AlbumView }) {
         <ListRow
           icon="clock"
           iconColor="warning"
-          title="Full-size photos go"
-          subtitle="And the album can't be edited."
+          title="Full-size photos are removed"
+          subtitle="The album is then view-only."
         />
         <ListRow
           icon="heart"

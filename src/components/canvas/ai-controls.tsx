@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import { ActivityIndicator } from "react-native";
 
 import { Badge } from "@/components/ui/badge";
@@ -12,6 +11,7 @@ import type { DoodleDataOf } from "@/utils/doodle-geometry";
 import { formatCount } from "@/utils/text";
 
 import { ControlRow, RowText } from "./control-row";
+import { KeepButton } from "./keep-button";
 import { Stepper } from "./stepper";
 
 interface AiControlsProps {
@@ -39,14 +39,7 @@ function AiInstructions({ photoId, editor, onClose }: AiControlsProps) {
         </RowText>
       </ControlRow>
       <ControlRow>
-        {unavailableReason === "draft" && (
-          <Button
-            label="Keep"
-            icon="heart"
-            isCompact
-            onPress={() => router.push({ pathname: "/keep/[photoId]", params: { photoId } })}
-          />
-        )}
+        {unavailableReason === "draft" && <KeepButton photoId={photoId} />}
         {unavailableReason && <Button label="Use the pen" variant="secondary" isCompact onPress={onClose} />}
         {!unavailableReason && usesLeft !== undefined && (
           <Badge icon="sparkles" color="premium" label={`${formatCount(usesLeft, "AI doodle")} left this month`} />

@@ -31,8 +31,8 @@ function StrokeSample({ width, color }: { width: number; color: string }) {
 
 function WidthPicker({ width, onPick }: { width: number; onPick: (width: number) => void }) {
   return (
-    <ControlRow>
-      <View role="radiogroup" aria-label="Pen width" className="flex-1 flex-row gap-2">
+    <ControlRow className="px-3">
+      <View role="radiogroup" aria-label="Pen width" className="flex-1 flex-row gap-1.5">
         {PEN_WIDTHS.map(({ value, name }) => {
           const isSelected = value === width;
           const color = isSelected ? colors.background : colors.foreground;

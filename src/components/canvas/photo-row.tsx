@@ -1,13 +1,13 @@
 import { router } from "expo-router";
 import { View } from "react-native";
 
-import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
 import type { OpenPhoto } from "@/hooks/canvas/use-canvas-editor";
 import type { Playback } from "@/hooks/canvas/use-playback";
 import { useSyncValue } from "@/hooks/use-account";
 
 import { ControlRow, RowText } from "./control-row";
+import { KeepButton } from "./keep-button";
 import { Stepper } from "./stepper";
 
 interface PhotoRowProps {
@@ -18,7 +18,6 @@ interface PhotoRowProps {
 }
 
 export function PhotoRow({ openPhoto: { photo, album, kind, items }, playback, canCrop, onStepPhoto }: PhotoRowProps) {
-  const params = { photoId: photo.id };
   const sharedPhotos = useSyncValue((sync) => sync.getSharedPhotos());
   const sharedBy = kind === "shared" && sharedPhotos.find((shared) => shared.photo.id === photo.id)?.sharedBy;
   const photoCount = album?.photos.length ?? 0;
@@ -29,20 +28,12 @@ export function PhotoRow({ openPhoto: { photo, album, kind, items }, playback, c
           <IconButton
             icon="crop"
             label="Move the crop"
-            onPress={() => router.push({ pathname: "/crop/[photoId]", params })}
+            onPress={() => router.push({ pathname: "/crop/[photoId]", params: { photoId: photo.id } })}
           />
         )}
       </View>
       <View className="flex-1 flex-row justify-center">
-        {kind === "draft" && (
-          <Button
-            label="Keep"
-            icon="heart"
-            isCompact
-            className="px-6"
-            onPress={() => router.push({ pathname: "/keep/[photoId]", params })}
-          />
-        )}
+        {kind === "draft" && <KeepButton photoId={photo.id} />}
         {sharedBy && <RowText>{`Shared by ${sharedBy.displayName}`}</RowText>}
         {kind === "album" && album && photoCount > 1 && (
           <Stepper noun="photo" onStep={onStepPhoto}>

@@ -15,7 +15,6 @@ import { countRemainingCharacters } from "@/utils/canvas/doodle-rules";
 import { colors } from "@/utils/colors";
 import type { DoodleDataOf } from "@/utils/doodle-geometry";
 import { getContrastingInk } from "@/utils/pen";
-import { formatCount } from "@/utils/text";
 
 import { TextStyleControls } from "./text-style-controls";
 
@@ -106,9 +105,9 @@ export function TextEditor({ draft: { initialData, changedData }, onChange, onSa
                 variant="caption"
                 role={isTooLong ? "alert" : undefined}
                 maxFontSizeMultiplier={1.2}
-                className={isTooLong ? "max-w-28 text-center font-semibold text-destructive" : "text-secondary"}
+                className={isTooLong ? "font-semibold text-destructive" : "text-secondary"}
               >
-                {isTooLong ? `${formatCount(-remainingCount, "character")} too many` : `${remainingCount} left`}
+                {isTooLong ? `${-remainingCount} too many` : `${remainingCount} left`}
               </AppText>
             )
           }

@@ -6,7 +6,6 @@ import { AppText } from "@/components/ui/app-text";
 import { Card } from "@/components/ui/card";
 import { ErrorState } from "@/components/ui/empty-state";
 import { PermissionDeniedState } from "@/components/ui/permission-denied-state";
-import { useIsShortScreen } from "@/components/ui/screen-size";
 import { useCameraPermission } from "@/hooks/use-camera-permission";
 import { useServices } from "@/hooks/use-services";
 import { colors } from "@/utils/colors";
@@ -16,16 +15,15 @@ const CORNER_MARKS = "M2 22V12Q2 2 12 2H22M78 2H88Q98 2 98 12V22M98 78V88Q98 98 
 export function CodeScanner({ onCodeScanned }: { onCodeScanned: (text: string) => void }) {
   const { Viewfinder } = useServices().camera;
   const permission = useCameraPermission();
-  const isShortScreen = useIsShortScreen();
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
 
   return (
     <Card className="flex-1 rounded-3xl">
       {permission === "denied" && (
         <PermissionDeniedState
-          icon={isShortScreen ? undefined : "cameraOff"}
+          icon="cameraOff"
           title="Camera access is off"
-          message="Turn it on to scan a code, or enter the code below."
+          message="Turn it on to scan, or type the code below."
         />
       )}
       {hasCameraFailed && (

@@ -4,9 +4,10 @@ import QRCode from "react-native-qrcode-svg";
 
 import { AppText } from "@/components/ui/app-text";
 import { AvatarStack } from "@/components/ui/avatar";
-import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { ListGroup, ListRow } from "@/components/ui/list-group";
+import { NoticeSheet } from "@/components/ui/notice-sheet";
+import { useIsNarrowScreen } from "@/components/ui/screen-size";
 import { Sheet } from "@/components/ui/sheet";
 import { useAccount } from "@/hooks/use-account";
 import { useAction } from "@/hooks/use-action";
@@ -20,6 +21,7 @@ export function InviteSheet({ album }: { album: AlbumView }) {
   const { sharing, feedback } = useServices();
   const isOwner = album.ownerId === useAccount().userId;
   const qrCodeSize = Math.min(196, useWindowDimensions().height * 0.24);
+  const isNarrowScreen = useIsNarrowScreen();
   const resetInviteCode = useResetInviteCode(album.id);
   const shareLink = useAction(() => sharing.shareText(`Join “${album.title}” on Gridoodle: ${album.inviteUrl}`));
   const copyLink = useAction(async () => {
@@ -29,17 +31,14 @@ export function InviteSheet({ album }: { album: AlbumView }) {
 
   if (album.isPending) {
     return (
-      <Sheet title="Invite friends">
-        <Banner
-          icon="cloudUpload"
-          color="info"
-          message="This album gets its code as soon as it has synced. You can add photos and doodle meanwhile."
-        />
-      </Sheet>
+      <NoticeSheet
+        title="No invite code yet"
+        subtitle="It appears as soon as this album has synced. You can add photos and doodle meanwhile."
+      />
     );
   }
   return (
-    <Sheet title="Invite friends" subtitle="Anyone with this code can add photos and doodle.">
+    <Sheet title="Invite friends" subtitle="Anyone with this code can join.">
       <View accessible role="img" aria-label="Invite QR code" className="self-center rounded-3xl bg-white p-6">
         <QRCode value={album.inviteUrl} size={qrCodeSize} color="#111111" />
       </View>
@@ -64,7 +63,7 @@ export function InviteSheet({ album }: { album: AlbumView }) {
       <View className="gap-1">
         <ListGroup isRaised>
           <ListRow
-            leading={<AvatarStack people={album.members} surface="raised" />}
+            leading={<AvatarStack people={album.members} maxCount={isNarrowScreen ? 3 : 4} surface="raised" />}
             title={formatCount(album.members.length, "member")}
             hasChevron
             onPress={() => router.replace(`/members/${album.id}`)}

@@ -36,7 +36,7 @@ export function ReportSheet({ albumId, photoId, userId }: ReportParams) {
   return (
     <Sheet
       title={person ? `Report ${person.displayName}` : "Report"}
-      subtitle="Only the Gridoodle team sees your report."
+      subtitle="Only the Gridoodle team sees this."
       footer={
         <Button
           label="Send report"

@@ -12,7 +12,7 @@ export function CrashScreen({ retry }: ErrorBoundaryProps) {
     <Screen>
       <ErrorState
         title="Something went wrong"
-        message="Your photos and doodles are safe on this phone."
+        message="Your photos and doodles are safe."
         onRetry={() => void retry()}
       />
     </Screen>

@@ -1,5 +1,5 @@
-import { Redirect, usePathname } from "expo-router";
-import { useEffect } from "react";
+import { router, useFocusEffect, usePathname } from "expo-router";
+import { useCallback, useEffect } from "react";
 
 import { setPendingLink } from "@/store/pending-link-store";
 
@@ -12,5 +12,7 @@ export function SignInRedirect() {
       setPendingLink(pathname);
     }
   }, [pathname]);
-  return <Redirect href="/sign-in" />;
+  // `Redirect` would stack a second sign-in screen when a link is opened over the first.
+  useFocusEffect(useCallback(() => router.dismissTo("/sign-in"), []));
+  return null;
 }

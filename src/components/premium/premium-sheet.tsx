@@ -1,12 +1,11 @@
 import premiumArtwork from "@assets/images/premium.png";
 import dayjs from "dayjs";
 import { Image } from "expo-image";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
 import { Button } from "@/components/ui/button";
 import { TintedIcon } from "@/components/ui/icon";
-import { useIsShortScreen } from "@/components/ui/screen-size";
 import { Sheet } from "@/components/ui/sheet";
 import { navigateBack } from "@/hooks/navigate-back";
 import type { PremiumFeature } from "@/hooks/open-premium";
@@ -33,6 +32,8 @@ const BENEFITS = [
   { icon: "infinity", color: "success", text: "Old albums stay editable" },
 ] as const;
 
+const MIN_HEIGHT_FOR_ARTWORK = 640;
+
 function formatDay(time: string): string {
   return dayjs(time).format("MMMM D");
 }
@@ -49,14 +50,16 @@ function describeAiUses(status: BillingStatus | undefined): string {
 export function PremiumSheet({ feature }: { feature?: string }) {
   const { isPremium, premiumUntil } = useCurrentUser();
   const { status } = useBilling();
-  const isShortScreen = useIsShortScreen();
+  const hasRoomForArtwork = useWindowDimensions().height >= MIN_HEIGHT_FOR_ARTWORK;
   const offerText = premiumUntil
     ? `Your plan ended on ${formatDay(premiumUntil)}.`
     : "The whole pencil case, month by month.";
 
   return (
     <Sheet footer={isPremium ? <Button label="Done" onPress={navigateBack} /> : <PurchaseActions />}>
-      {!isShortScreen && <Image source={premiumArtwork} style={{ width: "100%", aspectRatio: 2, borderRadius: 16 }} />}
+      {hasRoomForArtwork && (
+        <Image source={premiumArtwork} style={{ width: "100%", aspectRatio: 2, borderRadius: 16 }} />
+      )}
       <View className="gap-1">
         <AppText variant="heading">
           {isPremium ? "You have Premium" : (FEATURE_HEADLINES.get(feature ?? "") ?? "Gridoodle Premium")}

@@ -2,11 +2,10 @@ import { router } from "expo-router";
 import { View } from "react-native";
 
 import { PhotoTile } from "@/components/albums/photo-tile";
-import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
 import { ListGroup, ListRow } from "@/components/ui/list-group";
+import { NoticeSheet } from "@/components/ui/notice-sheet";
 import { Sheet } from "@/components/ui/sheet";
-import { navigateBack } from "@/hooks/navigate-back";
 import { useAccount } from "@/hooks/use-account";
 import { useConfirmedAction } from "@/hooks/use-action";
 import { useDoodledDrafts } from "@/hooks/use-daily-card";
@@ -17,13 +16,7 @@ import { formatCount } from "@/utils/text";
 export function DraftsSheet() {
   const drafts = useDoodledDrafts();
   if (drafts.length === 0) {
-    return (
-      <Sheet
-        title="No drafts"
-        subtitle="Cards you doodle on wait here until you keep them."
-        footer={<Button label="Done" onPress={navigateBack} />}
-      />
-    );
+    return <NoticeSheet title="No drafts" subtitle="Cards you doodle on wait here." />;
   }
   return (
     <Sheet title="Drafts" subtitle="Only on this phone until you keep them.">

@@ -1,5 +1,4 @@
-import { Button } from "@/components/ui/button";
-import { Sheet } from "@/components/ui/sheet";
+import { NoticeSheet } from "@/components/ui/notice-sheet";
 import { navigateBack } from "@/hooks/navigate-back";
 import { useAccount } from "@/hooks/use-account";
 import { useAction } from "@/hooks/use-action";
@@ -23,7 +22,7 @@ export function KeepSheet({ photoId }: { photoId: string }) {
 
   if (!isBusy && (status === "unavailable" || (status === "ready" && kind !== "draft"))) {
     const title = status === "ready" ? "This photo is already in an album" : "This photo isn't available";
-    return <Sheet title={title} footer={<Button label="Done" onPress={navigateBack} />} />;
+    return <NoticeSheet title={title} />;
   }
   return (
     <AlbumChooser

@@ -77,7 +77,7 @@ function GrantedPhotos({ albumId, cellIndex, isAccessLimited }: CellParams & { i
       {isAccessLimited && (
         <View className="flex-row items-center gap-3">
           <AppText variant="detail" className="flex-1 text-secondary" maxFontSizeMultiplier={1.3}>
-            Selected photos
+            Limited access
           </AppText>
           <SelectMoreButton library={library} isCompact />
         </View>

@@ -17,7 +17,7 @@ export function NoAccessState() {
       <PermissionDeniedState
         icon="photosOff"
         title="Photo access is off"
-        message="Turn it on in your phone's settings. Photos stay on this phone until you import one."
+        message="Turn it on in your phone's settings to see your photos here."
       />
     );
   }
@@ -25,7 +25,7 @@ export function NoAccessState() {
     <EmptyState
       illustration={<ReplayIllustration />}
       title="Turn back the months"
-      message="Dial through your photos and get a card a day. Only what you import leaves this phone."
+      message="Dial through your photos, and get one a day to doodle on."
     >
       <Button label="Continue" isLoading={accessRequest.isPending} onPress={() => accessRequest.mutate()} />
     </EmptyState>
@@ -58,7 +58,7 @@ export function NoPhotosState({ library, isAccessLimited }: { library: Library; 
     );
   }
   return isAccessLimited ? (
-    <EmptyState icon="photos" title="No photos selected" message="Choose the photos that Gridoodle can see.">
+    <EmptyState icon="photos" title="No photos selected" message="Choose what Gridoodle can see.">
       <SelectMoreButton library={library} />
     </EmptyState>
   ) : (

@@ -1,8 +1,8 @@
 import { Avatar } from "@/components/ui/avatar";
 import { Button } from "@/components/ui/button";
 import { ListGroup, ListRow } from "@/components/ui/list-group";
+import { NoticeSheet } from "@/components/ui/notice-sheet";
 import { Sheet } from "@/components/ui/sheet";
-import { navigateBack } from "@/hooks/navigate-back";
 import { useAction } from "@/hooks/use-action";
 import { useBlockedPeople } from "@/hooks/use-blocked-people";
 
@@ -11,13 +11,7 @@ export function BlockedPeopleSheet() {
   const unblockRequest = useAction(unblockPerson);
 
   if (blockedPeople.length === 0) {
-    return (
-      <Sheet
-        title="Nobody is blocked"
-        subtitle="You can block someone from an album's member list."
-        footer={<Button label="Done" variant="secondary" onPress={navigateBack} />}
-      />
-    );
+    return <NoticeSheet title="Nobody is blocked" subtitle="You can block someone from an album's member list." />;
   }
   return (
     <Sheet title="Blocked people" subtitle="You don't see their doodles. They aren't told.">

@@ -3,6 +3,7 @@ import { createSignedInPhone, createSignedOutPhone } from "@tests/support/phone"
 import { pressButton } from "@tests/support/press";
 import { renderApp } from "@tests/support/render";
 import { setUpTestServer } from "@tests/support/server";
+import { router } from "expo-router";
 
 const server = setUpTestServer();
 
@@ -23,4 +24,12 @@ test("an invite link opened while signed out opens its album after sign-in", asy
   await renderApp(createSignedOutPhone(server, { name: "Jun" }), `/join/${album.inviteCode}`);
   await pressButton("Continue with Google");
   expect(await screen.findByRole("heading", { name: "Lisbon" })).toBeOnTheScreen();
+});
+
+test("a link opened over the sign-in screen adds no second sign-in screen", async () => {
+  await renderApp(createSignedOutPhone(server));
+  await screen.findByText("Continue with Google");
+  router.navigate("/join/22222222");
+  await screen.findByText("Sign in to open your friend's link.");
+  expect(screen.getAllByText("Continue with Google", { includeHiddenElements: true })).toHaveLength(1);
 });

@@ -5,8 +5,8 @@ import { PhotoTile } from "@/components/albums/photo-tile";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-group";
+import { NoticeSheet } from "@/components/ui/notice-sheet";
 import { Sheet } from "@/components/ui/sheet";
-import { navigateBack } from "@/hooks/navigate-back";
 import { useAccount } from "@/hooks/use-account";
 import { useAction, useConfirmedAction } from "@/hooks/use-action";
 import { useSyncStatus } from "@/hooks/use-sync-status";
@@ -26,7 +26,7 @@ const SUBJECT_LABELS: Record<Exclude<RefusedOperation["subject"], "doodle">, str
 export function UnsentSheet() {
   const { refusedOperations } = useSyncStatus();
   if (refusedOperations.length === 0) {
-    return <Sheet title="Nothing left to review" footer={<Button label="Done" onPress={navigateBack} />} />;
+    return <NoticeSheet title="Nothing left to review" />;
   }
   return (
     <Sheet title="Couldn't sync" subtitle="These stay on your phone until you decide.">

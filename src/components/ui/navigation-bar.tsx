@@ -31,7 +31,13 @@ export function NavigationBar({
       <View className="shrink items-center">
         {center ??
           (title && (
-            <AppText variant="label" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.3} className="px-2">
+            <AppText
+              variant="label"
+              role="heading"
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.3}
+              className="px-2 text-center"
+            >
               {title}
             </AppText>
           ))}
