@@ -3,6 +3,7 @@ import { useIsFocused } from "expo-router";
 import { useEffect } from "react";
 
 import { persistedQueryOptions } from "@/services/account/query-client";
+import { getErrorCode } from "@/services/api/errors";
 import { listPosters, type PosterPage, type PosterResponse } from "@/services/api/generated";
 import { ensurePosterFile, uploadPosterFile } from "@/services/posters/poster-image";
 
@@ -65,7 +66,17 @@ export function usePosterImage(poster: PosterResponse) {
     refetch,
   } = useQuery({
     queryKey: ["posterFile", poster.id, poster.revision],
-    queryFn: ({ signal }) => ensurePosterFile(services, account, poster, signal),
+    async queryFn({ signal }) {
+      try {
+        return await ensurePosterFile(services, account, poster, signal);
+      } catch (fileError) {
+        // A later revision has deleted an image. Loading that revision replaces this query before it rejects.
+        if (getErrorCode(fileError) === "image_unavailable") {
+          await queryClient.invalidateQueries({ queryKey: POSTERS_QUERY_KEY });
+        }
+        throw fileError;
+      }
+    },
     staleTime: Infinity,
     gcTime: 0,
   });

@@ -106,6 +106,29 @@ test("a render that the server refuses as stale is replaced by one of the new re
   expect(decodeImage(await phone.account.images.readImage(poster!.image!)).getColorName(540, 1100)).toBe("red");
 });
 
+test("a listed poster whose image was superseded is replaced by a render of the new revision", async () => {
+  const { phone, photoIds } = await createWeek(["red", "blue"]);
+  await advanceClockToSundayEvening();
+  await openWeekTab(phone);
+  await waitUntil(async () => expect((await fetchPosters(phone))[0]!.image).not.toBeNull());
+  await screen.unmount();
+  const otherPhone = await createSignedInPhone(server, { subject: phone.login.subject });
+  otherPhone.network.interceptRequest = async ({ path }, send) => {
+    const response = await send();
+    if (path === "/posters") {
+      otherPhone.network.resetInterceptor();
+      await phone.sync.removePhoto(photoIds[1]!);
+      await phone.waitUntilDrained();
+      await server.callDevRoute("/dev/jobs/run", {});
+    }
+    return response;
+  };
+
+  await openWeekTab(otherPhone);
+
+  expect((await shareStory(otherPhone)).getColorName(540, 1100)).toBe("red");
+});
+
 test("a poster that was opened once can be shared offline after a restart", async () => {
   const { phone } = await createWeek(["blue"]);
   await advanceClockToSundayEvening();
