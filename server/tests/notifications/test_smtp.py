@@ -8,7 +8,11 @@ from fastapi_mail import ConnectionConfig
 from gridoodle.notifications.senders import DeliveryStatus, MailMessage
 from gridoodle.notifications.smtp import SmtpMailSender
 
-REPLY_BY_RECIPIENT = {"unknown@example.com": "550 No such user", "busy@example.com": "451 Try again later"}
+REPLY_BY_RECIPIENT = {
+    "unknown@example.com": "550 No such user",
+    "busy@example.com": "451 Try again later",
+    "remote@example.com": "554 5.7.1 Relay access denied",
+}
 
 
 class Inbox:
@@ -82,6 +86,7 @@ async def test_subject_stays_text(sender, inbox, subject, expected_subject):
     [
         ("unknown@example.com", DeliveryStatus.REJECTED),
         ("busy@example.com", DeliveryStatus.RETRYABLE),
+        ("remote@example.com", DeliveryStatus.RETRYABLE),
         ("mia@example.com\r\nBcc: sam@example.com", DeliveryStatus.REJECTED),
     ],
 )

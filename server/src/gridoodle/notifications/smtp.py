@@ -9,6 +9,8 @@ from pydantic import ValidationError
 from gridoodle.notifications.senders import DeliveryStatus, MailMessage
 
 FIRST_PERMANENT_REPLY_CODE = 500
+# RFC 3463. A relay reports its own refusal of the sender, such as a missing login, in reply to the recipient.
+POLICY_STATUS_PREFIX = "5.7."
 
 logger = structlog.get_logger()
 
@@ -38,7 +40,8 @@ def create_message_schema(message: MailMessage) -> MessageSchema:
 def classify_error(error: Exception) -> DeliveryStatus:
     """Only a fault of the recipient's address is final. An operator can repair any other fault."""
     is_address_refused = isinstance(error, SMTPRecipientsRefused) and all(
-        refusal.code >= FIRST_PERMANENT_REPLY_CODE for refusal in error.recipients
+        refusal.code >= FIRST_PERMANENT_REPLY_CODE and not refusal.message.startswith(POLICY_STATUS_PREFIX)
+        for refusal in error.recipients
     )
     is_final = is_address_refused or isinstance(error, ValidationError)
     return DeliveryStatus.REJECTED if is_final else DeliveryStatus.RETRYABLE
