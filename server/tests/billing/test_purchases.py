@@ -4,8 +4,9 @@ from datetime import timedelta
 
 import pytest
 
-from gridoodle.billing.verifier import RefusingPurchaseVerifier
+from gridoodle.production import create_production_app
 from tests.support.api import get_error
+from tests.support.production import PRODUCTION_ENVIRONMENT
 
 FREE_STATUS = {"tier": "free", "premiumUntil": None, "aiUsesLeft": 0, "aiUsesResetAt": None}
 PREMIUM_STATUS = {
@@ -80,8 +81,12 @@ async def test_ai_period_restarts_only_after_a_lapse(client, clock, mia, day_cou
 
 class TestProductionVerifier:
     @pytest.fixture
-    def backends(self, backends):
-        return replace(backends, purchase_verifier=RefusingPurchaseVerifier())
+    def backends(self, backends, monkeypatch):
+        with monkeypatch.context() as patch:
+            for name, value in PRODUCTION_ENVIRONMENT.items():
+                patch.setenv(name, value)
+            production_backends = create_production_app().state.context.backends
+        return replace(backends, purchase_verifier=production_backends.purchase_verifier)
 
     async def test_dev_receipt_is_refused(self, client, mia):
         response = await submit_receipt(client, mia, "dev:premium:1")
