@@ -2,6 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 import { type Href, router } from "expo-router";
 import { useEffect } from "react";
 
+import { registerPushToken } from "@/services/api/generated";
 import { runInBackground } from "@/services/background-task";
 import type { LocalNotification } from "@/services/interfaces/notifications";
 import { getCleanupReminders } from "@/utils/cleanup-reminders";
@@ -11,9 +12,9 @@ import { useAlbums } from "./use-albums";
 import { usePermission } from "./use-permission";
 import { useServices } from "./use-services";
 
-/** Registers this phone with the server once notifications are allowed. Null while no token is registered. */
+/** Registers this phone at each launch and sign-in, if notifications are allowed. Null while no token is registered. */
 function usePushToken(): string | null {
-  const account = useAccount();
+  const { api } = useAccount();
   const { notifications } = useServices();
   const { data } = useQuery({
     queryKey: ["pushToken"],
@@ -22,7 +23,7 @@ function usePushToken(): string | null {
     async queryFn() {
       const token = await notifications.getPushToken();
       if (token) {
-        await account.registerPushToken(token);
+        await registerPushToken({ client: api, body: { token } });
       }
       return token;
     },

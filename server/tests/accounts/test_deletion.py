@@ -172,13 +172,28 @@ async def test_member_and_guest_sockets_close(client, factory, sockets, mia, jun
     assert [await connection.receive_close_code() for connection in connections] == [4404, 4404, 4404]
 
 
-async def test_access_and_refresh_tokens_stop_working(client, google, mia):
+async def test_access_token_stops_working(client, mia):
+    await delete_account(client, mia)
+
+    assert (await client.get("/me", headers=mia.headers)).status_code == 401
+
+
+@pytest.mark.parametrize("path", ["/auth/refresh", "/auth/logout"])
+async def test_refresh_token_is_refused_as_that_of_a_deleted_account(client, google, mia, path):
     refresh_token = (await sign_in(client, google))["refreshToken"]
 
     await delete_account(client, mia)
 
-    assert (await client.get("/me", headers=mia.headers)).status_code == 401
-    assert (await refresh_session(client, refresh_token)).status_code == 401
+    assert get_error(await client.post(path, json={"refreshToken": refresh_token})) == (401, "account_deleted")
+
+
+async def test_revoked_token_of_another_account_is_not_reported_as_deleted(client, google, mia):
+    refresh_token = (await sign_in(client, google, "jun"))["refreshToken"]
+
+    await delete_account(client, mia)
+    await client.post("/auth/logout", json={"refreshToken": refresh_token})
+
+    assert get_error(await refresh_session(client, refresh_token)) == (401, "invalid_refresh_token")
 
 
 async def test_repeated_request_succeeds(client, mia, album):
@@ -216,7 +231,7 @@ async def test_refresh_during_the_deletion_is_refused_without_a_deadlock(client,
         await wait_for_blocked_query(context)
         await delete_user_data(session, mia.id, clock.now())
 
-    assert get_error(await refresh) == (401, "invalid_refresh_token")
+    assert get_error(await refresh) == (401, "account_deleted")
 
 
 async def test_poster_job_during_the_deletion_finishes_without_the_users_doodles(

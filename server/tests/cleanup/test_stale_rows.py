@@ -5,7 +5,7 @@ import pytest
 
 from gridoodle.ai.models import AiJob, AiJobState
 from gridoodle.albums.models import FailedInviteAttempt
-from gridoodle.auth.models import RefreshToken
+from gridoodle.auth.models import DeletedAccountToken, RefreshToken
 from gridoodle.cleanup.stale_rows import delete_stale_rows
 from gridoodle.notifications.models import Notification
 
@@ -16,6 +16,10 @@ def build_refresh_token(user_id, timestamp):
     return RefreshToken(
         token_hash=uuid4().bytes, user_id=user_id, family_id=uuid4(), generation=0, expires_at=timestamp
     )
+
+
+def build_deleted_account_token(user_id, timestamp):
+    return DeletedAccountToken(token_hash=uuid4().bytes, expires_at=timestamp)
 
 
 def build_invite_attempt(user_id, timestamp):
@@ -32,7 +36,13 @@ def build_ai_job(user_id, timestamp):
 
 @pytest.mark.parametrize(
     ("build_row", "retention_days"),
-    [(build_refresh_token, 0), (build_invite_attempt, 1), (build_notification, 7), (build_ai_job, 62)],
+    [
+        (build_refresh_token, 0),
+        (build_deleted_account_token, 0),
+        (build_invite_attempt, 1),
+        (build_notification, 7),
+        (build_ai_job, 62),
+    ],
 )
 async def test_stale_row_is_deleted_after_its_retention(context, clock, factory, mia, build_row, retention_days):
     cutoff = clock.now() - retention_days * DAY

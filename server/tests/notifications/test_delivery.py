@@ -4,12 +4,12 @@ from unittest.mock import AsyncMock
 
 import pytest
 
+from gridoodle.auth.refresh_tokens import revoke_family
 from gridoodle.notifications.delivery import send_mails, send_pushes
 from gridoodle.notifications.models import PushToken
 from gridoodle.notifications.queue import NotificationDraft, queue_mails, queue_pushes
 from gridoodle.notifications.receipts import check_receipts
 from gridoodle.notifications.senders import DeliveryStatus, DeliveryTicket
-from gridoodle.notifications.service import delete_push_token
 from gridoodle.users.models import User
 from tests.support.api import register_push_token
 from tests.support.database import count_rows, update_row
@@ -83,7 +83,7 @@ async def test_token_moves_to_the_account_that_registered_it_last(
 async def test_sign_out_during_the_push_request_is_harmless(context, session_factory, mia, sender, queue_notifications):
     async def sign_out(messages):
         async with session_factory.begin() as session:
-            await delete_push_token(session, mia.id, TOKEN)
+            await revoke_family(session, mia.family_id)
         return [DeliveryTicket(DeliveryStatus.ACCEPTED, "receipt")]
 
     sender.send_messages.side_effect = sign_out

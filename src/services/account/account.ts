@@ -4,7 +4,7 @@ import pRetry from "p-retry";
 
 import { type AuthenticatedApi, createAuthenticatedApi } from "@/services/api/client";
 import { getErrorCode } from "@/services/api/errors";
-import { deleteAccount, getMe, registerPushToken, updateMe, type UpdateUserRequest } from "@/services/api/generated";
+import { deleteAccount, getMe, updateMe, type UpdateUserRequest } from "@/services/api/generated";
 import { listExportsQueryKey } from "@/services/api/generated/@tanstack/react-query.gen";
 import type { User } from "@/services/api/types";
 import type { Session } from "@/services/auth/session";
@@ -21,7 +21,6 @@ import { createViews } from "@/services/sync/views";
 import { type AccountStorage, openAccountStorage } from "./account-storage";
 import { openQueryClient } from "./query-client";
 
-const PUSH_TOKEN_KEY = "pushToken";
 const DELETION_RETRY_OPTIONS = { retries: 2, minTimeout: 250 };
 
 /** Everything that belongs to one signed-in user. Each account has its own database, directories and query cache. */
@@ -34,9 +33,6 @@ export interface Account extends AuthenticatedApi, AccountStorage {
   /** Sends the phone's timezone and stores the current user, including the tier. */
   refreshUser(): Promise<void>;
   updateUser(fields: UpdateUserRequest): Promise<void>;
-  registerPushToken(token: string): Promise<void>;
-  /** The last token given to `registerPushToken`, also in an earlier launch. Needs no network. */
-  getPushToken(): Promise<string | null>;
   /** Resolves once the server has deleted the account. After a rejection, it may still have done so. */
   requestDeletion(): Promise<void>;
   close(): void;
@@ -71,7 +67,7 @@ export async function openAccount(services: Services, session: Session): Promise
       ),
   });
 
-  // One request at a time, so that an older response never replaces a newer tier, setting or deletion request.
+  // One request at a time, so that an older response never replaces a newer tier or setting.
   const runInOrder = pLimit(1);
 
   function saveUser(sendRequest: () => Promise<{ data: User }>): Promise<void> {
@@ -116,16 +112,9 @@ export async function openAccount(services: Services, session: Session): Promise
     queryClient,
     refreshUser,
     updateUser,
-    async registerPushToken(token) {
-      await keyValues.setValue(PUSH_TOKEN_KEY, token);
-      await registerPushToken({ client: api, body: { token } });
+    async requestDeletion() {
+      await pRetry(() => deleteAccount({ client: api }), DELETION_RETRY_OPTIONS);
     },
-    getPushToken: () => keyValues.getValue<string>(PUSH_TOKEN_KEY),
-    requestDeletion: () =>
-      runInOrder(async () => {
-        await session.recordDeletionRequest();
-        await pRetry(() => deleteAccount({ client: api }), DELETION_RETRY_OPTIONS);
-      }),
     close() {
       sync.close();
       queryClient.clear();

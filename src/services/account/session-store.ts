@@ -78,11 +78,7 @@ export function createSessionStore(services: Services): SessionStore {
       async signIn() {
         try {
           await ignoreFailure(storageCleanup);
-          const credentials = await requestCredentials(services);
-          if (credentials !== null) {
-            await pendingLogouts.recordSignIn(credentials.user.id);
-          }
-          await startSession(credentials);
+          await startSession(await requestCredentials(services));
         } catch (cause) {
           throw new AppError("sign_in_failed", "Sign-in did not produce a session", { cause });
         }
@@ -90,9 +86,7 @@ export function createSessionStore(services: Services): SessionStore {
       async signOut() {
         const { account } = getState();
         if (session && account) {
-          const { refreshToken, deletionRequestedAt } = session.getCredentials();
-          const pushToken = await account.getPushToken();
-          await pendingLogouts.addLogout({ userId: account.userId, refreshToken, pushToken, deletionRequestedAt });
+          await pendingLogouts.addLogout({ userId: account.userId, refreshToken: session.getRefreshToken() });
         }
         await endSession({ isAccountDeleted: false });
       },
@@ -106,6 +100,7 @@ export function createSessionStore(services: Services): SessionStore {
       close() {
         stopSendingLogouts?.();
         stopSendingLogouts = null;
+        session?.close();
         getState().account?.close();
       },
     };

@@ -23,6 +23,7 @@ const MESSAGES: Record<string, string> = {
   invalid_token: SESSION_EXPIRED,
   token_expired: SESSION_EXPIRED,
   invalid_refresh_token: SESSION_EXPIRED,
+  account_deleted: "This account has been deleted.",
 
   album_not_found: "This album was deleted, or you're no longer in it.",
   album_full: "Album is full (16 photos).",

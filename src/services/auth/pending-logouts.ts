@@ -2,24 +2,22 @@ import pLimit from "p-limit";
 
 import { createApiClient } from "@/services/api/client";
 import { getErrorCode, isRefusal } from "@/services/api/errors";
-import { logout, type LogoutRequest, refreshSession } from "@/services/api/generated";
+import { logout } from "@/services/api/generated";
 import { runInBackground } from "@/services/background-task";
 import { Backoff } from "@/services/backoff";
 import type { Unsubscribe } from "@/services/interfaces/network";
 import type { Services } from "@/services/interfaces/services";
 
-import { type DeletionRequest, isDeletionExpected } from "./deletion-request";
-
 const STORAGE_KEY = "pendingLogouts";
 
-interface PendingLogout extends LogoutRequest, DeletionRequest {
+interface PendingLogout {
   userId: string;
+  refreshToken: string;
 }
 
 /** Keeps each logout in the secure store until the server has it, because until then it still notifies this phone. */
 export class PendingLogouts {
   private readonly runStorageTask = pLimit(1);
-  private readonly runRequest = pLimit(1);
   private readonly backoff = new Backoff();
   private canSend = false;
   private isSending = false;
@@ -47,11 +45,6 @@ export class PendingLogouts {
     this.resumeSending();
   }
 
-  /** The account exists, and a late logout must not delete the push token that its new session registers. */
-  recordSignIn(userId: string): Promise<void> {
-    return this.runRequest(() => this.updateUserLogouts(userId, { pushToken: null, deletionRequestedAt: undefined }));
-  }
-
   private resumeSending(): void {
     this.backoff.reset();
     if (!this.isSending) {
@@ -63,7 +56,7 @@ export class PendingLogouts {
   private async sendLogouts(): Promise<void> {
     try {
       while (this.canSend && (await this.runStorageTask(() => this.readLogouts())).length > 0) {
-        await this.runRequest(() => this.sendFirstLogout()).catch(() => this.backoff.waitForRetry());
+        await this.sendFirstLogout().catch(() => this.backoff.waitForRetry());
       }
     } finally {
       this.isSending = false;
@@ -71,40 +64,17 @@ export class PendingLogouts {
   }
 
   private async sendFirstLogout(): Promise<void> {
-    const [pendingLogout] = (await this.readLogouts()) as [PendingLogout];
-    if (isDeletionExpected(pendingLogout, this.services.getCurrentTime())) {
-      await this.resolveDeletionRequest(pendingLogout);
-    }
-    const { refreshToken, pushToken } = pendingLogout;
+    const [{ userId, refreshToken }] = (await this.readLogouts()) as [PendingLogout];
     try {
-      await logout({ client: createApiClient(this.services), body: { refreshToken, pushToken } });
+      await logout({ client: createApiClient(this.services), body: { refreshToken } });
     } catch (error) {
-      if (!isRefusal(error)) {
+      if (getErrorCode(error) === "account_deleted") {
+        await this.onAccountDeleted(userId);
+      } else if (!isRefusal(error)) {
         throw error;
       }
     }
     await this.updateLogouts((logouts) => logouts.slice(1));
-  }
-
-  /** Precedes the logout, after which the token is refused whether or not the account exists. */
-  private async resolveDeletionRequest({ userId, refreshToken }: PendingLogout): Promise<void> {
-    try {
-      await refreshSession({ client: createApiClient(this.services), body: { refreshToken } });
-    } catch (error) {
-      if (getErrorCode(error) !== "invalid_refresh_token") {
-        throw error;
-      }
-      await this.onAccountDeleted(userId);
-    }
-    await this.updateUserLogouts(userId, { deletionRequestedAt: undefined });
-  }
-
-  private updateUserLogouts(userId: string, fields: Partial<PendingLogout>): Promise<void> {
-    return this.updateLogouts((logouts) =>
-      logouts.map((pendingLogout) =>
-        pendingLogout.userId === userId ? { ...pendingLogout, ...fields } : pendingLogout,
-      ),
-    );
   }
 
   private async readLogouts(): Promise<PendingLogout[]> {

@@ -4,15 +4,11 @@ import { refreshSession, signInWithGoogle } from "@/services/api/generated";
 import type { Credentials, User } from "@/services/api/types";
 import type { Services } from "@/services/interfaces/services";
 
-import { type DeletionRequest, isDeletionExpected } from "./deletion-request";
-
 const STORAGE_KEY = "session";
 
-type StoredCredentials = Credentials & DeletionRequest;
-
-export async function loadCredentials({ secureStore }: Services): Promise<StoredCredentials | null> {
+export async function loadCredentials({ secureStore }: Services): Promise<Credentials | null> {
   const json = await secureStore.getItem(STORAGE_KEY);
-  return json === null ? null : (JSON.parse(json) as StoredCredentials);
+  return json === null ? null : (JSON.parse(json) as Credentials);
 }
 
 export function deleteCredentials({ secureStore }: Services): Promise<void> {
@@ -40,7 +36,7 @@ export class Session implements AccessTokenSource {
 
   constructor(
     private readonly services: Services,
-    private credentials: StoredCredentials,
+    private credentials: Credentials,
     private readonly onRevoked: (reason: { isAccountDeleted: boolean }) => void,
   ) {}
 
@@ -48,15 +44,8 @@ export class Session implements AccessTokenSource {
     return this.credentials.user;
   }
 
-  /** `user` comes from the server, which proves that an earlier deletion request has failed. */
   saveUser(user: User): Promise<void> {
-    return this.saveCredentials({ ...this.credentials, user, deletionRequestedAt: undefined });
-  }
-
-  /** Refreshes first, so that a token that was already revoked is not mistaken for the result of the deletion. */
-  async recordDeletionRequest(): Promise<void> {
-    await this.refreshAccessToken(this.getAccessToken());
-    await this.saveCredentials({ ...this.credentials, deletionRequestedAt: this.services.getCurrentTime() });
+    return this.saveCredentials({ ...this.credentials, user });
   }
 
   getAccessToken(): string {
@@ -67,8 +56,8 @@ export class Session implements AccessTokenSource {
     return this.credentials.accessToken;
   }
 
-  getCredentials(): StoredCredentials {
-    return this.credentials;
+  getRefreshToken(): string {
+    return this.credentials.refreshToken;
   }
 
   /** Concurrent callers share one request. */
@@ -91,17 +80,18 @@ export class Session implements AccessTokenSource {
     const { refreshToken } = this.credentials;
     try {
       const { data } = await refreshSession({ client: createApiClient(this.services), body: { refreshToken } });
-      await this.saveCredentials({ ...this.credentials, ...data });
+      await this.saveCredentials(data);
       return this.getAccessToken();
     } catch (error) {
-      if (getErrorCode(error) === "invalid_refresh_token" && !this.isClosed) {
-        this.onRevoked({ isAccountDeleted: isDeletionExpected(this.credentials, this.services.getCurrentTime()) });
+      const isAccountDeleted = getErrorCode(error) === "account_deleted";
+      if ((isAccountDeleted || getErrorCode(error) === "invalid_refresh_token") && !this.isClosed) {
+        this.onRevoked({ isAccountDeleted });
       }
       throw error;
     }
   }
 
-  private async saveCredentials(credentials: StoredCredentials): Promise<void> {
+  private async saveCredentials(credentials: Credentials): Promise<void> {
     // A late response must not overwrite the credentials of the account that signed in since.
     if (!this.isClosed) {
       this.credentials = credentials;

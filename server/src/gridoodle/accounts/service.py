@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from gridoodle.albums.changes import record_album_change
 from gridoodle.albums.members import remove_membership
 from gridoodle.albums.models import Album, Membership
+from gridoodle.auth.refresh_tokens import record_deleted_account_tokens
 from gridoodle.cleanup.deletion import delete_albums, delete_exports, delete_photos
 from gridoodle.doodles.service import delete_author_items, select_author_album_ids
 from gridoodle.exports.models import Export
@@ -42,6 +43,7 @@ async def delete_user_data(session: AsyncSession, user_id: UUID, now: datetime) 
             await record_album_change(session, album)
     await session.flush()
     keys += await delete_albums(session, [album for album in albums if album.owner_id == user_id])
+    await record_deleted_account_tokens(session, user_id)
     # Cascades to tokens, links, posters, doodle snapshots, notifications, purchases, blocks and AI jobs.
     await session.execute(delete(User).where(User.id == user_id))
     return keys

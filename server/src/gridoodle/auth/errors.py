@@ -16,6 +16,11 @@ class InvalidRefreshTokenError(ApiError):
     code = "invalid_refresh_token"
 
 
+class AccountDeletedError(ApiError):
+    status_code = 401
+    code = "account_deleted"
+
+
 class SignInFailedError(ApiError):
     status_code = 401
     code = "sign_in_failed"

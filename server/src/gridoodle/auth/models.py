@@ -18,3 +18,12 @@ class RefreshToken(Base):
     generation: Mapped[int]
     is_used: Mapped[bool] = mapped_column(default=False)
     expires_at: Mapped[datetime] = mapped_column(index=True)
+
+
+class DeletedAccountToken(Base):
+    """The hash of a deleted account's refresh token, kept until its expiry so that its phone erases the data."""
+
+    __tablename__ = "deleted_account_tokens"
+
+    token_hash: Mapped[bytes] = mapped_column(primary_key=True)
+    expires_at: Mapped[datetime] = mapped_column(index=True)

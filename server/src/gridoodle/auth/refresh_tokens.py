@@ -10,11 +10,11 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import delete, exists, select
+from sqlalchemy import delete, exists, insert, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from gridoodle.auth.errors import InvalidTokenError
-from gridoodle.auth.models import RefreshToken
+from gridoodle.auth.errors import AccountDeletedError, InvalidTokenError
+from gridoodle.auth.models import DeletedAccountToken, RefreshToken
 from gridoodle.database import acquire_transaction_lock
 from gridoodle.notifications.models import PushToken
 from gridoodle.users.models import User
@@ -58,13 +58,23 @@ async def lock_family(session: AsyncSession, *, user_id: UUID, family_id: UUID) 
 
 
 async def lock_token(session: AsyncSession, token: str) -> RefreshToken | None:
-    """Return the row of `token` as it is once no other transaction is changing its family."""
+    """Return the row of `token` as it is once no other transaction is changing its family.
+
+    Raise AccountDeletedError for a token of a deleted account, and return None for any other unknown token.
+    """
     token_hash = hash_token(token)
-    row = await session.get(RefreshToken, token_hash)
-    if row is None:
-        return None
-    await lock_family(session, user_id=row.user_id, family_id=row.family_id)
-    return await session.get(RefreshToken, token_hash, populate_existing=True)
+    if row := await session.get(RefreshToken, token_hash):
+        await lock_family(session, user_id=row.user_id, family_id=row.family_id)
+        row = await session.get(RefreshToken, token_hash, populate_existing=True)
+    if row is None and await session.get(DeletedAccountToken, token_hash) is not None:
+        raise AccountDeletedError("refreshToken belongs to a deleted account")
+    return row
+
+
+async def record_deleted_account_tokens(session: AsyncSession, user_id: UUID) -> None:
+    """The user must be locked, so that no refresh adds a token afterwards."""
+    tokens = select(RefreshToken.token_hash, RefreshToken.expires_at).where(RefreshToken.user_id == user_id)
+    await session.execute(insert(DeletedAccountToken).from_select(["token_hash", "expires_at"], tokens))
 
 
 async def ensure_family_active(session: AsyncSession, *, user_id: UUID, family_id: UUID) -> None:

@@ -6,15 +6,13 @@ from gridoodle.auth.refresh_tokens import IssuedToken, lock_token, revoke_family
 from gridoodle.auth.schemas import (
     CodeExchangeRequest,
     IdTokenResponse,
-    LogoutRequest,
-    RefreshRequest,
+    RefreshTokenRequest,
     SessionResponse,
     SignInRequest,
 )
 from gridoodle.auth.tokens import create_access_token
 from gridoodle.context import AppContext
 from gridoodle.dependencies import Context, Now, Session
-from gridoodle.notifications.service import delete_push_token
 from gridoodle.users.models import User
 from gridoodle.users.schemas import UserResponse
 from gridoodle.users.service import upsert_user
@@ -47,7 +45,7 @@ async def sign_in_with_google(body: SignInRequest, context: Context, session: Se
 
 
 @router.post("/refresh")
-async def refresh_session(body: RefreshRequest, context: Context, now: Now) -> SessionResponse:
+async def refresh_session(body: RefreshTokenRequest, context: Context, now: Now) -> SessionResponse:
     # The refusal is raised after the commit, so that the revocation of a reused token's family persists.
     async with context.session_factory.begin() as session:
         if issued_token := await rotate_token(session, body.refresh_token, now):
@@ -56,9 +54,7 @@ async def refresh_session(body: RefreshRequest, context: Context, now: Now) -> S
 
 
 @router.post("/logout", status_code=204)
-async def logout(body: LogoutRequest, session: Session) -> None:
-    """Revoke this phone's tokens. Needs no access token, and succeeds for a token that is already revoked."""
+async def logout(body: RefreshTokenRequest, session: Session) -> None:
+    """Revoke this phone's tokens. Succeeds for a revoked token, and fails with `account_deleted` as a refresh does."""
     if row := await lock_token(session, body.refresh_token):
         await revoke_family(session, row.family_id)
-        if body.push_token is not None:
-            await delete_push_token(session, user_id=row.user_id, token=body.push_token)

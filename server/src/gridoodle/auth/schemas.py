@@ -24,12 +24,8 @@ class SignInRequest(ApiModel):
     timezone: Annotated[str | None, AfterValidator(discard_unknown_timezone)] = None
 
 
-class RefreshRequest(ApiModel):
+class RefreshTokenRequest(ApiModel):
     refresh_token: OpaqueString
-
-
-class LogoutRequest(RefreshRequest):
-    push_token: OpaqueString | None = None
 
 
 class SessionResponse(ApiModel):

@@ -5,7 +5,7 @@ from sqlalchemy import delete, exists
 from gridoodle.ai.models import AiJob
 from gridoodle.albums.expiry import WARNING_PERIOD
 from gridoodle.albums.models import FailedInviteAttempt
-from gridoodle.auth.models import RefreshToken
+from gridoodle.auth.models import DeletedAccountToken, RefreshToken
 from gridoodle.batches import BULK_OPTIONS
 from gridoodle.context import AppContext
 from gridoodle.notifications.models import Notification, PushToken
@@ -20,7 +20,8 @@ async def delete_stale_rows(context: AppContext) -> None:
     has_active_family = exists().where(RefreshToken.family_id == PushToken.family_id)
     for statement in (
         delete(RefreshToken).where(RefreshToken.expires_at <= now),
-        delete(PushToken).where(PushToken.family_id.is_not(None), ~has_active_family),
+        delete(PushToken).where(~has_active_family),
+        delete(DeletedAccountToken).where(DeletedAccountToken.expires_at <= now),
         delete(FailedInviteAttempt).where(FailedInviteAttempt.attempted_at <= now - INVITE_ATTEMPT_RETENTION),
         delete(Notification).where(Notification.sent_at <= now - WARNING_PERIOD),
         delete(AiJob).where(AiJob.created_at <= now - AI_JOB_RETENTION),

@@ -13,8 +13,7 @@ class PushToken(Base):
     token: Mapped[str] = mapped_column(primary_key=True)
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
     # The refresh token family of the sign-in that registered this token. The token is deleted when that family ends.
-    # Nullable, because processes of the previous version insert rows during an upgrade.
-    family_id: Mapped[UUID | None] = mapped_column(index=True)
+    family_id: Mapped[UUID] = mapped_column(index=True)
     registered_at: Mapped[datetime]
 
 

@@ -27,11 +27,6 @@ async def save_push_token(session: AsyncSession, token: str, *, user_id: UUID, f
     await session.execute(delete(PushToken).where(PushToken.token.in_(excess_tokens)))
 
 
-async def delete_push_token(session: AsyncSession, user_id: UUID, token: str) -> None:
-    """Delete `token` and its unsent messages, unless it has moved to another account."""
-    await session.execute(delete(PushToken).where(PushToken.token == token, PushToken.user_id == user_id))
-
-
 async def delete_unregistered_tokens(
     session: AsyncSession, outcomes: Sequence[tuple[Notification, DeliveryStatus]]
 ) -> None:

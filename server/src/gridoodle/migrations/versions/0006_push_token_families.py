@@ -8,7 +8,9 @@ down_revision = "0005"
 
 
 def upgrade() -> None:
-    op.add_column("push_tokens", sa.Column("family_id", sa.Uuid))
+    # The family of an existing token is unknown. The app registers its token again at each launch.
+    op.execute("DELETE FROM push_tokens")
+    op.add_column("push_tokens", sa.Column("family_id", sa.Uuid, nullable=False))
     op.create_index("ix_push_tokens_family_id", "push_tokens", ["family_id"])
 
 
