@@ -1,5 +1,6 @@
-import { Canvas, createPicture, Picture, type SkPicture } from "@shopify/react-native-skia";
-import { StyleSheet, View } from "react-native";
+import { Canvas, Picture, type SkPicture } from "@shopify/react-native-skia";
+import { useState } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSharedValue } from "react-native-reanimated";
 
 import { AppText } from "@/components/ui/app-text";
@@ -7,14 +8,19 @@ import { Button } from "@/components/ui/button";
 import { NavigationBar } from "@/components/ui/navigation-bar";
 import { Screen } from "@/components/ui/screen";
 import type { OpenPhoto } from "@/hooks/canvas/use-canvas-editor";
+import { useFramePicture } from "@/hooks/canvas/use-frame-picture";
 import { usePhotoPicture } from "@/hooks/canvas/use-photo-picture";
+import { useScene } from "@/hooks/canvas/use-scene";
 import { navigateBack } from "@/hooks/navigate-back";
 import { useAccount } from "@/hooks/use-account";
 import { useAction } from "@/hooks/use-action";
 import { useElementSize } from "@/hooks/use-element-size";
-import { drawDoodles } from "@/rendering/doodles/draw-doodles";
+import { DoodleBounds } from "@/rendering/doodles/bounds";
 import type { RenderResources } from "@/rendering/resources";
+import type { LiveStroke } from "@/services/canvas/live-strokes";
 import type { DoodleView } from "@/services/sync/types";
+import { INITIAL_TOUCH_STATE } from "@/utils/canvas/touch-state";
+import { NO_ZOOM } from "@/utils/canvas/view";
 import { clampValue, getSpaceSize } from "@/utils/doodle-geometry";
 import { fitSize, type Size } from "@/utils/grid-layout";
 
@@ -32,12 +38,14 @@ interface DoodledPhotoProps {
 }
 
 function DoodledPhoto({ photoPicture, items, size, resources }: DoodledPhotoProps) {
-  const picture = createPicture((canvas) => {
-    const space = getSpaceSize(size);
-    canvas.scale(size.width / space.width, size.height / space.height);
-    canvas.drawPicture(photoPicture);
-    drawDoodles(canvas, items, space, resources);
-  });
+  const [bounds] = useState(() => new DoodleBounds(getSpaceSize(size), resources));
+  const pixelRatio = useWindowDimensions().scale;
+  const touch = useSharedValue(INITIAL_TOUCH_STATE);
+  const liveStrokes = useSharedValue<LiveStroke[]>([]);
+  const layout = { viewport: size, space: bounds.space, fit: { x: 0, y: 0, ...size } };
+  const request = { items, selection: null, animation: null, layout, zoom: NO_ZOOM, pixelRatio, touchSerial: 0 };
+  const { scene, progress } = useScene(bounds, request, touch);
+  const picture = useFramePicture({ layout, photo: photoPicture, crop: null, scene, progress, liveStrokes, touch });
   return (
     <Canvas style={StyleSheet.absoluteFill}>
       <Picture picture={picture} />

@@ -2,10 +2,12 @@ import { useEffect, useRef } from "react";
 import { Easing, type SharedValue, useSharedValue, withTiming } from "react-native-reanimated";
 import { scheduleOnUI } from "react-native-worklets";
 
+import { useAccount } from "@/hooks/use-account";
 import { useServices } from "@/hooks/use-services";
 import type { DoodleBounds } from "@/rendering/doodles/bounds";
 import { disposeRetiredObjects, EMPTY_SCENE, type RetiredObjects, type Scene } from "@/rendering/doodles/scene";
 import { type SceneItem, SceneRenderer, type SceneRequest } from "@/rendering/doodles/scene-renderer";
+import { CheckpointFiles } from "@/services/rendered-images/checkpoint-files";
 import { releaseTouchResults } from "@/utils/canvas/touch-reducer";
 import type { TouchState } from "@/utils/canvas/touch-state";
 
@@ -41,16 +43,17 @@ export function useScene(
   bounds: DoodleBounds,
   request: SceneRequest,
   touch: SharedValue<TouchState>,
-  onItemsShown: (items: readonly SceneItem[]) => void,
+  onItemsShown?: (items: readonly SceneItem[]) => void,
 ): SharedScene {
-  const { feedback } = useServices();
+  const { feedback, files } = useServices();
+  const { cacheDirectory } = useAccount();
   const scene = useSharedValue(EMPTY_SCENE);
   const progress = useSharedValue(1);
   const rendererRef = useRef<SceneRenderer>(null);
 
   const onScene = useStableCallback((nextScene: Scene, retiredObjects: RetiredObjects, shown: SceneRequest | null) => {
     scheduleOnUI(switchScene, { scene, progress }, touch, nextScene, retiredObjects, shown?.touchSerial ?? 0);
-    onItemsShown(shown?.items ?? []);
+    onItemsShown?.(shown?.items ?? []);
   });
   const onError = useStableCallback((error: unknown) => {
     console.warn("SceneRenderer failed", error);
@@ -58,10 +61,10 @@ export function useScene(
   });
 
   useEffect(() => {
-    const renderer = new SceneRenderer(bounds, { onScene, onError });
+    const renderer = new SceneRenderer(bounds, { onScene, onError }, new CheckpointFiles(files, cacheDirectory));
     rendererRef.current = renderer;
     return () => void renderer.dispose();
-  }, [bounds, onScene, onError]);
+  }, [bounds, files, cacheDirectory, onScene, onError]);
 
   useEffect(() => void rendererRef.current?.requestScene(request), [bounds, request]);
 
