@@ -8,7 +8,7 @@ export interface Pixels {
   /** #RRGGBBAA. */
   getColor(x: number, y: number): string;
   /** The pixels that are more than half opaque, in one column or in all. */
-  countInk(column?: number): number;
+  countOpaquePixels(column?: number): number;
 }
 
 export function readImagePixels(image: SkImage): Pixels {
@@ -24,7 +24,7 @@ export function readImagePixels(image: SkImage): Pixels {
         .toString("hex")
         .toUpperCase()}`;
     },
-    countInk: (column) =>
+    countOpaquePixels: (column) =>
       bytes.filter(
         (value, index) =>
           index % 4 === 3 && value > 127 && (column === undefined || (index >> 2) % size.width === column),

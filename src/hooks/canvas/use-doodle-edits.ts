@@ -9,7 +9,7 @@ import { getRequiredFeature } from "@/utils/canvas/doodle-rules";
 import {
   type DoodleChange,
   EMPTY_HISTORY,
-  forgetItem,
+  removeItemChanges,
   type HistoryDirection,
   recordChange,
   takeChange,
@@ -75,7 +75,7 @@ export function useDoodleEdits(photoId: string, scope: Scope | null): DoodleEdit
         createUuid(),
       );
       const lockedFeature = change && !isPremium ? getRequiredFeature(change) : null;
-      setHistory(historyKey, change && lockedFeature ? forgetItem(history, change.itemId) : history);
+      setHistory(historyKey, change && lockedFeature ? removeItemChanges(history, change.itemId) : history);
       if (lockedFeature) {
         openPremium(lockedFeature);
       } else if (change) {

@@ -51,9 +51,10 @@ describe("ink", () => {
   });
 
   test("a fast stroke is thinner than a slow one", () => {
-    expect([renderItems([createLine(20)]).countInk(200), renderItems([createLine(500)]).countInk(200)]).toEqual([
-      22, 14,
-    ]);
+    expect([
+      renderItems([createLine(20)]).countOpaquePixels(200),
+      renderItems([createLine(500)]).countOpaquePixels(200),
+    ]).toEqual([22, 14]);
   });
 
   test("a stroke that doubles back has no hole", () => {
@@ -110,7 +111,7 @@ describe("text, emoji and stickers", () => {
     const pixels = renderItems([
       { type: "sticker", stickerId: "tape-yellow", transform: { ...CENTER, rotation: Math.PI / 2 } },
     ]);
-    expect([pixels.countInk(128), pixels.countInk(170)]).toEqual([102, 0]);
+    expect([pixels.countOpaquePixels(128), pixels.countOpaquePixels(170)]).toEqual([102, 0]);
   });
 
   const stickerIds = new Set(STICKER_PACKS.flatMap(({ stickers }) => stickers.map(({ id }) => id)));
@@ -122,13 +123,18 @@ describe("text, emoji and stickers", () => {
   test("every sticker draws something", () => {
     const blankIds = [...stickerIds].filter(
       (stickerId) =>
-        renderItems([{ type: "sticker", stickerId, transform: CENTER }], { width: 64, height: 64 }).countInk() < 50,
+        renderItems([{ type: "sticker", stickerId, transform: CENTER }], {
+          width: 64,
+          height: 64,
+        }).countOpaquePixels() < 50,
     );
     expect(blankIds).toEqual([]);
   });
 
   test("a sticker from a newer version of the app draws nothing", () => {
-    expect(renderItems([{ type: "sticker", stickerId: "from-the-future", transform: CENTER }]).countInk()).toBe(0);
+    expect(
+      renderItems([{ type: "sticker", stickerId: "from-the-future", transform: CENTER }]).countOpaquePixels(),
+    ).toBe(0);
   });
 });
 

@@ -169,7 +169,7 @@ describe("a long stroke", () => {
   test("covers the same pixels before and after the finger lifts", async () => {
     const scene = await (await createRenderer()).renderScene([spiral]);
     const inProgress = getFramePixels({ openStrokes: [1, 65, 66, 131, 300].reduce(extendStroke, []) });
-    expect(inProgress.countInk()).toBeGreaterThan(5000);
+    expect(inProgress.countOpaquePixels()).toBeGreaterThan(5000);
     // Where two chunks meet, their antialiased edges add up.
     expect(countDifferentPixels(inProgress.bytes, getFramePixels({ scene }).bytes, 128)).toBe(0);
   });
@@ -193,7 +193,7 @@ test("ink is sharp again after zooming", async () => {
 test("a movable selection leaves the tile and floats above it", async () => {
   const selection = { itemId: "item-0", color: "#FFFFFF", isMovable: true };
   const scene = await (await createRenderer()).renderScene([createAiData()], { selection });
-  expect(readImagePixels(scene.baseTile!.image).countInk()).toBe(0);
+  expect(readImagePixels(scene.baseTile!.image).countOpaquePixels()).toBe(0);
   expect(getFramePixels({ scene }).getColor(136, 128)).toBe("#FF0000FF");
 });
 

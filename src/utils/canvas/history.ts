@@ -49,7 +49,7 @@ export function takeChange(
   };
 }
 
-export function forgetItem({ undo, redo }: History, itemId: string): History {
+export function removeItemChanges({ undo, redo }: History, itemId: string): History {
   const isOtherItem = (change: DoodleChange) => change.itemId !== itemId;
   return { undo: undo.filter(isOtherItem), redo: redo.filter(isOtherItem) };
 }
