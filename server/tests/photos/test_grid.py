@@ -8,14 +8,14 @@ from tests.support.api import get_album, get_error, upload_photo
 def create_grid(factory, album, mia):
     """Fill the album from a string with one character a cell, where "." is empty."""
 
-    async def create(cells):
+    async def create_photos(cells):
         return {
             name: await factory.create_photo(album, mia, cell_index=index, preview_key=name)
             for index, name in enumerate(cells)
             if name != "."
         }
 
-    return create
+    return create_photos
 
 
 def describe_grid(response):

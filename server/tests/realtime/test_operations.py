@@ -75,7 +75,8 @@ async def test_a_resent_add_stays_undone(mia_socket, jun_socket, sockets, factor
     await mia_socket.add_item(add)
     jun_item_id = await jun_socket.add_item(build_add(photo))
 
-    replies = [await mia_socket.submit(op) for op in (build_delete(add["id"]), build_delete(add["id"]), add)]
+    operations = [build_delete(add["id"]), build_delete(add["id"]), add]
+    replies = [await mia_socket.submit(operation) for operation in operations]
 
     assert replies == ["ack"] * 3
     assert (await sockets.connect(jun, album)).get_item_ids() == [jun_item_id]

@@ -44,7 +44,7 @@ async def stored_object(storage):
     await storage.put_object(KEY, b"content", "image/jpeg")
 
 
-async def download(url):
+async def fetch_url(url):
     async with httpx.AsyncClient(trust_env=False, timeout=30) as client:
         return await client.get(url)
 
@@ -66,15 +66,15 @@ async def test_listing_has_keys_and_modification_times(storage):
 
 
 async def test_delete_accepts_missing_keys_and_more_than_1000(storage):
-    await storage.put_object("photos/kept.jpg", b"content", "image/jpeg")
+    await storage.put_object("photos/remaining.jpg", b"content", "image/jpeg")
 
     await storage.delete_objects([*(f"photos/missing-{index}.jpg" for index in range(1000)), KEY])
 
-    assert await list_object_keys(storage) == {"photos/kept.jpg"}
+    assert await list_object_keys(storage) == {"photos/remaining.jpg"}
 
 
 async def test_signed_url_serves_the_content_with_its_type(storage):
-    response = await download(storage.create_signed_url(KEY))
+    response = await fetch_url(storage.create_signed_url(KEY))
 
     assert (response.content, response.headers["Content-Type"]) == (b"content", "image/jpeg")
 
@@ -82,17 +82,17 @@ async def test_signed_url_serves_the_content_with_its_type(storage):
 async def test_signed_url_of_a_deleted_object_is_not_found(storage):
     await storage.delete_objects([KEY])
 
-    assert (await download(storage.create_signed_url(KEY))).status_code == 404
+    assert (await fetch_url(storage.create_signed_url(KEY))).status_code == 404
 
 
 async def test_url_without_a_signature_is_refused(storage):
-    assert (await download(storage.create_signed_url(KEY).partition("?")[0])).status_code == 403
+    assert (await fetch_url(storage.create_signed_url(KEY).partition("?")[0])).status_code == 403
 
 
 async def test_signature_of_another_key_is_refused(storage):
     url = storage.create_signed_url("photos/2/preview.jpg").replace("photos/2/", "photos/1/")
 
-    assert (await download(url)).status_code == 403
+    assert (await fetch_url(url)).status_code == 403
 
 
 @pytest.mark.parametrize("url_lifetime", [timedelta(seconds=1)])
@@ -100,4 +100,4 @@ async def test_expired_url_is_refused(storage):
     url = storage.create_signed_url(KEY)
     await asyncio.sleep(2)
 
-    assert (await download(url)).status_code == 403
+    assert (await fetch_url(url)).status_code == 403
