@@ -60,15 +60,14 @@ test("a new user who is offline", async ({ createUser, openApp }) => {
 
 test("an album that is slow and then fails", async ({ createUser, openApp }) => {
   const page = await openApp(await createUser());
-  await page.routeWebSocket(/\/ws\?/, () => undefined);
-  // A WebSocket route applies only to a page that loads after it.
-  await page.goto(`/albums/${UNKNOWN_ID}`);
+  const releaseRequests = await deferRequests(page, new RegExp(`/albums/${UNKNOWN_ID}`));
+  await openRoute(page, `/albums/${UNKNOWN_ID}`);
   await page.getByLabel("Loading album", { exact: true }).waitFor();
   await captureScreen(page, "editor-loading");
   await openRoute(page, `/export/${UNKNOWN_ID}`);
   await page.getByLabel("Loading export").waitFor();
   await captureScreen(page, "export-loading");
-  await page.context().setOffline(true);
+  releaseRequests();
   await getButton(page, "Retry").waitFor();
   await captureScreen(page, "export-error");
   await getButton(page, "Close").click();

@@ -5,9 +5,9 @@ import { getButton, openRoute, test } from "../support/fixtures";
 import { selectOption, waitForImage } from "../support/keepsakes";
 import { getPhotoCell, waitForCellDoodles } from "../support/photos";
 
-const FRIEND_STROKE = Array.from({ length: 34 }, (_, index): CanvasPoint => [
-  0.14 + index * 0.008 + Math.cos(index / 2) * 0.045,
-  0.66 + Math.sin(index / 2) * 0.035,
+const FRIEND_STROKE = Array.from({ length: 27 }, (_, index): CanvasPoint => [
+  0.48 + index * 0.009 + Math.cos(index / 2) * 0.04,
+  0.665 + Math.sin(index / 2) * 0.025,
 ]);
 
 /** Waits `delayMs` for animations, and returns the screen as an HTML image. */
@@ -28,11 +28,14 @@ test("the README's picture of the default seed", async ({ createUser, openApp, s
 
   await openAlbum(page, "Our best week", 9);
   const grid = await captureImageTag(page);
-  await getPhotoCell(page, 2).click();
+  await getPhotoCell(page, 1).click();
   const friendPage = await openApp(await createUser({ subject: "jun", name: "Jun" }), {
     path: new URL(page.url()).pathname,
   });
-  await friendPage.getByRole("radio", { name: "White" }).click();
+  // Points that are sent before both phones are connected are not relayed.
+  await friendPage.getByRole("img", { name: "Mia and Jun" }).waitFor();
+  await page.getByRole("img", { name: "Mia and Jun" }).last().waitFor();
+  await friendPage.getByRole("radio", { name: "Sky blue" }).click();
   await startStroke(friendPage, FRIEND_STROKE, 1);
   await page.getByLabel("Jun is drawing").waitFor();
   const canvas = await captureImageTag(page, 500);

@@ -91,7 +91,7 @@ function DoodleLinkBanner({ photoId }: { photoId: string }) {
     <Banner
       icon="link"
       color="primary"
-      message="Friends can doodle too"
+      message="Let friends doodle"
       action={{ label: "Send link", onPress: () => shareLink.mutate() }}
     />
   );

@@ -19,7 +19,7 @@ export function DraftsSheet() {
     return <NoticeSheet title="No drafts" subtitle="Cards you doodle on wait here." />;
   }
   return (
-    <Sheet title="Drafts" subtitle="Only on this phone until you keep them.">
+    <Sheet title="Drafts" subtitle="Only on this phone until kept.">
       <ListGroup isRaised>
         {drafts.map(({ day, photoId }) => (
           <DraftRow key={photoId} day={day} photoId={photoId} />

@@ -27,7 +27,7 @@ export function KeepSheet({ photoId }: { photoId: string }) {
   return (
     <AlbumChooser
       title="Keep this photo"
-      subtitle="Choose an album for it and your doodles."
+      subtitle="Your doodles go with it."
       isBusy={isBusy || status === "loading"}
       onChoose={keepPhoto.mutate}
     />

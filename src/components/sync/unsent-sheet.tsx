@@ -29,7 +29,7 @@ export function UnsentSheet() {
     return <NoticeSheet title="Nothing left to review" />;
   }
   return (
-    <Sheet title="Couldn't sync" subtitle="These stay on your phone until you decide.">
+    <Sheet title="Couldn't sync" subtitle="These are safe on your phone.">
       {refusedOperations.map((operation) => (
         <RefusedOperationCard key={operation.id} operation={operation} />
       ))}
