@@ -30,28 +30,42 @@ async function createFile(name, content) {
   return deviceFiles.getUri(`cache/${name}`);
 }
 
-/** Transparent, except for its black left half. */
-function createTransparentPng() {
+/** The left half is black, and the right half has `backgroundColor`. */
+function createPng(backgroundColor = "transparent") {
   const surface = createRasterSurface(32, 16);
+  surface.getCanvas().clear(Skia.Color(backgroundColor));
   surface.getCanvas().drawRect(Skia.XYWHRect(0, 0, 16, 16), Skia.Paint());
   return surface.makeImageSnapshot().encodeToBytes(ImageFormat.PNG);
 }
 
-/** Converts a file with `sourceContent` on Android, where the manipulator's output is a transparent PNG. */
-async function convertOnAndroid(sourceContent) {
+/** Converts a file with `sourceContent` on Android, where the manipulator always writes `outputContent`. */
+async function convertOnAndroid(sourceContent, outputContent = createPng()) {
   jest.replaceProperty(Platform, "OS", "android");
   const { image } = mockManipulator();
-  image.saveAsync.mockResolvedValue({
-    uri: await createFile("out.png", createTransparentPng()),
+  image.saveAsync.mockImplementation(async () => ({
+    uri: await createFile("out.png", outputContent),
     width: 32,
     height: 16,
-  });
-  const { uri } = await deviceImageConverter.convertToJpeg(await createFile("source.jpg", sourceContent), OPTIONS);
-  return { content: await new File(uri).bytes(), format: image.saveAsync.mock.lastCall[0].format };
+  }));
+  const sourceUri = await createFile("source.jpg", sourceContent);
+  const { uri } = await deviceImageConverter.convertToJpeg(sourceUri, { ...OPTIONS, maxLongEdge: 9000 });
+  return {
+    content: await new File(uri).bytes(),
+    format: image.saveAsync.mock.lastCall[0].format,
+    maxWidth: ImageManipulator.manipulate.mock.lastCall[1].maxWidth,
+  };
 }
 
+test("on Android, a transparent PNG is flattened at 4096 px at most", async () => {
+  expect(await convertOnAndroid(createPng())).toMatchObject({ format: "png", maxWidth: 4096 });
+});
+
+test("on Android, an opaque PNG is encoded as JPEG at the requested size", async () => {
+  expect(await convertOnAndroid(createPng("red"), createPng("red"))).toMatchObject({ format: "jpeg", maxWidth: 9000 });
+});
+
 test("on Android, the transparent part of a PNG becomes white", async () => {
-  const { content } = await convertOnAndroid(createTransparentPng());
+  const { content } = await convertOnAndroid(createPng());
 
   const pixels = readImagePixels(Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(content)));
   expect([pixels.getColor(4, 8), pixels.getColor(28, 8)]).toEqual(["#000000FF", "#FFFFFFFF"]);

@@ -1,7 +1,8 @@
-import { ImageFormat, Skia } from "@shopify/react-native-skia";
+import { ImageFormat, type SkImage, Skia } from "@shopify/react-native-skia";
 import { File, FileMode } from "expo-file-system";
 
 import { createRasterSurface } from "@/rendering/doodles/surface";
+import { openImage } from "@/rendering/image";
 
 const SIGNATURE_BYTE_COUNT = 12;
 /** PNG, GIF, WebP and AVIF. A camera's JPEG and HEIC files match none. */
@@ -22,30 +23,36 @@ async function readSignature(uri: string): Promise<string> {
   }
 }
 
-/** Replaces the PNG file at `uri` with a JPEG file of it on white, and returns the new URI. `quality` is from 0 to 1. */
-export async function flattenPngFile(uri: string, quality: number): Promise<string> {
-  const pngFile = new File(uri);
-  const content = await pngFile.bytes();
-  pngFile.delete();
-  const jpegFile = new File(`${uri}.jpg`);
-  await jpegFile.write(encodeOnWhite(content, quality));
-  return jpegFile.uri;
+/** Deletes the PNG file at `uri`. The caller disposes of the image. */
+async function consumePngFile(uri: string): Promise<SkImage> {
+  const file = new File(uri);
+  try {
+    return openImage(await file.bytes());
+  } finally {
+    file.delete();
+  }
 }
 
-function encodeOnWhite(content: Uint8Array, quality: number): Uint8Array {
-  const data = Skia.Data.fromBytes(content);
-  const image = Skia.Image.MakeImageFromEncoded(data);
-  data.dispose();
-  if (!image) {
-    throw new Error(`Skia cannot decode a PNG with byteCount=${content.length}`);
-  }
+/** True when the PNG file at `uri` has a pixel that is not opaque. Deletes the file. */
+export async function detectTransparency(uri: string): Promise<boolean> {
+  const image = await consumePngFile(uri);
+  const pixels = image.readPixels();
+  image.dispose();
+  return pixels?.some((value, index) => index % 4 === 3 && value < 255) ?? true;
+}
+
+/** Replaces the PNG file at `uri` with a JPEG file of it on white, and returns the new URI. `quality` is from 0 to 1. */
+export async function flattenPngFile(uri: string, quality: number): Promise<string> {
+  const image = await consumePngFile(uri);
   const surface = createRasterSurface(image.width(), image.height());
   surface.getCanvas().clear(Skia.Color("white"));
   surface.getCanvas().drawImage(image, 0, 0);
   image.dispose();
   const snapshot = surface.makeImageSnapshot();
-  const jpegContent = snapshot.encodeToBytes(ImageFormat.JPEG, Math.round(quality * 100));
+  const content = snapshot.encodeToBytes(ImageFormat.JPEG, Math.round(quality * 100));
   snapshot.dispose();
   surface.dispose();
-  return jpegContent;
+  const jpegFile = new File(`${uri}.jpg`);
+  await jpegFile.write(content);
+  return jpegFile.uri;
 }
