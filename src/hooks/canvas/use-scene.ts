@@ -61,9 +61,14 @@ export function useScene(
   });
 
   useEffect(() => {
-    const renderer = new SceneRenderer(bounds, { onScene, onError }, new CheckpointFiles(files, cacheDirectory));
+    const controller = new AbortController();
+    const checkpointFiles = new CheckpointFiles(files, cacheDirectory, controller.signal);
+    const renderer = new SceneRenderer(bounds, { onScene, onError }, checkpointFiles);
     rendererRef.current = renderer;
-    return () => void renderer.dispose();
+    return () => {
+      controller.abort();
+      void renderer.dispose();
+    };
   }, [bounds, files, cacheDirectory, onScene, onError]);
 
   useEffect(() => void rendererRef.current?.requestScene(request), [bounds, request]);

@@ -60,6 +60,16 @@ test("deleting the account erases its tables and files", async () => {
   expect(await readLocalDataAfterSignOut(phone)).toEqual(ERASED_DATA);
 });
 
+test("deleting the account erases its cached renders", async () => {
+  const phone = await createSignedInPhone(server);
+  const path = `${phone.account.cacheDirectory}/checkpoints/a.png` as const;
+  await phone.services.files.writeFile(path, new Uint8Array(1));
+
+  await phone.session.getState().deleteAccount();
+
+  expect(await phone.services.files.hasFile(path)).toBe(false);
+});
+
 test("a deletion whose first response is lost is repeated and succeeds", async () => {
   const phone = await createPhoneWithDraft();
   phone.network.interceptRequest = async ({ method }, send) => {

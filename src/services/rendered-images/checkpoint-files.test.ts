@@ -19,11 +19,11 @@ function createDots(dotCount: number) {
   );
 }
 
-async function openPhoto(files: FileStore, items = createDots(300), pixelScale = 0.02) {
+async function openPhoto(files: FileStore, items = createDots(300), pixelScale = 0.02, signal?: AbortSignal) {
   const raster = new DoodleRaster(
     new DoodleBounds(SPACE, await loadRenderResources(fontSource)),
     { region: { x: 0, y: 0, ...SPACE }, pixelScale },
-    new CheckpointFiles(files, "cache/account"),
+    new CheckpointFiles(files, "cache/account", signal),
   );
   const createPathBuilder = jest.spyOn(Skia.PathBuilder, "Make").mockClear();
   await raster.renderStep(items);
@@ -46,6 +46,7 @@ test.each([
   ["unchanged", 50, createDots(300), 0.02],
   ["with 20 new items", 70, createDots(320), 0.02],
   ["without one of its old items", 299, createDots(300).toSpliced(100, 1), 0.02],
+  ["with one of its old items changed", 300, createDots(300).with(100, createStrokeData([[9, 9]])), 0.02],
   ["without its last 100 items", 200, createDots(200), 0.02],
   ["at another size", 300, createDots(300), 0.03],
 ])("a photo of 300 items that is reopened %s draws %d", async (_name, expectedCount, items, pixelScale) => {
@@ -65,6 +66,26 @@ test("a photo with fewer than 200 items writes no file", async () => {
   await openPhoto(files, createDots(199));
 
   expect(await files.listFiles("cache/account/checkpoints")).toEqual([]);
+});
+
+test("a render that ends after its photo was closed writes no file", async () => {
+  const controller = new AbortController();
+  const render = openPhoto(files, createDots(300), 0.02, controller.signal);
+
+  controller.abort();
+  await render;
+
+  expect(await files.listFiles("cache/account/checkpoints")).toEqual([]);
+});
+
+test("at most 24 files are kept", async () => {
+  for (let index = 0; index < 30; index++) {
+    await files.writeFile(`cache/account/checkpoints/${index}.png`, new Uint8Array(1));
+  }
+
+  await openPhoto(files);
+
+  expect(await files.listFiles("cache/account/checkpoints")).toHaveLength(24);
 });
 
 test("a truncated file is ignored", async () => {

@@ -19,9 +19,11 @@ const PNG_TRAILER = [0xae, 0x42, 0x60, 0x82];
 export class CheckpointFiles implements CheckpointStore {
   private readonly directory: FilePath;
 
+  /** After `signal` aborts, no write starts: the account may be gone, and a write would recreate its directory. */
   constructor(
     private readonly files: FileStore,
     cacheDirectory: FilePath,
+    private readonly signal?: AbortSignal,
   ) {
     this.directory = `${cacheDirectory}/checkpoints`;
   }
@@ -31,8 +33,10 @@ export class CheckpointFiles implements CheckpointStore {
     return this.readLongestCheckpoint(view, items).catch(() => null);
   }
 
-  writeCheckpoint(view: RasterView, checkpoint: Checkpoint): Promise<void> {
-    return ignoreFailure(this.writeCheckpointFile(view, checkpoint));
+  async writeCheckpoint(view: RasterView, checkpoint: Checkpoint): Promise<void> {
+    if (!this.signal?.aborted) {
+      await ignoreFailure(this.writeCheckpointFile(view, checkpoint));
+    }
   }
 
   private async readLongestCheckpoint(view: RasterView, items: readonly DoodleData[]): Promise<Checkpoint | null> {
