@@ -36,7 +36,7 @@ test("an archived album says that Premium makes it editable", async () => {
   const { phone, album } = await createIdleAlbum(38, 7.1);
   await renderApp(phone, `/albums/${album.id}`);
 
-  await pressButton(/^This album is archived/);
+  await pressButton(/^Archived. Edit with Premium/);
 
   expect(await screen.findByText("Premium keeps albums editable")).toBeOnTheScreen();
 });

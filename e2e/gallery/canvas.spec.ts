@@ -187,7 +187,7 @@ testWithOwnServer("canvas of an archived album", async ({ createUser, openApp, s
     await server.callDevRoute("/dev/jobs/run", {});
   }
   const page = await openApp(mia, { path: `/photos/${album.photos[0]!.id}` });
-  await expect(page.getByText("This album is archived.")).toBeVisible();
+  await expect(page.getByText("Archived. Edit with Premium.")).toBeVisible();
   await expect(page.getByText("No doodles here yet")).toBeVisible();
   await captureScreen(page, "canvas-read-only");
   await openRoute(page, `/albums/${album.id}`);

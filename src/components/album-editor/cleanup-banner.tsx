@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 
+import { ArchivedBanner } from "@/components/premium/archived-banner";
 import { Banner } from "@/components/ui/banner";
-import { openPremium } from "@/hooks/open-premium";
 import { useCurrentTime } from "@/hooks/use-current-time";
 import type { AlbumView } from "@/services/sync/types";
 import { formatExpiry } from "@/utils/album-text";
@@ -9,14 +9,7 @@ import { formatExpiry } from "@/utils/album-text";
 export function CleanupBanner({ album }: { album: AlbumView }) {
   const currentTime = useCurrentTime();
   if (album.isReadOnly) {
-    return (
-      <Banner
-        icon="lock"
-        color="premium"
-        message="This album is archived."
-        action={{ label: "Unlock", onPress: () => openPremium("editing") }}
-      />
-    );
+    return <ArchivedBanner />;
   }
   return (
     album.expiresAt && (

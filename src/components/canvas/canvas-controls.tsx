@@ -1,6 +1,5 @@
-import { Banner } from "@/components/ui/banner";
+import { ArchivedBanner } from "@/components/premium/archived-banner";
 import type { CanvasEditor, CanvasTool, OpenPhoto } from "@/hooks/canvas/use-canvas-editor";
-import { openPremium } from "@/hooks/open-premium";
 
 import { AiControls } from "./ai-controls";
 import { createEditTextOverlay, NEW_TEXT_OVERLAY, type Overlay } from "./canvas-overlay";
@@ -71,13 +70,7 @@ export function CanvasControls(props: CanvasControlsProps) {
     <>
       <ToolRows {...props} />
       {openPhoto.isReadOnly ? (
-        <Banner
-          icon="lock"
-          color="premium"
-          className="mx-4"
-          message={openPhoto.kind === "shared" ? "This photo is archived." : "This album is archived."}
-          action={{ label: "Unlock", onPress: () => openPremium("editing") }}
-        />
+        <ArchivedBanner className="mx-4" />
       ) : (
         <Toolbar tool={tool} hasAiResult={editor.ai.state.status === "ready"} onAction={handleAction} />
       )}
