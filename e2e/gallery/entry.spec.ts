@@ -4,6 +4,7 @@ import { captureScreen } from "../support/capture";
 import { expect, getButton, openRoute, signIn, test } from "../support/fixtures";
 import { REPLAY_OPTIONS } from "../support/replay";
 import { deferRequests } from "../support/requests";
+import { setPhoneSize, SMALL_PHONE } from "../support/viewport";
 
 test("sign-in", async ({ createUser, openApp }) => {
   const page = await openApp(await createUser(), { isSignedOut: true });
@@ -41,6 +42,8 @@ test("joining", async ({ createUser, openApp }) => {
   await captureScreen(page, "link-error");
   await page.goto(album.inviteUrl);
   await captureScreen(page, "landing-invite");
+  await setPhoneSize(page, SMALL_PHONE);
+  await expect(page.getByRole("link", { name: "Open in Gridoodle" })).toBeInViewport({ ratio: 1 });
   await page.goto(link.url);
   await captureScreen(page, "landing-doodle-link");
 });

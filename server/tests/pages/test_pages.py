@@ -19,7 +19,7 @@ def settings(settings):
 async def test_invite_page_shows_the_code_and_opens_the_app(client):
     response = await client.get("/join/k7qm2xwd")
 
-    assert "K7QM-2XWD" in response.text
+    assert "K7QM 2XWD" in response.text
     assert 'href="gridoodle://join/K7QM2XWD">Open in Gridoodle' in response.text
 
 

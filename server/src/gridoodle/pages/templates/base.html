@@ -25,7 +25,9 @@
       .wordmark { color: #ff7aae; font: 700 22px ui-serif, Georgia, serif; }
       .card { display: grid; gap: 6px; padding: 16px; border-radius: 16px; background: #1c1c1e; }
       .prose { text-align: left; }
-      .code { color: #fff; font: 700 32px ui-monospace, monospace; letter-spacing: 0.12em; user-select: all; }
+      .code {
+        color: #fff; font: 700 32px ui-monospace, monospace; letter-spacing: 0.12em; word-spacing: -0.3em; user-select: all;
+      }
       .note { color: #98989f; font-size: 15px; }
       .stores { display: flex; gap: 12px; }
       .button {
@@ -34,6 +36,16 @@
       }
       .button.primary { background: #ff7aae; color: #24060f; }
       .button:active { transform: scale(0.97); }
+      @media (max-height: 700px) {
+        body { padding: 16px; font-size: 15px; }
+        main { gap: 10px; }
+        svg { width: 88px; }
+        h1 { font-size: 22px; }
+        .card { gap: 2px; padding: 10px 16px; }
+        .code { font-size: 28px; }
+        .note { font-size: 13px; }
+        .button { font-size: 17px; }
+      }
     </style>
   </head>
   <body>
