@@ -189,6 +189,9 @@ test("share photo sheet", async ({ server, createUser, openApp }) => {
   const guestPage = await openApp(guest, { path: `/share-photo/${photoIds[0]}` });
   await waitForImage(guestPage, "Photo preview");
   await captureScreen(guestPage, "share-photo-guest");
+  await guestPage.goBack();
+  await captureScreen(guestPage, "albums-shared-photo-only");
+  await expect(getButton(guestPage, "Scan a code")).toBeInViewport({ ratio: 1 });
 });
 
 test("this week", async ({ server, createUser, openApp }) => {

@@ -40,9 +40,9 @@ export const PREMIUM_COLORS: readonly PenColor[] = [
 export const DEFAULT_PEN_WIDTH = 56;
 
 export const PEN_WIDTHS = [
-  { value: 26, name: "Thin", dotSize: 6 },
-  { value: DEFAULT_PEN_WIDTH, name: "Medium", dotSize: 11 },
-  { value: 130, name: "Thick", dotSize: 18 },
+  { value: 26, name: "Thin" },
+  { value: DEFAULT_PEN_WIDTH, name: "Medium" },
+  { value: 130, name: "Thick" },
 ] as const;
 
 export function isFreeColor(color: string): boolean {

@@ -47,15 +47,13 @@ function SharedPhotoCard({ sharedPhoto: { photo, sharedBy }, width }: { sharedPh
 export function SharedPhotoStrip({ sharedPhotos }: { sharedPhotos: readonly SharedPhotoView[] }) {
   const cardWidth = useWindowDimensions().width - 2 * SCREEN_MARGIN - (sharedPhotos.length > 1 ? SCROLL_HINT_WIDTH : 0);
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      className="shrink-0 grow-0"
-      contentContainerClassName="gap-2 px-4 pb-3"
-    >
-      {sharedPhotos.map((sharedPhoto) => (
-        <SharedPhotoCard key={sharedPhoto.photo.id} sharedPhoto={sharedPhoto} width={cardWidth} />
-      ))}
-    </ScrollView>
+    // A ScrollView grows to fill a column, so the View holds it to the height of its cards.
+    <View>
+      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="gap-2 px-4 pb-3">
+        {sharedPhotos.map((sharedPhoto) => (
+          <SharedPhotoCard key={sharedPhoto.photo.id} sharedPhoto={sharedPhoto} width={cardWidth} />
+        ))}
+      </ScrollView>
+    </View>
   );
 }

@@ -39,8 +39,8 @@ function AiInstructions({ photoId, editor, onClose }: AiControlsProps) {
         </RowText>
       </ControlRow>
       <ControlRow>
-        {unavailableReason === "draft" && <KeepButton photoId={photoId} />}
         {unavailableReason && <Button label="Use the pen" variant="secondary" isCompact onPress={onClose} />}
+        {unavailableReason === "draft" && <KeepButton photoId={photoId} />}
         {!unavailableReason && usesLeft !== undefined && (
           <Badge icon="sparkles" color="premium" label={`${formatCount(usesLeft, "AI doodle")} left this month`} />
         )}

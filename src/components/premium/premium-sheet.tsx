@@ -28,7 +28,7 @@ const FEATURE_HEADLINES = new Map<string, string>([
 const BENEFITS = [
   { icon: "sticker", color: "primary", text: "Every colour, emoji and sticker" },
   { icon: "ai", color: "premium", text: "10 AI doodles a month" },
-  { icon: "photo", color: "info", text: "Full-size photos, 4096 px exports" },
+  { icon: "photo", color: "info", text: "Full-size photos, 4096\u00A0px exports" },
   { icon: "infinity", color: "success", text: "Old albums stay editable" },
 ] as const;
 
