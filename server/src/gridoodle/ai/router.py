@@ -6,7 +6,7 @@ from fastapi import APIRouter, BackgroundTasks, Path, Request, status
 from gridoodle.ai.schemas import AiJobResponse, CreateAiJobRequest
 from gridoodle.ai.service import enqueue_job, get_own_job
 from gridoodle.ai.worker import AiJobWorker
-from gridoodle.auth.dependencies import CurrentUser
+from gridoodle.auth.dependencies import CurrentUser, CurrentUserId
 from gridoodle.dependencies import Now, Session
 
 router = APIRouter(prefix="/ai/jobs", tags=["ai"])
@@ -25,6 +25,6 @@ async def create_ai_job(
 
 @router.get("/{jobId}")
 async def get_ai_job(
-    job_id: Annotated[UUID, Path(alias="jobId")], user: CurrentUser, session: Session
+    job_id: Annotated[UUID, Path(alias="jobId")], user_id: CurrentUserId, session: Session
 ) -> AiJobResponse:
-    return AiJobResponse.model_validate(await get_own_job(session, job_id, user.id))
+    return AiJobResponse.model_validate(await get_own_job(session, job_id, user_id))

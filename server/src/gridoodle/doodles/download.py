@@ -3,8 +3,7 @@
 from collections.abc import AsyncIterator
 from uuid import UUID
 
-from sqlalchemy import Text, func, literal_column
-from sqlalchemy.dialects.postgresql import aggregate_order_by
+from sqlalchemy import bindparam, func
 from sqlalchemy.ext.asyncio import AsyncEngine
 
 from gridoodle.doodles.models import DoodleItem
@@ -17,7 +16,6 @@ ITEM_TEMPLATE = '{"id":"%s","z":%s,"authorId":"%s","photoId":"%s","data":%s}'
 ITEM_JSON = func.format(
     ITEM_TEMPLATE, DoodleItem.id, DoodleItem.z, DoodleItem.author_id, DoodleItem.photo_id, DoodleItem.data
 )
-PAGE_JSON = func.string_agg(ITEM_JSON, aggregate_order_by(literal_column("','"), DoodleItem.z), type_=Text)
 
 
 async def stream_doodles_json(
@@ -28,12 +26,16 @@ async def stream_doodles_json(
     Pages therefore need no common snapshot, and no connection is held while a slow client reads one.
     """
     yield f'{{"sequence":{sequence},"items":['
+    select_page = (
+        select_items(album_id, photo_id)
+        .where(DoodleItem.sequence.between(bindparam("first"), bindparam("last")), DoodleItem.data.is_not(None))
+        .with_only_columns(func.aggregate_strings(ITEM_JSON, ","))
+    )
     separator = ""
     for start in range(0, sequence, SEQUENCES_PER_PAGE):
-        is_on_page = DoodleItem.sequence.between(start + 1, min(start + SEQUENCES_PER_PAGE, sequence))
-        items = select_items(album_id, photo_id).where(is_on_page, DoodleItem.data.is_not(None))
+        bounds = {"first": start + 1, "last": min(start + SEQUENCES_PER_PAGE, sequence)}
         async with engine.execution_options(isolation_level="AUTOCOMMIT").connect() as connection:
-            page = await connection.scalar(items.with_only_columns(PAGE_JSON))
+            page = await connection.scalar(select_page, bounds)
         if page:
             yield separator + page
             separator = ","

@@ -17,16 +17,10 @@ MAX_CATCH_UP_BYTES = 1024 * 1024
 
 def select_items(album_id: UUID, photo_id: UUID | None) -> Select[UUID, UUID, UUID, int, object]:
     """Select the wire fields of the items on the album's current photos, or only on `photo_id`."""
-    statement = (
-        select(
-            DoodleItem.id,
-            DoodleItem.photo_id.label("photoId"),
-            DoodleItem.author_id.label("authorId"),
-            DoodleItem.z,
-            DoodleItem.data,
-        )
-        .join(Photo)
-        .where(DoodleItem.album_id == album_id, Photo.album_id == album_id, Photo.removed_at.is_(None))
+    # NOT IN is evaluated once. A join would probe the photos for each item whenever the statistics are stale.
+    removed_photo_ids = select(Photo.id).where(Photo.album_id == album_id, Photo.removed_at.is_not(None))
+    statement = select(DoodleItem.id, DoodleItem.photo_id, DoodleItem.author_id, DoodleItem.z, DoodleItem.data).where(
+        DoodleItem.album_id == album_id, DoodleItem.photo_id.not_in(removed_photo_ids)
     )
     return statement.where(DoodleItem.photo_id == photo_id) if photo_id else statement
 

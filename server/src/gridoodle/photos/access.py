@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, Select, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from gridoodle.albums.access import find_member_album
+from gridoodle.albums.access import select_member_albums
 from gridoodle.albums.changes import lock_album
 from gridoodle.albums.models import Album, Membership
 from gridoodle.links.models import DoodleLink, LinkGuest
@@ -45,14 +45,24 @@ async def lock_photo_album(session: AsyncSession, photo_id: UUID) -> Album | Non
     return None if album_id is None else await lock_album(session, album_id)
 
 
+async def get_member_photo(
+    session: AsyncSession, photo_id: UUID, user_id: UUID, *, include_removed: bool = False
+) -> tuple[Album, Photo]:
+    statement = (
+        select_member_albums(user_id)
+        .add_columns(Photo)
+        .join(Photo, Photo.album_id == Album.id)
+        .where(Photo.id == photo_id)
+    )
+    row = (await session.execute(statement.execution_options(populate_existing=True))).one_or_none()
+    if row is None or (row.Photo.removed_at is not None and not include_removed):
+        raise PhotoNotFoundError(photo_id)
+    return row.Album, row.Photo
+
+
 async def lock_member_photo(
     session: AsyncSession, photo_id: UUID, user_id: UUID, *, include_removed: bool = False
 ) -> tuple[Album, Photo]:
     """Lock the photo's album for a member, and read the photo under that lock."""
-    album = await lock_photo_album(session, photo_id)
-    if album is None or await find_member_album(session, album.id, user_id) is None:
-        raise PhotoNotFoundError(photo_id)
-    photo = await session.get(Photo, photo_id, populate_existing=True)
-    if photo is None or (photo.removed_at is not None and not include_removed):
-        raise PhotoNotFoundError(photo_id)
-    return album, photo
+    await lock_photo_album(session, photo_id)
+    return await get_member_photo(session, photo_id, user_id, include_removed=include_removed)

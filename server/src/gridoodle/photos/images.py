@@ -5,7 +5,7 @@ from collections.abc import Callable, Iterator
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
 from dataclasses import dataclass
-from io import BytesIO
+from io import BufferedReader, BytesIO
 from typing import BinaryIO, TypeVar
 
 from PIL import ExifTags, Image, ImageOps, UnidentifiedImageError
@@ -25,7 +25,7 @@ PREVIEW_QUALITY = 85
 ORIGINAL_QUALITY = 95
 
 # Bounds the memory and CPU that uploads take from the event loop: one decoded image can need 256 MB.
-IMAGE_EXECUTOR = ThreadPoolExecutor(max_workers=2, thread_name_prefix="image")
+IMAGE_EXECUTOR = ThreadPoolExecutor(max_workers=1, thread_name_prefix="image")
 
 Result = TypeVar("Result")
 
@@ -83,7 +83,8 @@ def open_image(content: bytes) -> Iterator[Image.Image]:
     """Check the header against the limits before any decoding, and report decoding failures as API errors."""
     too_large_message = f"The image exceeds {MAX_PIXEL_COUNT} pixels, or {MAX_JPEG_EDGE} pixels on one edge"
     try:
-        with Image.open(BytesIO(content), formats=ACCEPTED_FORMATS) as image:
+        # Given a bare BytesIO, Pillow copies the content while it holds the GIL.
+        with Image.open(BufferedReader(BytesIO(content)), formats=ACCEPTED_FORMATS) as image:
             if image.width * image.height > MAX_PIXEL_COUNT or max(image.size) > MAX_JPEG_EDGE:
                 raise ImageTooLargeError(too_large_message)
             yield image

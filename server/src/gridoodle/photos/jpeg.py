@@ -1,9 +1,9 @@
 """Removes metadata from a JPEG file without re-encoding it, which Pillow cannot do."""
 
-import re
+import regex
 
 # In compressed data, 0xFF is followed by 0x00 or by a restart marker. Any other byte starts a segment.
-MARKER_PATTERN = re.compile(rb"\xff[^\x00\xd0-\xd7\xff]")
+MARKER_PATTERN = regex.compile(rb"\xff[^\x00\xd0-\xd7\xff]")
 START_OF_IMAGE = b"\xff\xd8"
 END_OF_IMAGE = b"\xff\xd9"
 START_OF_SCAN = 0xDA
@@ -29,7 +29,8 @@ def strip_jpeg_metadata(content: bytes) -> bytes:
             return b"".join([*parts, END_OF_IMAGE])
         start, marker = match.start(), match.group()[1]
         end = start + 2 + int.from_bytes(content[start + 2 : start + 4])
-        match = MARKER_PATTERN.search(content, end)
+        # `concurrent` releases the GIL, which the event loop would otherwise wait for during a scan of megabytes.
+        match = MARKER_PATTERN.search(content, end, concurrent=True)
         if marker == START_OF_SCAN and match is not None:
             end = match.start()
         if marker not in METADATA_MARKERS or is_color_segment(content[start + 4 : end]):

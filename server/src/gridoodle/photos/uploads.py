@@ -1,23 +1,25 @@
 """Adding photos and originals.
 
 An upload is checked twice: before decoding, to refuse it cheaply, and again under the album's lock, where the answer
-is final. The first check rolls back, because committing its lock would flush the WAL. No database connection is held in
-between, while images are processed and stored.
+is final. No database connection is held in between, while images are processed and stored.
 """
 
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from gridoodle.albums.access import ensure_album_editable, lock_member_album
-from gridoodle.albums.changes import record_album_change, record_album_edit
+from gridoodle.albums.access import ensure_album_editable, get_member_album
+from gridoodle.albums.changes import lock_album, record_album_change, record_album_edit
 from gridoodle.albums.models import Album
 from gridoodle.context import AppContext
 from gridoodle.database import acquire_transaction_lock
 from gridoodle.errors import IdConflictError
-from gridoodle.photos.access import lock_member_photo
+from gridoodle.photos.access import get_member_photo, lock_photo_album
 from gridoodle.photos.cells import choose_free_cell, list_grid_photos
 from gridoodle.photos.errors import ForeignPhotoError, OriginalsPurgedError
 from gridoodle.photos.images import normalize_original, normalize_preview, process_image
@@ -29,6 +31,8 @@ from gridoodle.users.service import get_signed_in_user
 # An earlier `addedAt` comes from a wrong clock and not from a phone that was offline.
 MAX_OFFLINE_DURATION = timedelta(days=365)
 
+_transaction_lock = asyncio.Lock()
+
 
 @dataclass(frozen=True)
 class FreeCell:
@@ -36,12 +40,19 @@ class FreeCell:
     index: int
 
 
+@asynccontextmanager
+async def begin_upload_transaction(context: AppContext) -> AsyncIterator[AsyncSession]:
+    """Run one upload's queries at a time. Each step of the doodle writer would otherwise wait for a query of each."""
+    async with _transaction_lock, context.session_factory.begin() as session:
+        yield session
+
+
 async def add_photo(context: AppContext, user_id: UUID, form: AddPhotoForm) -> Photo:
     """Idempotent for the member who added the photo with `form.id`."""
     now = context.clock.now()
     is_plausible_time = form.added_at is not None and now - MAX_OFFLINE_DURATION < form.added_at < now
     added_at = form.added_at.astimezone(UTC) if form.added_at is not None and is_plausible_time else now
-    async with context.session_factory() as session:
+    async with begin_upload_transaction(context) as session:
         outcome = await find_duplicate_or_free_cell(session, user_id, form, added_at=added_at, now=now)
     if isinstance(outcome, Photo):
         return outcome
@@ -51,7 +62,10 @@ async def add_photo(context: AppContext, user_id: UUID, form: AddPhotoForm) -> P
     if form.original is not None:
         images["original"] = await process_image(normalize_original, form.original.file)
 
-    async with store_images(context, f"photos/{form.id}", images) as keys, context.session_factory.begin() as session:
+    async with store_images(context, f"photos/{form.id}", images) as keys, begin_upload_transaction(context) as session:
+        await lock_album(session, form.album_id)
+        # The album's lock does not cover the same photo ID sent to another album.
+        await acquire_transaction_lock(session, f"photo:{form.id}")
         outcome = await find_duplicate_or_free_cell(session, user_id, form, added_at=added_at, now=now)
         if isinstance(outcome, Photo):
             return outcome
@@ -77,9 +91,7 @@ async def find_duplicate_or_free_cell(
     session: AsyncSession, user_id: UUID, form: AddPhotoForm, *, added_at: datetime, now: datetime
 ) -> Photo | FreeCell:
     user = await get_signed_in_user(session, user_id)
-    album = await lock_member_album(session, form.album_id, user_id)
-    # The album's lock does not cover the same photo ID sent to another album.
-    await acquire_transaction_lock(session, f"photo:{form.id}")
+    album = await get_member_album(session, form.album_id, user_id)
     if duplicate := await session.get(Photo, form.id):
         if (duplicate.added_by, duplicate.album_id) != (user_id, album.id):
             raise IdConflictError(f"id={form.id} is already in use")
@@ -90,24 +102,28 @@ async def find_duplicate_or_free_cell(
 
 async def add_original(context: AppContext, user_id: UUID, photo_id: UUID, form: OriginalForm) -> Photo:
     """Store the first original that arrives. A later one changes nothing."""
-    async with context.session_factory() as session:
-        _, photo = await lock_photo_for_original(session, user_id, photo_id)
+    async with begin_upload_transaction(context) as session:
+        _, photo = await get_photo_for_original(session, user_id, photo_id)
     if photo.original_key is not None:
         return photo
 
     images = {"original": await process_image(normalize_original, form.original.file)}
-    async with store_images(context, f"photos/{photo_id}", images) as keys, context.session_factory.begin() as session:
-        album, photo = await lock_photo_for_original(session, user_id, photo_id)
+    async with (
+        store_images(context, f"photos/{photo_id}", images) as keys,
+        begin_upload_transaction(context) as session,
+    ):
+        await lock_photo_album(session, photo_id)
+        album, photo = await get_photo_for_original(session, user_id, photo_id)
         if photo.original_key is None:
             photo.original_key = keys["original"]
             await record_album_change(session, album)
         return photo
 
 
-async def lock_photo_for_original(session: AsyncSession, user_id: UUID, photo_id: UUID) -> tuple[Album, Photo]:
+async def get_photo_for_original(session: AsyncSession, user_id: UUID, photo_id: UUID) -> tuple[Album, Photo]:
     await get_signed_in_user(session, user_id)
     # A removed photo can be restored, and should then have its original.
-    album, photo = await lock_member_photo(session, photo_id, user_id, include_removed=True)
+    album, photo = await get_member_photo(session, photo_id, user_id, include_removed=True)
     if photo.added_by != user_id:
         raise ForeignPhotoError(f"Only the member who added photo id={photo_id} may upload its original")
     if album.originals_purged_at is not None:
