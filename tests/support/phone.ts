@@ -119,7 +119,7 @@ export class TestPhone {
 
   async fetchServerItemIds(albumId: string): Promise<string[]> {
     const { data } = await getAlbumDoodles({ client: this.account.api, path: { albumId } });
-    return data.items.map(({ id }) => id);
+    return data.items.toSorted((first, second) => first.z - second.z).map(({ id }) => id);
   }
 
   /** Opens the album's socket, as its screen does, and resolves once it has caught up. */

@@ -120,7 +120,7 @@ test.each(Array.from({ length: SEED_COUNT }, (_, index) => index + 1))(
     await Promise.all(phones.map((phone) => phone.waitUntilDrained()));
 
     const request = { client: phones[0].account.api, path: { albumId } };
-    const { items } = (await getAlbumDoodles(request)).data;
+    const items = (await getAlbumDoodles(request)).data.items.toSorted((first, second) => first.z - second.z);
     const album = (await getAlbum(request)).data;
     expect(new Map(items.map(({ z: _z, ...item }) => [item.id, item]))).toEqual(expected.items);
     expect(new Set(album.photos.map(({ id }) => id))).toEqual(new Set(expected.photoIds));
