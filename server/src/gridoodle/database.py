@@ -29,10 +29,12 @@ class Base(DeclarativeBase):
     }
 
 
-def create_engine(database_url: str, *, pool_size: int = 10, max_overflow: int = 5) -> AsyncEngine:
+def create_engine(
+    database_url: str, *, pool_size: int = 10, max_overflow: int = 5, command_timeout_seconds: float | None = None
+) -> AsyncEngine:
     """Create an asyncpg engine for a standard `postgresql://` URL."""
     # asyncpg parses the URL itself, because SQLAlchemy does not translate parameters such as `sslmode`.
-    connect_args = {"dsn": database_url, "timeout": CONNECT_TIMEOUT_SECONDS}
+    connect_args = {"dsn": database_url, "timeout": CONNECT_TIMEOUT_SECONDS, "command_timeout": command_timeout_seconds}
     engine = create_async_engine(
         "postgresql+asyncpg://",
         connect_args=connect_args,

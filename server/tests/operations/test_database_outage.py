@@ -109,6 +109,23 @@ async def test_only_an_error_of_the_server_is_an_outage(direct_session, statemen
     assert is_database_outage(raised.value) is is_outage
 
 
+async def test_commit_without_a_reply_times_out_and_the_engine_recovers(database_url):
+    engine = create_engine(database_url, pool_size=1, max_overflow=0, command_timeout_seconds=1)
+    session_factory = create_session_factory(engine)
+
+    async def commit_slowly():
+        async with session_factory.begin() as session:
+            # PostgreSQL runs the query of a held cursor during COMMIT.
+            await session.execute(text("DECLARE slow CURSOR WITH HOLD FOR SELECT pg_sleep(60)"))
+
+    with pytest.raises(TimeoutError):
+        await commit_slowly()
+
+    async with session_factory() as session:
+        assert await session.scalar(select(1)) == 1
+    await engine.dispose()
+
+
 async def test_database_url_may_have_libpq_parameters(database_url):
     engine = create_engine(f"{database_url.partition('?')[0]}?sslmode=prefer&application_name=api")
 

@@ -5,8 +5,10 @@ from uuid import uuid4
 
 import pytest
 
+from gridoodle.albums.changes import lock_album
 from gridoodle.storage.base import StorageUnavailableError
 from tests.support.api import get_album, get_error, list_object_keys, upload_photo
+from tests.support.database import wait_for_blocked_query
 from tests.support.images import create_jpeg, decode_image
 
 
@@ -77,6 +79,18 @@ async def test_concurrent_uploads_with_one_id_store_one_photo(client, storage, a
     [photo] = (await get_album(client, mia, album))["photos"]
     assert [response.json() for response in responses] == [photo] * 5
     assert await list_object_keys(storage) == {photo["previewKey"], photo["thumbnailKey"]}
+
+
+async def test_upload_to_a_locked_album_does_not_block_other_albums(client, context, factory, album, mia):
+    other_album = await factory.create_album(mia)
+    async with context.session_factory() as session:
+        await lock_album(session, album.id)
+        blocked_upload = asyncio.create_task(upload_photo(client, mia, album))
+        await wait_for_blocked_query(context)
+
+        response = await upload_photo(client, mia, other_album)
+
+    assert (response.status_code, (await blocked_upload).status_code) == (201, 201)
 
 
 async def test_id_of_another_members_photo_is_refused(client, factory, album, mia, jun):

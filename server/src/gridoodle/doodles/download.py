@@ -1,4 +1,4 @@
-"""The response with all doodles of an album or photo, streamed in pages, so that its size does not bound memory."""
+"""Streams all doodles of an album or photo in pages, so that memory use does not grow with the album."""
 
 from collections.abc import AsyncIterator
 from uuid import UUID
@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncEngine
 from gridoodle.doodles.models import DoodleItem
 from gridoodle.doodles.service import select_items
 
+# A sequence number has one item, or all items of a restored photo.
 SEQUENCES_PER_PAGE = 1000
 # PostgreSQL builds the text, because validating every stored item again would block the event loop. The values are
 # UUIDs, an integer and JSON, so none needs escaping, which is what makes `row_to_json` take twice as long.
@@ -28,12 +29,13 @@ async def stream_doodles_json(
     yield f'{{"sequence":{sequence},"items":['
     select_page = (
         select_items(album_id, photo_id)
-        .where(DoodleItem.sequence.between(bindparam("first"), bindparam("last")), DoodleItem.data.is_not(None))
+        .where(DoodleItem.sequence.between(bindparam("first_sequence"), bindparam("last_sequence")))
+        .where(DoodleItem.data.is_not(None))
         .with_only_columns(func.aggregate_strings(ITEM_JSON, ","))
     )
     separator = ""
     for start in range(0, sequence, SEQUENCES_PER_PAGE):
-        bounds = {"first": start + 1, "last": min(start + SEQUENCES_PER_PAGE, sequence)}
+        bounds = {"first_sequence": start + 1, "last_sequence": min(start + SEQUENCES_PER_PAGE, sequence)}
         async with engine.execution_options(isolation_level="AUTOCOMMIT").connect() as connection:
             page = await connection.scalar(select_page, bounds)
         if page:

@@ -6,11 +6,12 @@ is final. No database connection is held in between, while images are processed 
 
 import asyncio
 from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+from contextlib import AsyncExitStack, asynccontextmanager
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
+import anyio
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from gridoodle.albums.access import ensure_album_editable, get_member_album
@@ -30,6 +31,7 @@ from gridoodle.users.service import get_signed_in_user
 
 # An earlier `addedAt` comes from a wrong clock and not from a phone that was offline.
 MAX_OFFLINE_DURATION = timedelta(days=365)
+MAX_LOCK_WAIT_SECONDS = 1
 
 _transaction_lock = asyncio.Lock()
 
@@ -42,9 +44,14 @@ class FreeCell:
 
 @asynccontextmanager
 async def begin_upload_transaction(context: AppContext) -> AsyncIterator[AsyncSession]:
-    """Run one upload's queries at a time. Each step of the doodle writer would otherwise wait for a query of each."""
-    async with _transaction_lock, context.session_factory.begin() as session:
-        yield session
+    """Run one upload's transaction at a time, so that the doodle writer shares the event loop with only one of them.
+
+    The lock protects no data. After MAX_LOCK_WAIT_SECONDS, an upload proceeds beside the one that is blocked.
+    """
+    async with AsyncExitStack() as stack:
+        with anyio.move_on_after(MAX_LOCK_WAIT_SECONDS):
+            await stack.enter_async_context(_transaction_lock)
+        yield await stack.enter_async_context(context.session_factory.begin())
 
 
 async def add_photo(context: AppContext, user_id: UUID, form: AddPhotoForm) -> Photo:
@@ -92,12 +99,14 @@ async def find_duplicate_or_free_cell(
 ) -> Photo | FreeCell:
     user = await get_signed_in_user(session, user_id)
     album = await get_member_album(session, form.album_id, user_id)
+    # Read before the duplicate, so that an earlier attempt that commits meanwhile is not counted as another photo.
+    grid_photos = await list_grid_photos(session, album.id)
     if duplicate := await session.get(Photo, form.id):
         if (duplicate.added_by, duplicate.album_id) != (user_id, album.id):
             raise IdConflictError(f"id={form.id} is already in use")
         return duplicate
     ensure_album_editable(album, is_premium=user.is_premium(now), edited_at=added_at)
-    return FreeCell(album, choose_free_cell(await list_grid_photos(session, album.id), form.cell_index))
+    return FreeCell(album, choose_free_cell(grid_photos, form.cell_index))
 
 
 async def add_original(context: AppContext, user_id: UUID, photo_id: UUID, form: OriginalForm) -> Photo:

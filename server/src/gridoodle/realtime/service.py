@@ -3,9 +3,11 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from dataclasses import dataclass
 
+from sqlalchemy.ext.asyncio import AsyncEngine
+
 from gridoodle.context import AppContext
 from gridoodle.database import create_engine, create_session_factory
-from gridoodle.doodles.writer import DoodleWriter
+from gridoodle.doodles.writer import BATCH_TIMEOUT_SECONDS, DoodleWriter
 from gridoodle.realtime.hub import Hub
 from gridoodle.realtime.listener import Listener
 from gridoodle.realtime.relay import Relay
@@ -26,11 +28,16 @@ class Realtime:
     catch_up_semaphore: asyncio.Semaphore
 
 
+def create_dedicated_engine(database_url: str) -> AsyncEngine:
+    """One connection for one task, which therefore never waits for requests or prepares its statements again."""
+    # SQLAlchemy defers cancellation during COMMIT, so only the driver's timeout ends one that gets no reply.
+    return create_engine(database_url, pool_size=1, max_overflow=0, command_timeout_seconds=BATCH_TIMEOUT_SECONDS)
+
+
 @asynccontextmanager
 async def run_realtime(context: AppContext) -> AsyncIterator[Realtime]:
     database_url = context.settings.database_url
-    # The writer and the relay each own a connection, so they never wait for requests or prepare statements again.
-    writer_engine, relay_engine = (create_engine(database_url, pool_size=1, max_overflow=0) for _ in range(2))
+    writer_engine, relay_engine = create_dedicated_engine(database_url), create_dedicated_engine(database_url)
     relay = Relay(relay_engine)
     hub = Hub(relay)
     listener = Listener(database_url, on_notification=hub.dispatch, on_subscribe=hub.resynchronize)

@@ -11,8 +11,8 @@ Result = TypeVar("Result")
 RUN_TIMEOUT_SECONDS = 15
 # A new worker process imports the whole application, which can take longer than any single call.
 STARTUP_TIMEOUT_SECONDS = 120
-# A niceness. The API process and PostgreSQL then preempt the worker on a machine with few cores.
-LOWEST_PRIORITY = 19
+# The API and PostgreSQL preempt the worker, which keeps about a tenth of a busy core and so meets its timeout.
+WORKER_NICENESS = 10
 
 # Serializes calls, so that AI jobs and cut-outs share one worker process and occupy at most one core.
 _worker_lock = anyio.Lock()
@@ -32,4 +32,4 @@ async def run_in_worker_process(function: Callable[[], Result], timeout_seconds:
 
 def _configure_worker_process() -> None:
     cv2.setNumThreads(1)
-    os.setpriority(os.PRIO_PROCESS, 0, LOWEST_PRIORITY)
+    os.setpriority(os.PRIO_PROCESS, 0, max(WORKER_NICENESS, os.getpriority(os.PRIO_PROCESS, 0)))
