@@ -7,6 +7,7 @@ from sqlalchemy.orm import DeclarativeBase
 
 from gridoodle.database_outages import reject_closed_connection
 
+DRIVER_URL = "postgresql+asyncpg://"
 CONNECT_TIMEOUT_SECONDS = 10
 
 SessionFactory = async_sessionmaker[AsyncSession]
@@ -29,17 +30,15 @@ class Base(DeclarativeBase):
     }
 
 
-def create_engine(
-    database_url: str, *, pool_size: int = 10, max_overflow: int = 5, command_timeout_seconds: float | None = None
-) -> AsyncEngine:
+def create_engine(database_url: str) -> AsyncEngine:
     """Create an asyncpg engine for a standard `postgresql://` URL."""
     # asyncpg parses the URL itself, because SQLAlchemy does not translate parameters such as `sslmode`.
-    connect_args = {"dsn": database_url, "timeout": CONNECT_TIMEOUT_SECONDS, "command_timeout": command_timeout_seconds}
+    connect_args = {"dsn": database_url, "timeout": CONNECT_TIMEOUT_SECONDS}
     engine = create_async_engine(
-        "postgresql+asyncpg://",
+        DRIVER_URL,
         connect_args=connect_args,
-        pool_size=pool_size,
-        max_overflow=max_overflow,
+        pool_size=10,
+        max_overflow=5,
         # The most recently used connection has the statements prepared.
         pool_use_lifo=True,
         # Parameters include tokens and users' text, which must stay out of logged exceptions.

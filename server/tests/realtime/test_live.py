@@ -1,6 +1,6 @@
 import time
 
-from tests.support.doodles import build_live_stroke
+from tests.support.doodles import build_add, build_live_stroke
 
 
 async def test_a_live_stroke_reaches_a_friend_with_its_author(mia_socket, jun_socket, mia, photo):
@@ -26,6 +26,16 @@ async def test_a_live_stroke_is_not_echoed(mia_socket, jun_socket, jun, photo):
     await jun_socket.send(build_live_stroke(photo))
 
     assert (await mia_socket.receive("stroke.live"))["authorId"] == str(jun.id)
+
+
+async def test_each_part_of_a_live_stroke_arrives_once_and_in_order(mia_socket, jun_socket, photo):
+    for offset in range(0, 30, 3):
+        await mia_socket.send(*(build_live_stroke(photo, offset=offset + index) for index in range(3)))
+        await jun_socket.receive("stroke.live")
+
+    await jun_socket.wait_for_item(await mia_socket.add_item(build_add(photo)))
+
+    assert [event["offset"] for event in jun_socket.get_events("stroke.live")] == list(range(30))
 
 
 async def test_presence_follows_a_friend_from_the_grid_to_a_photo_and_out(mia_socket, jun_socket, mia, photo):

@@ -7,7 +7,7 @@ from tenacity import retry, retry_if_exception_type, stop_after_attempt
 from websockets.exceptions import ConnectionClosed
 
 from gridoodle.realtime.listener import APPLICATION_NAME
-from tests.support.doodles import build_add, build_stroke
+from tests.support.doodles import build_add, build_live_stroke, build_stroke
 from tests.support.tcp_proxy import TcpProxy
 
 
@@ -48,6 +48,17 @@ async def test_a_change_made_while_listen_is_down_arrives_in_a_catch_up(mia_sock
     await jun_socket.wait_for_item(item_id)
 
     assert mia_socket.get_item_ids() == jun_socket.get_item_ids() == [item_id]
+
+
+async def test_a_member_removed_while_listen_is_down_receives_no_live_stroke(
+    client, mia_socket, jun_socket, session_factory, mia, jun, album, photo
+):
+    await terminate_listener(session_factory)
+    (await client.delete(f"/albums/{album.id}/members/{jun.id}", headers=mia.headers)).raise_for_status()
+
+    await mia_socket.send(build_live_stroke(photo))
+
+    assert (await jun_socket.receive_close_code(), jun_socket.get_events("stroke.live")) == (4404, [])
 
 
 async def test_a_database_outage_gives_one_retryable_error_and_closes_the_socket(mia_socket, proxy, photo):

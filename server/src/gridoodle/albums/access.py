@@ -1,6 +1,7 @@
 """Who may read and edit an album. Every album query on behalf of a user starts here."""
 
 from datetime import datetime
+from typing import Protocol
 from uuid import UUID
 
 from sqlalchemy import Select, select
@@ -9,6 +10,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from gridoodle.albums.changes import lock_album
 from gridoodle.albums.errors import AlbumNotFoundError, AlbumReadOnlyError, OwnerRequiredError
 from gridoodle.albums.models import Album, Membership
+
+
+class Purgeable(Protocol):
+    @property
+    def originals_purged_at(self) -> datetime | None: ...
 
 
 def select_member_albums(user_id: UUID) -> Select[Album]:
@@ -33,13 +39,13 @@ def ensure_album_owner(album: Album, user_id: UUID) -> None:
         raise OwnerRequiredError(f"Only the owner of album id={album.id} may do this")
 
 
-def is_album_read_only(album: Album, *, is_premium: bool, edited_at: datetime | None = None) -> bool:
+def is_album_read_only(album: Purgeable, *, is_premium: bool, edited_at: datetime | None = None) -> bool:
     """A purged album is read-only for free users, except for offline edits whose `edited_at` precedes the purge."""
     if album.originals_purged_at is None or is_premium:
         return False
     return edited_at is None or edited_at >= album.originals_purged_at
 
 
-def ensure_album_editable(album: Album, *, is_premium: bool, edited_at: datetime | None = None) -> None:
+def ensure_album_editable(album: Purgeable, *, is_premium: bool, edited_at: datetime | None = None) -> None:
     if is_album_read_only(album, is_premium=is_premium, edited_at=edited_at):
         raise AlbumReadOnlyError("The album's originals were removed, so editing it requires Premium")

@@ -1,6 +1,7 @@
 """The stroke codec: base64 of zigzag LEB128 varints, x and y of the first point, then the deltas of each next one."""
 
-from base64 import b64decode, b64encode
+from base64 import b64encode
+from binascii import a2b_base64
 from collections.abc import Iterable
 from itertools import accumulate
 
@@ -9,6 +10,9 @@ MAX_POINT_COUNT = 4000
 # Three varint bytes hold any delta on the grid, and base64 turns them into four characters.
 MAX_VARINT_BITS = 21
 MAX_ENCODED_LENGTH = MAX_POINT_COUNT * 2 * 4
+
+# Nearly every delta has one byte, and a lookup is three times as fast as the arithmetic.
+SINGLE_BYTE_DELTAS = [(value >> 1) ^ -(value & 1) for value in range(0x80)]
 
 Point = tuple[int, int]
 
@@ -33,7 +37,7 @@ def decode_points(encoded: str) -> list[Point]:
 
 def decode_coordinates(encoded: str) -> tuple[list[int], list[int]]:
     """Decode the x and y values of 1 to MAX_POINT_COUNT points on the grid, and raise ValueError for anything else."""
-    deltas = _decode_varints(b64decode(encoded, validate=True))
+    deltas = _decode_varints(a2b_base64(encoded, strict_mode=True))
     if len(deltas) % 2 or not 1 <= len(deltas) // 2 <= MAX_POINT_COUNT:
         raise ValueError(f"points must hold 1 to {MAX_POINT_COUNT} coordinate pairs, got {len(deltas)} coordinates")
     xs, ys = list(accumulate(deltas[::2])), list(accumulate(deltas[1::2]))
@@ -47,15 +51,17 @@ def _decode_varints(content: bytes) -> list[int]:
     values = []
     value = shift = 0
     for byte in content:
-        if byte < 0x80:
-            value += byte << shift
-            values.append((value >> 1) ^ -(value & 1))
-            value = shift = 0
-        else:
+        if byte >= 0x80:
             value += (byte - 0x80) << shift
             shift += 7
             if shift == MAX_VARINT_BITS:
                 raise ValueError(f"points holds a varint of more than {MAX_VARINT_BITS} bits")
+        elif shift:
+            value += byte << shift
+            values.append((value >> 1) ^ -(value & 1))
+            value = shift = 0
+        else:
+            values.append(SINGLE_BYTE_DELTAS[byte])
     if shift:
         raise ValueError("points ends inside a varint")
     return values

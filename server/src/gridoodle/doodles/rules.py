@@ -7,7 +7,6 @@ from uuid import UUID
 
 from gridoodle.albums.access import ensure_album_editable
 from gridoodle.albums.errors import AlbumNotFoundError
-from gridoodle.albums.models import Album
 from gridoodle.billing.errors import PremiumRequiredError
 from gridoodle.doodles.data import DoodleData, StrokeData, TextData
 from gridoodle.doodles.errors import (
@@ -45,6 +44,13 @@ class Change(NamedTuple):
 
 
 @dataclass
+class AlbumState:
+    stored_sequence: int
+    sequence: int
+    originals_purged_at: datetime | None
+
+
+@dataclass
 class PhotoState:
     album_id: UUID
     doodle_count: int
@@ -52,11 +58,10 @@ class PhotoState:
 
 @dataclass
 class BatchState:
-    """The rows that a batch refers to, read under the album locks, with its operations applied so far."""
+    """The rows that a batch refers to, with its operations applied so far."""
 
     now: datetime
-    albums: dict[UUID, Album]
-    sequences: dict[UUID, int]
+    albums: dict[UUID, AlbumState] = field(default_factory=dict)
     permissions: dict[Actor, Permissions] = field(default_factory=dict)
     photos: dict[UUID, PhotoState] = field(default_factory=dict)
     items: dict[UUID, DoodleItemResponse] = field(default_factory=dict)
@@ -66,8 +71,7 @@ class BatchState:
 def apply_operation(state: BatchState, actor: Actor, operation: Operation) -> int:
     """Apply `operation` and return the album's sequence number after it. An ApiError leaves `state` unchanged."""
     album = state.albums.get(actor.album_id)
-    has_access, is_premium = state.permissions[actor]
-    if album is None or not has_access:
+    if album is None or not state.permissions[actor].has_access:
         raise PhotoNotFoundError(actor.guest_photo_id) if actor.guest_photo_id else AlbumNotFoundError(actor.album_id)
 
     if isinstance(operation, AddOperation):
@@ -76,18 +80,19 @@ def apply_operation(state: BatchState, actor: Actor, operation: Operation) -> in
         item = _build_changed_item(state, actor, operation)
     # A repeated operation is acknowledged even if the plan or the album has changed since it was committed.
     if item is None:
-        return state.sequences[actor.album_id]
+        return album.sequence
 
+    is_premium = state.permissions[actor].is_premium
     ensure_album_editable(album, is_premium=is_premium, edited_at=_get_edit_time(operation, state.now))
     previous_item = state.items.get(item.id)
     if not is_premium and item.data and requires_premium(item.data, previous_item.data if previous_item else None):
         raise PremiumRequiredError(f"This item of type={item.data.type!r} needs Premium")
 
-    sequence = state.sequences[actor.album_id] = state.sequences[actor.album_id] + 1
+    album.sequence += 1
     state.photos[item.photo_id].doodle_count += (item.data is not None) - (previous_item is not None)
     state.items[item.id] = item
-    state.changes.append(Change(operation, actor.album_id, sequence, item))
-    return sequence
+    state.changes.append(Change(operation, actor.album_id, album.sequence, item))
+    return album.sequence
 
 
 def requires_premium(data: DoodleData, previous_data: DoodleData | None) -> bool:
@@ -111,7 +116,7 @@ def _build_added_item(state: BatchState, actor: Actor, operation: AddOperation) 
         id=operation.id,
         photo_id=operation.photo_id,
         author_id=actor.user_id,
-        z=state.sequences[actor.album_id] + 1,
+        z=state.albums[actor.album_id].sequence + 1,
         data=operation.data,
     )
 

@@ -1,12 +1,14 @@
 import asyncio
+from contextlib import closing, suppress
 from typing import NamedTuple, Protocol
 
 import structlog
-from sqlalchemy.exc import IntegrityError
+from asyncpg import Connection, ForeignKeyViolationError, IntegrityConstraintViolationError
 
 from gridoodle.clock import Clock
-from gridoodle.database import SessionFactory
-from gridoodle.doodles.batch import lock_and_read_state, write_changes
+from gridoodle.dedicated_connection import DedicatedConnection
+from gridoodle.doodles.batch_read import Request, lock_albums, read_batch_state
+from gridoodle.doodles.batch_write import StaleBatchError, write_changes
 from gridoodle.doodles.errors import WriteUnavailableError
 from gridoodle.doodles.rules import Actor, apply_operation
 from gridoodle.doodles.schemas import Operation
@@ -14,6 +16,8 @@ from gridoodle.errors import ApiError, InvalidRequestError
 from gridoodle.metrics import WRITER_BATCH_SECONDS, WRITER_BATCH_SIZE, WRITER_FAILURES
 
 MAX_BATCH_SIZE = 500
+# A larger batch is more likely to conflict with another process, and gains little from saving round trips.
+MAX_OPTIMISTIC_BATCH_SIZE = 64
 BATCH_TIMEOUT_SECONDS = 15
 
 logger = structlog.get_logger()
@@ -40,8 +44,8 @@ class Submission(NamedTuple):
 class DoodleWriter:
     """Commits whatever is queued as one transaction, so a batch grows with the load and needs no timer."""
 
-    def __init__(self, session_factory: SessionFactory, clock: Clock) -> None:
-        self._session_factory = session_factory
+    def __init__(self, database_url: str, clock: Clock) -> None:
+        self._connection = DedicatedConnection(database_url, statement_timeout_seconds=BATCH_TIMEOUT_SECONDS)
         self._clock = clock
         self._queue: asyncio.Queue[Submission] = asyncio.Queue()
 
@@ -49,11 +53,12 @@ class DoodleWriter:
         self._queue.put_nowait(Submission(client, operation))
 
     async def run(self) -> None:
-        while True:
-            batch = [await self._queue.get()]
-            while len(batch) < MAX_BATCH_SIZE and not self._queue.empty():
-                batch.append(self._queue.get_nowait())
-            await self._write_batch(batch)
+        with closing(self._connection):
+            while True:
+                batch = [await self._queue.get()]
+                while len(batch) < MAX_BATCH_SIZE and not self._queue.empty():
+                    batch.append(self._queue.get_nowait())
+                await self._write_batch(batch)
 
     async def _write_batch(self, batch: list[Submission]) -> None:
         # A closed client sends these again on its next connection, which a late write could overtake.
@@ -73,7 +78,7 @@ class DoodleWriter:
                 await self._write_batch(batch[len(batch) // 2 :])
                 return
             logger.exception("doodle_write_failed", operation_count=len(batch))
-            if isinstance(error, IntegrityError):
+            if isinstance(error, IntegrityConstraintViolationError):
                 outcomes = [InvalidRequestError(f"The database rejected the doodle with id={batch[0].operation.id}")]
             else:
                 outcomes = [WriteUnavailableError("The operation could not be stored; send it again")] * len(batch)
@@ -81,14 +86,26 @@ class DoodleWriter:
             client.report_outcome(operation.operation_id, outcome)
 
     async def _commit_batch(self, batch: list[Submission]) -> list[Outcome]:
+        """Try without a transaction block, which takes two round trips. After a conflict, lock first, in five."""
         requests = [(client.actor, operation) for client, operation in batch]
+        async with self._connection.acquire() as connection:
+            if len(requests) <= MAX_OPTIMISTIC_BATCH_SIZE:
+                # The permanent deletion of a removed photo takes no sequence number, and shows as a key violation.
+                with suppress(StaleBatchError, ForeignKeyViolationError):
+                    return await self._apply_requests(connection, requests)
+            await connection.execute("BEGIN")
+            await lock_albums(connection, requests)
+            outcomes = await self._apply_requests(connection, requests)
+            await connection.execute("COMMIT")
+            return outcomes
+
+    async def _apply_requests(self, connection: Connection, requests: list[Request]) -> list[Outcome]:
+        state = await read_batch_state(connection, requests, self._clock.now())
         outcomes: list[Outcome] = []
-        async with self._session_factory.begin() as session:
-            state = await lock_and_read_state(session, requests, self._clock.now())
-            for actor, operation in requests:
-                try:
-                    outcomes.append(apply_operation(state, actor, operation))
-                except ApiError as error:
-                    outcomes.append(error)
-            await write_changes(session, state)
+        for actor, operation in requests:
+            try:
+                outcomes.append(apply_operation(state, actor, operation))
+            except ApiError as error:
+                outcomes.append(error)
+        await write_changes(connection, state)
         return outcomes

@@ -1,4 +1,7 @@
-"""The NOTIFY channel between server processes. A payload holds one notification on each line."""
+"""The NOTIFY channel between server processes.
+
+The first line of a payload names the process that ignores it, if any. Each further line is one notification.
+"""
 
 from collections.abc import Iterable
 from enum import StrEnum
@@ -38,30 +41,35 @@ class Notification(NamedTuple):
     text: str = ""
 
 
-def encode_payloads(notifications: Iterable[Notification]) -> list[str]:
+def encode_payloads(notifications: Iterable[Notification], *, excluded_process_id: str = "") -> list[str]:
     """Pack `notifications`, in order, into as few payloads as possible. One that is too large loses its `text`."""
+    header = excluded_process_id.encode()
     payloads: list[bytearray] = []
     for notification in notifications:
         line = _encode_line(notification)
-        if len(line) > MAX_PAYLOAD_BYTES:
+        if len(header) + len(line) > MAX_PAYLOAD_BYTES:
             line = _encode_line(notification._replace(text=""))
-        if payloads and len(payloads[-1]) + len(line) < MAX_PAYLOAD_BYTES:
-            payloads[-1] += b"\n" + line
+        if payloads and len(payloads[-1]) + len(line) <= MAX_PAYLOAD_BYTES:
+            payloads[-1] += line
         else:
-            payloads.append(bytearray(line))
+            payloads.append(bytearray(header + line))
     return [payload.decode() for payload in payloads]
 
 
-def decode_payload(payload: str) -> list[Notification]:
+def decode_payload(payload: str, process_id: str) -> list[Notification]:
+    excluded_process_id, _, lines = payload.partition("\n")
+    if excluded_process_id == process_id:
+        return []
     notifications = []
-    for line in payload.split("\n"):
+    for line in lines.split("\n"):
         kind, album_id, sequence, photo_id, user_id, connection_id, text = line.split(" ", 6)
         notifications.append(Notification(kind, album_id, int(sequence), photo_id, user_id, connection_id, text))
     return notifications
 
 
 def _encode_line(notification: Notification) -> bytes:
-    return " ".join(map(str, notification)).encode()
+    kind, album_id, sequence, photo_id, user_id, connection_id, text = notification
+    return f"\n{kind} {album_id} {sequence} {photo_id} {user_id} {connection_id} {text}".encode()
 
 
 async def notify_album_changed(session: AsyncSession, *, album_id: UUID, sequence: int) -> None:

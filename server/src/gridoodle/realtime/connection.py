@@ -13,15 +13,14 @@ from gridoodle.errors import ApiError
 from gridoodle.realtime.channel import Notification, NotificationKind
 from gridoodle.realtime.messages import (
     AckEvent,
-    CancelStrokeEvent,
     CancelStrokeMessage,
     CloseCode,
     ErrorEvent,
-    LiveStrokeEvent,
     LiveStrokeMessage,
     PingMessage,
     PongEvent,
     PresenceMessage,
+    serialize_stroke_event,
 )
 from gridoodle.realtime.parser import InvalidMessageError, parse_client_message
 from gridoodle.realtime.sender import Sender
@@ -32,7 +31,7 @@ from gridoodle.realtime.sockets import close_socket, get_close_code, receive_fra
 RATE_LIMIT_UNITS = 2500
 RATE_LIMIT_SECONDS = 5
 MAX_UNCOMMITTED_OPERATIONS = 64
-MAX_FRAMES_PER_TURN = 8
+MAX_FRAMES_PER_TURN = 16
 
 
 class Connection:
@@ -73,11 +72,13 @@ class Connection:
         await asyncio.wait(tasks)
         await close_socket(self._websocket, code, self._sender.queue.take_replies())
 
-    def deliver(self, notifications: Sequence[Notification]) -> None:
-        for notification in notifications:
-            if notification.connection_id != self.id:
-                self._sender.queue.add_notification(notification)
+    def deliver_change(self, change: Notification) -> None:
+        self._sender.queue.add_change(change)
         self._wake_sender()
+
+    def deliver_live(self, notifications: Sequence[Notification]) -> None:
+        self._sender.queue.add_live(notifications, excluded_connection_id=self.id)
+        self._sender.wake()
 
     def invalidate_presence(self) -> None:
         self._sender.invalidate_presence()
@@ -110,17 +111,12 @@ class Connection:
                 await asyncio.sleep(0)
 
     async def _handle_frame(self, frame: str | bytes) -> None:
-        user_id = self.actor.user_id
         match message := parse_client_message(frame).root:
-            case LiveStrokeMessage():
-                event = LiveStrokeEvent(author_id=user_id, **vars(message))
-                self._publish(NotificationKind.LIVE, message.photo_id, event.model_dump_json())
+            case LiveStrokeMessage() | CancelStrokeMessage():
+                self._publish(NotificationKind.LIVE, message.photo_id, serialize_stroke_event(message, self._user_id))
             case BaseOperation():
                 await self._operation_semaphore.acquire()
                 self._realtime.writer.submit(self, message)
-            case CancelStrokeMessage():
-                text = CancelStrokeEvent(author_id=user_id, **vars(message)).model_dump_json()
-                self._publish(NotificationKind.LIVE, message.photo_id, text)
             case PresenceMessage():
                 self.presence = self._publish(NotificationKind.PRESENCE, message.photo_id or self.actor.guest_photo_id)
             case PingMessage():
@@ -140,7 +136,7 @@ class Connection:
             connection_id=self.id,
             text=text,
         )
-        self._realtime.relay.publish(notification)
+        self._realtime.hub.publish(notification)
         return notification
 
     def _send_error(self, error: ApiError, operation_id: int | None) -> None:

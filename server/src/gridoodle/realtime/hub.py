@@ -1,59 +1,24 @@
 import asyncio
 import time
-from collections.abc import Sequence
-from dataclasses import dataclass, field
-from typing import NamedTuple, Protocol
 
 from gridoodle.realtime.channel import Notification, NotificationKind
+from gridoodle.realtime.live_batcher import LiveBatcher
 from gridoodle.realtime.relay import Relay
+from gridoodle.realtime.room import Presence, Room, Subscriber
 
 PRESENCE_REFRESH_SECONDS = 15
 PRESENCE_TIMEOUT_SECONDS = 30
 
 
-class Subscriber(Protocol):
-    id: str
-    album_id: str
-    # The latest PRESENCE notification of this connection, or None while it is invisible.
-    presence: Notification | None
-
-    def deliver(self, notifications: Sequence[Notification]) -> None: ...
-
-    def invalidate_presence(self) -> None: ...
-
-    def request_catch_up(self) -> None: ...
-
-
-class Presence(NamedTuple):
-    user_id: str
-    photo_id: str
-    received_at: float
-
-
-@dataclass
-class Room:
-    """One album's connections to this process, and its viewers on all processes by connection ID."""
-
-    subscribers: set[Subscriber] = field(default_factory=set)
-    presences: dict[str, Presence] = field(default_factory=dict)
-    pending_live: list[Notification] = field(default_factory=list)
-
-    def deliver(self, notifications: Sequence[Notification]) -> None:
-        for subscriber in self.subscribers:
-            subscriber.deliver(notifications)
-
-    def invalidate_presence(self) -> None:
-        for subscriber in self.subscribers:
-            subscriber.invalidate_presence()
-
-
 class Hub:
-    """Routes the channel's notifications to this process's connections."""
+    """Routes notifications to this process's connections."""
 
     def __init__(self, relay: Relay) -> None:
+        # Set while the LISTEN connection is up.
+        self.listening = asyncio.Event()
         self._relay = relay
         self._rooms: dict[str, Room] = {}
-        self._rooms_with_live: asyncio.Queue[Room] = asyncio.Queue()
+        self._live_batcher = LiveBatcher()
 
     def subscribe(self, subscriber: Subscriber) -> Room:
         room = self._rooms.get(subscriber.album_id)
@@ -69,19 +34,26 @@ class Hub:
         if not room.subscribers:
             del self._rooms[subscriber.album_id]
         if subscriber.presence:
-            self._relay.publish(Notification(NotificationKind.LEAVE, subscriber.album_id, connection_id=subscriber.id))
+            self.publish(Notification(NotificationKind.LEAVE, subscriber.album_id, connection_id=subscriber.id))
+
+    def publish(self, notification: Notification) -> None:
+        """Send a notification that is not stored to the connections of all processes."""
+        self._relay.publish(notification)
+        # Without LISTEN, this process would not learn that a recipient has lost access.
+        if self.listening.is_set() or notification.kind == NotificationKind.LEAVE:
+            self.dispatch(notification)
 
     def dispatch(self, notification: Notification) -> None:
         room = self._rooms.get(notification.album_id)
         if room is None:
             return
         match notification.kind:
-            case NotificationKind.CHANGE:
-                room.deliver([notification])
             case NotificationKind.LIVE:
-                if not room.pending_live:
-                    self._rooms_with_live.put_nowait(room)
-                room.pending_live.append(notification)
+                self._live_batcher.add_notification(room, notification)
+            case NotificationKind.CHANGE:
+                self._live_batcher.flush_room(room)
+                for subscriber in room.subscribers:
+                    subscriber.deliver_change(notification)
             case NotificationKind.PRESENCE:
                 previous = room.presences.get(notification.connection_id)
                 presence = Presence(notification.user_id, notification.photo_id, time.monotonic())
@@ -94,17 +66,10 @@ class Hub:
             case NotificationKind.PRESENCE_QUERY:
                 self._announce_presence(room)
 
-    async def run_live_delivery(self) -> None:
-        """Serve one room in each turn of the event loop, so that a commit never waits for all rooms' live points."""
-        while True:
-            room = await self._rooms_with_live.get()
-            notifications, room.pending_live = room.pending_live, []
-            room.deliver(notifications)
-            await asyncio.sleep(0)
-
     def resynchronize(self) -> None:
         for album_id, room in self._rooms.items():
             self._relay.publish(Notification(NotificationKind.PRESENCE_QUERY, album_id))
+            self._announce_presence(room)
             for subscriber in room.subscribers:
                 subscriber.request_catch_up()
 
@@ -126,4 +91,4 @@ class Hub:
     def _announce_presence(self, room: Room) -> None:
         for subscriber in room.subscribers:
             if subscriber.presence:
-                self._relay.publish(subscriber.presence)
+                self.publish(subscriber.presence)

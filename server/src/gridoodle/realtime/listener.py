@@ -1,11 +1,11 @@
 import asyncio
-from collections.abc import Callable
 from contextlib import suppress
 
 import asyncpg
 import structlog
 
-from gridoodle.realtime.channel import CHANNEL_NAME, Notification, decode_payload
+from gridoodle.realtime.channel import CHANNEL_NAME, decode_payload
+from gridoodle.realtime.hub import Hub
 
 APPLICATION_NAME = "gridoodle-listener"
 HEALTH_CHECK_INTERVAL_SECONDS = 10
@@ -16,15 +16,12 @@ logger = structlog.get_logger()
 
 
 class Listener:
-    """Holds this process's LISTEN connection. Notifications are lost while it is down, hence `on_subscribe`."""
+    """Holds this process's LISTEN connection. Notifications are lost while it is down, so the hub resynchronizes."""
 
-    def __init__(
-        self, database_url: str, *, on_notification: Callable[[Notification], None], on_subscribe: Callable[[], None]
-    ) -> None:
-        self.subscribed = asyncio.Event()
+    def __init__(self, database_url: str, process_id: str, hub: Hub) -> None:
         self._database_url = database_url
-        self._on_notification = on_notification
-        self._on_subscribe = on_subscribe
+        self._process_id = process_id
+        self._hub = hub
 
     async def run(self) -> None:
         while True:
@@ -45,17 +42,17 @@ class Listener:
             terminated = asyncio.Event()
             connection.add_termination_listener(lambda _connection: terminated.set())
             await connection.add_listener(CHANNEL_NAME, self._handle_payload)
-            self._on_subscribe()
-            self.subscribed.set()
+            self._hub.listening.set()
+            self._hub.resynchronize()
             while True:
                 with suppress(TimeoutError):
                     await asyncio.wait_for(terminated.wait(), HEALTH_CHECK_INTERVAL_SECONDS)
                 # Raises on a terminated connection, and times out on one that died silently.
                 await connection.execute("SELECT 1")
         finally:
-            self.subscribed.clear()
+            self._hub.listening.clear()
             connection.terminate()
 
     def _handle_payload(self, _connection: object, _pid: int, _channel: str, payload: object) -> None:
-        for notification in decode_payload(str(payload)):
-            self._on_notification(notification)
+        for notification in decode_payload(str(payload), self._process_id):
+            self._hub.dispatch(notification)

@@ -133,6 +133,11 @@ class CancelStrokeEvent(ApiModel):
     author_id: UUID
 
 
+def serialize_stroke_event(message: LiveStrokeMessage | CancelStrokeMessage, author_id: str) -> str:
+    """Return the JSON of a LiveStrokeEvent or CancelStrokeEvent, without validating `message` a second time."""
+    return f'{message.model_dump_json().removesuffix("}")},"authorId":"{author_id}"}}'
+
+
 class Viewer(ApiModel):
     user_id: UUID
     photo_id: UUID | None

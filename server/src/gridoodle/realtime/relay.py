@@ -1,27 +1,25 @@
 import asyncio
 
 import structlog
-from sqlalchemy.ext.asyncio import AsyncEngine
 
+from gridoodle.dedicated_connection import CompiledQuery, DedicatedConnection
 from gridoodle.realtime.channel import SEND_PAYLOADS, Notification, encode_payloads
 
-# One NOTIFY for each live message would queue behind every commit, and each would cost a frame for every peer.
-# A flush costs one frame for each member of each album in it, so a busy process flushes less often, which leaves
-# its time to the committed strokes.
-MIN_FLUSH_INTERVAL_SECONDS = 0.033
-MAX_FLUSH_INTERVAL_SECONDS = 0.1
-FLUSH_INTERVAL_SECONDS_PER_ALBUM = 0.002
+# One NOTIFY for each live message would queue behind every commit.
+FLUSH_INTERVAL_SECONDS = 0.033
 FLUSH_TIMEOUT_SECONDS = 5
 MAX_PENDING_COUNT = 20_000
+SEND_PAYLOADS_QUERY = CompiledQuery(SEND_PAYLOADS)
 
 logger = structlog.get_logger()
 
 
 class Relay:
-    """Publishes live strokes and presence to every process in batches. They are never stored, and may be lost."""
+    """Sends live strokes and presence to the other processes in batches. They are never stored, and may be lost."""
 
-    def __init__(self, engine: AsyncEngine) -> None:
-        self._engine = engine.execution_options(isolation_level="AUTOCOMMIT")
+    def __init__(self, database_url: str, process_id: str) -> None:
+        self._connection = DedicatedConnection(database_url, statement_timeout_seconds=FLUSH_TIMEOUT_SECONDS)
+        self._process_id = process_id
         self._pending: list[Notification] = []
         self._has_pending = asyncio.Event()
 
@@ -33,18 +31,21 @@ class Relay:
     async def run(self) -> None:
         while True:
             await self._has_pending.wait()
-            album_count = len({notification.album_id for notification in self._pending})
-            await self.flush()
-            interval = max(album_count * FLUSH_INTERVAL_SECONDS_PER_ALBUM, MIN_FLUSH_INTERVAL_SECONDS)
-            await asyncio.sleep(min(interval, MAX_FLUSH_INTERVAL_SECONDS))
+            await self._flush()
+            await asyncio.sleep(FLUSH_INTERVAL_SECONDS)
 
-    async def flush(self) -> None:
+    async def close(self) -> None:
+        await self._flush()
+        self._connection.close()
+
+    async def _flush(self) -> None:
         self._has_pending.clear()
         notifications, self._pending = self._pending, []
         if not notifications:
             return
+        payloads = encode_payloads(notifications, excluded_process_id=self._process_id)
         try:
-            async with asyncio.timeout(FLUSH_TIMEOUT_SECONDS), self._engine.connect() as connection:
-                await connection.execute(SEND_PAYLOADS, {"payloads": encode_payloads(notifications)})
+            async with asyncio.timeout(FLUSH_TIMEOUT_SECONDS), self._connection.acquire() as connection:
+                await SEND_PAYLOADS_QUERY.fetch_rows(connection, {"payloads": payloads})
         except Exception as error:
             logger.warning("relay_flush_failed", notification_count=len(notifications), error=repr(error))

@@ -1,4 +1,6 @@
-from gridoodle.realtime.channel import Notification, NotificationKind
+from collections.abc import Sequence
+
+from gridoodle.realtime.channel import Notification
 
 LIVE_LIMIT_CHARACTERS = 256 * 1024
 LIMIT_CHARACTERS = 1024 * 1024
@@ -21,7 +23,8 @@ class SendQueue:
         # The latest change that was announced without an event.
         self._required_sequence = 0
         # Lists, because an empty deque takes 760 bytes of every idle connection.
-        self._notifications: list[Notification] = []
+        self._changes: list[Notification] = []
+        self._live_events: list[str] = []
         self._acks: list[tuple[int, str]] = []
         self._replies: list[str] = []
         self._character_count = 0
@@ -46,14 +49,25 @@ class SendQueue:
         self.cursor = sequence
         self.known_user_ids = known_user_ids
 
-    def add_notification(self, notification: Notification) -> None:
-        if not notification.text:
-            self._required_sequence = max(self._required_sequence, notification.sequence)
-            return
-        if notification.kind == NotificationKind.LIVE and self._character_count > LIVE_LIMIT_CHARACTERS:
-            return
-        self._notifications.append(notification)
-        self._character_count += len(notification.text)
+    def add_change(self, change: Notification) -> None:
+        if change.text:
+            self._changes.append(change)
+            self._character_count += len(change.text)
+        else:
+            self._required_sequence = max(self._required_sequence, change.sequence)
+
+    def add_live(self, notifications: Sequence[Notification], *, excluded_connection_id: str) -> None:
+        """Live points are dropped if they would take the backlog past LIVE_LIMIT_CHARACTERS."""
+        events = [
+            notification.text
+            for notification in notifications
+            if notification.connection_id != excluded_connection_id
+            and self._guest_photo_id in (None, notification.photo_id)
+        ]
+        character_count = self._character_count + sum(map(len, events))
+        if character_count <= LIVE_LIMIT_CHARACTERS:
+            self._live_events += events
+            self._character_count = character_count
 
     def add_ack(self, sequence: int, text: str) -> None:
         """Hold `text` until the client has been sent the changes up to `sequence`."""
@@ -71,26 +85,30 @@ class SendQueue:
 
     def take_events(self) -> list[str]:
         """Remove and return the events that can be sent now."""
-        events = [] if self.needs_catch_up else self._take_notifications()
+        events = [] if self.needs_catch_up else self._take_live_events() + self._take_changes()
         while self._acks and self._acks[0][0] <= self.cursor:
             _, text = self._acks.pop(0)
             self._character_count -= len(text)
             events.append(text)
         return events + self.take_replies() if self._replies else events
 
-    def _take_notifications(self) -> list[str]:
+    def _take_live_events(self) -> list[str]:
+        events, self._live_events = self._live_events, []
+        self._character_count -= sum(map(len, events))
+        return events
+
+    def _take_changes(self) -> list[str]:
         events = []
-        while self._notifications:
-            kind, _, sequence, photo_id, user_id, _, text = self._notifications.pop(0)
+        while self._changes:
+            _, _, sequence, photo_id, user_id, _, text = self._changes.pop(0)
             self._character_count -= len(text)
+            if sequence <= self.cursor:
+                continue
             is_visible = self._guest_photo_id in (None, photo_id)
-            if kind == NotificationKind.CHANGE:
-                if sequence <= self.cursor:
-                    continue
-                if sequence > self.cursor + 1 or (is_visible and user_id not in self.known_user_ids):
-                    self.request_catch_up()
-                    break
-                self.cursor = sequence
+            if sequence > self.cursor + 1 or (is_visible and user_id not in self.known_user_ids):
+                self.request_catch_up()
+                break
+            self.cursor = sequence
             if is_visible:
                 events.append(text)
         return events

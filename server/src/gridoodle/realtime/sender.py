@@ -4,8 +4,8 @@ from uuid import UUID
 from fastapi import WebSocket
 
 from gridoodle.doodles.rules import Actor
-from gridoodle.realtime.hub import Room
 from gridoodle.realtime.messages import CloseCode, PresenceEvent, Viewer
+from gridoodle.realtime.room import Room
 from gridoodle.realtime.send_queue import SendQueue
 from gridoodle.realtime.service import Realtime
 from gridoodle.realtime.snapshot import describe_shared_photo, get_known_user_ids, load_sync_event
@@ -60,7 +60,7 @@ class Sender:
     async def _catch_up(self) -> bool:
         """Send a `sync` event. Return False if the client must reload over HTTP."""
         async with asyncio.timeout(CATCH_UP_TIMEOUT_SECONDS):
-            await self._realtime.listener.subscribed.wait()
+            await self._realtime.hub.listening.wait()
             async with self._realtime.catch_up_semaphore:
                 self.queue.begin_catch_up()
                 event = await load_sync_event(self._realtime.context, self._actor, self.queue.cursor)

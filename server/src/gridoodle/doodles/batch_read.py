@@ -1,0 +1,87 @@
+"""Reads all that the rules need for a batch, in one statement and therefore from one snapshot."""
+
+import json
+from collections.abc import Sequence
+from datetime import datetime
+
+from asyncpg import Connection
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, exists, func, select, true
+
+from gridoodle.albums.models import Album, Membership
+from gridoodle.dedicated_connection import CompiledQuery
+from gridoodle.doodles.models import DoodleItem
+from gridoodle.doodles.rows_parameter import RowsParameter
+from gridoodle.doodles.rules import Actor, AlbumState, BatchState, Permissions, PhotoState
+from gridoodle.doodles.schemas import AddOperation, DoodleItemResponse, Operation
+from gridoodle.links.models import DoodleLink, LinkGuest
+from gridoodle.photos.models import Photo
+from gridoodle.users.models import User
+
+Request = tuple[Actor, Operation]
+
+LOCK_ALBUMS = CompiledQuery(
+    select(Album.id)
+    .where(Album.id == any_(bindparam("album_ids", type_=ARRAY(Uuid))))
+    .order_by(Album.id)
+    .with_for_update(key_share=True)
+)
+
+_requests = RowsParameter("requests", user_id=Uuid, album_id=Uuid, guest_photo_id=Uuid, item_id=Uuid, photo_id=Uuid)
+_is_member = exists().where(Membership.album_id == _requests.c.album_id, Membership.user_id == _requests.c.user_id)
+_is_guest = exists().where(
+    LinkGuest.user_id == _requests.c.user_id,
+    DoodleLink.id == LinkGuest.link_id,
+    DoodleLink.photo_id == _requests.c.guest_photo_id,
+    Photo.id == DoodleLink.photo_id,
+    Photo.removed_at.is_(None),
+)
+_is_premium = select(User.premium_until > bindparam("now")).where(User.id == _requests.c.user_id).scalar_subquery()
+# LIMIT forces an index probe for each request. A plan cached while the table was small would scan all of it.
+_album = select(Album).where(Album.id == _requests.c.album_id, Album.deleted_at.is_(None)).limit(1).lateral()
+_item = select(DoodleItem).where(DoodleItem.id == _requests.c.item_id).limit(1).lateral()
+_photo = select(Photo).where(Photo.id == func.coalesce(_requests.c.photo_id, _item.c.photo_id)).limit(1).lateral()
+READ_REQUEST_ROWS = CompiledQuery(
+    select(
+        _requests.c.user_id,
+        _requests.c.album_id,
+        _requests.c.guest_photo_id,
+        _is_member | _is_guest,
+        _is_premium,
+        _album.c.sequence,
+        _album.c.originals_purged_at,
+        _photo.c.id,
+        _photo.c.album_id,
+        _photo.c.doodle_count,
+        _item.c.id,
+        _item.c.photo_id,
+        _item.c.author_id,
+        _item.c.z,
+        _item.c.data,
+    ).select_from(_requests.table.join(_album, true()).outerjoin(_item, true()).outerjoin(_photo, true()))
+)
+
+
+async def lock_albums(connection: Connection, requests: Sequence[Request]) -> None:
+    await LOCK_ALBUMS.fetch_rows(connection, {"album_ids": list({actor.album_id for actor, _ in requests})})
+
+
+async def read_batch_state(connection: Connection, requests: Sequence[Request], now: datetime) -> BatchState:
+    """A request for a deleted album contributes nothing to the result."""
+    state = BatchState(now)
+    request_rows = [
+        (*actor, operation.id, operation.photo_id if isinstance(operation, AddOperation) else None)
+        for actor, operation in requests
+    ]
+    for row in await READ_REQUEST_ROWS.fetch_rows(connection, {"now": now, **_requests.bind(request_rows)}):
+        actor = Actor(*row[:3])
+        has_access, is_premium, sequence, originals_purged_at, photo_id, album_id, doodle_count = row[3:10]
+        state.permissions[actor] = Permissions(has_access, bool(is_premium))
+        state.albums[actor.album_id] = AlbumState(sequence, sequence, originals_purged_at)
+        if photo_id:
+            state.photos[photo_id] = PhotoState(album_id, doodle_count)
+        item_id, photo_id, author_id, z, data = row[10:]
+        if item_id:
+            state.items[item_id] = DoodleItemResponse(
+                id=item_id, photo_id=photo_id, author_id=author_id, z=z, data=data and json.loads(data)
+            )
+    return state
