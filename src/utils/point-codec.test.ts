@@ -19,6 +19,26 @@ test("encodes points to the same bytes as the server", () => {
   ).toBe("AIBAyAEBf/0/");
 });
 
+test("encodes a smooth stroke as the differences between its deltas", () => {
+  const stroke = [
+    { x: 100, y: 1 },
+    { x: 200, y: 1 },
+    { x: 301, y: 2 },
+    { x: 400, y: 4 },
+  ];
+
+  expect(encodePoints(stroke)).toBe("~yAECyAEAAgIDAg==");
+});
+
+test("decoding returns the points of a smooth stroke of the maximum length", () => {
+  const stroke = Array.from({ length: 4000 }, (_, index) => ({
+    x: Math.round(2048 + 2048 * Math.cos(index / 20)),
+    y: Math.round(2048 + 2048 * Math.sin(index / 30)),
+  }));
+
+  expect(decodePoints(encodePoints(stroke))).toEqual(stroke);
+});
+
 test("decoding returns the encoded points", async () => {
   await fc.assert(
     fc.asyncProperty(points, async (input) => {
@@ -30,8 +50,8 @@ test("decoding returns the encoded points", async () => {
 
 test("decoding arbitrary bytes returns integer points or throws a codec error", async () => {
   await fc.assert(
-    fc.asyncProperty(fc.base64String(), async (encoded) => {
-      const outcome = await Promise.resolve(encoded)
+    fc.asyncProperty(fc.constantFrom("", "~"), fc.base64String(), async (prefix, base64) => {
+      const outcome = await Promise.resolve(prefix + base64)
         .then(decodePoints)
         .then((decoded) => decoded.every(({ x, y }) => Number.isInteger(x) && Number.isInteger(y)))
         .catch((error: Error) => error.message.startsWith("encoded "));

@@ -57,7 +57,8 @@ EncodedPoints = Annotated[
     str,
     Field(
         max_length=MAX_ENCODED_LENGTH,
-        description="Base64 of zigzag LEB128 varints: x and y, then the deltas of each next point.",
+        description="Base64 of zigzag LEB128 varints: x and y, then the deltas of each next point. "
+        "After a leading `~`, each delta but the first is stored as its difference from the previous one.",
     ),
     AfterValidator(validate_points),
 ]

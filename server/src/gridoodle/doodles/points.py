@@ -1,4 +1,8 @@
-"""The stroke codec: base64 of zigzag LEB128 varints, x and y of the first point, then the deltas of each next one."""
+"""The stroke codec: base64 of zigzag LEB128 varints, x and y of the first point, then the deltas of each next one.
+
+After SECOND_ORDER_PREFIX, each delta but the first is stored as its difference from the previous one. The app chooses
+that form for a smooth stroke, where it is smaller.
+"""
 
 from base64 import b64encode
 from binascii import a2b_base64
@@ -7,6 +11,7 @@ from itertools import accumulate
 
 GRID_SIZE = 4096
 MAX_POINT_COUNT = 4000
+SECOND_ORDER_PREFIX = "~"
 # Three varint bytes hold any delta on the grid, and base64 turns them into four characters.
 MAX_VARINT_BITS = 21
 MAX_ENCODED_LENGTH = MAX_POINT_COUNT * 2 * 4
@@ -37,9 +42,11 @@ def decode_points(encoded: str) -> list[Point]:
 
 def decode_coordinates(encoded: str) -> tuple[list[int], list[int]]:
     """Decode the x and y values of 1 to MAX_POINT_COUNT points on the grid, and raise ValueError for anything else."""
-    deltas = _decode_varints(a2b_base64(encoded, strict_mode=True))
+    deltas = _decode_varints(a2b_base64(encoded.removeprefix(SECOND_ORDER_PREFIX), strict_mode=True))
     if len(deltas) % 2 or not 1 <= len(deltas) // 2 <= MAX_POINT_COUNT:
         raise ValueError(f"points must hold 1 to {MAX_POINT_COUNT} coordinate pairs, got {len(deltas)} coordinates")
+    if encoded.startswith(SECOND_ORDER_PREFIX):
+        deltas[2::2], deltas[3::2] = accumulate(deltas[2::2]), accumulate(deltas[3::2])
     xs, ys = list(accumulate(deltas[::2])), list(accumulate(deltas[1::2]))
     coordinates = xs + ys
     if min(coordinates) < 0 or max(coordinates) > GRID_SIZE:
