@@ -89,6 +89,24 @@ async def test_a_new_author_arrives_with_their_name(mia_socket, sockets, guest, 
     assert mia_socket.get_item_ids() == [item_id]
 
 
+async def test_without_a_cursor_only_later_changes_are_sent(mia_socket, sockets, jun, album, photo):
+    await mia_socket.add_item(build_add(photo))
+    socket = await sockets.connect(jun, album, last_sequence=None)
+
+    later_id = await mia_socket.add_item(build_add(photo))
+    await socket.wait_for_item(later_id)
+
+    assert (socket.events[0]["sequence"], socket.get_item_ids()) == (1, [later_id])
+
+
+async def test_without_a_cursor_a_later_catch_up_has_its_items(mia_socket, sockets, jun, album, photo):
+    socket = await sockets.connect(jun, album, last_sequence=None)
+
+    item_id = await mia_socket.add_item(build_add(photo, build_stroke([(0, 0), (4096, 4096)] * 2000)))
+
+    assert [item["id"] for item in (await socket.receive("sync"))["items"]] == [item_id]
+
+
 async def test_a_cursor_ahead_of_the_server_forces_a_reload(sockets, mia, album):
     socket = await sockets.connect(mia, album, last_sequence=1)
 

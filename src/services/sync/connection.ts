@@ -17,6 +17,15 @@ const MAX_UNACKNOWLEDGED_COUNT = 200;
 const RESUME_PING_TIMEOUT_MS = 4_000;
 const FIRST_LOAD_TIMEOUT_MS = 120_000;
 
+/** The scope changed between the download and the first `sync`. The next socket catches up from the download. */
+class StaleDownloadError extends Error {}
+
+function ensureDownloadIsCurrent(downloadedSequence: number, [firstEvent]: ServerEvent[]): void {
+  if (firstEvent?.type === "sync" && firstEvent.sequence > downloadedSequence) {
+    throw new StaleDownloadError(`sequence=${firstEvent.sequence} is past downloadedSequence=${downloadedSequence}`);
+  }
+}
+
 /** Keeps one scope in sync until `close`: loads its doodles, holds its socket and reconnects. */
 export class Connection {
   private readonly backoff = new Backoff();
@@ -125,22 +134,19 @@ export class Connection {
   private async connectOnce(): Promise<boolean> {
     const { store, tokens, connectivity } = this.context;
     this.setStatus("connecting");
-    let lastSequence = store.getState().doodles.get(this.scope)?.cursor ?? null;
+    const accessToken = tokens.getAccessToken();
+    let closeCode: number;
     try {
-      lastSequence ??= await this.downloadDoodles();
+      closeCode = await this.runSocket(accessToken, store.getState().doodles.get(this.scope)?.cursor ?? null);
     } catch (error) {
+      if (error instanceof StaleDownloadError) {
+        return true;
+      }
       if (!isAccessLost(error)) {
         throw error;
       }
-      await this.handleLostAccess();
-      return true;
+      closeCode = CloseCode.noAccess;
     }
-    if (this.isClosed) {
-      return true;
-    }
-
-    const accessToken = tokens.getAccessToken();
-    const closeCode = await this.runSocket(accessToken, lastSequence);
     if (this.isClosed) {
       return true;
     }
@@ -162,7 +168,9 @@ export class Connection {
 
   private async downloadDoodles(): Promise<number> {
     const { isAlbum, id } = parseScope(this.scope);
-    const options = { client: this.context.api, timeout: FIRST_LOAD_TIMEOUT_MS };
+    // The response is streamed, so it can end early, and axios would by default return invalid JSON as a string.
+    const transitional = { silentJSONParsing: false };
+    const options = { client: this.context.api, timeout: FIRST_LOAD_TIMEOUT_MS, transitional };
     const { data } = isAlbum
       ? await getAlbumDoodles({ ...options, path: { albumId: id } })
       : await getPhotoDoodles({ ...options, path: { photoId: id } });
@@ -178,20 +186,29 @@ export class Connection {
     return data.sequence;
   }
 
-  /** Resolves with the close code once every received event is stored. */
-  private async runSocket(accessToken: string, lastSequence: number): Promise<number> {
+  /**
+   * Resolves with the close code once every received event is stored. Without `lastSequence`, the doodles are
+   * downloaded while the socket connects, and its events wait for them.
+   */
+  private async runSocket(accessToken: string, lastSequence: number | null): Promise<number> {
     const { services, store } = this.context;
     const albumAtConnect = store.getState().albums.get(parseScope(this.scope).id);
     const webSocket = services.network.openSocket(`${services.apiUrl.replace(/^http/, "ws")}/ws?${this.scope}`);
     // Events that arrive during a transaction share the next one.
     const queuedEvents: ServerEvent[] = [];
-    let processing = Promise.resolve();
+    let uncheckedDownload = lastSequence === null ? this.downloadDoodles() : null;
+    let processing: Promise<unknown> = uncheckedDownload ?? Promise.resolve();
     const socket = new Socket(webSocket, { type: "auth", accessToken, lastSequence }, (events) => {
+      if (uncheckedDownload) {
+        processing = uncheckedDownload.then((sequence) => ensureDownloadIsCurrent(sequence, events));
+        uncheckedDownload = null;
+      }
       queuedEvents.push(...events);
       // After a failed transaction no later one runs, because it would move the cursor past the lost events.
       processing = processing.then(() => this.processEvents(queuedEvents.splice(0), albumAtConnect));
       processing.catch(() => socket.close());
     });
+    processing.catch(() => socket.close());
     this.socket = socket;
     try {
       const closeCode = await socket.closed;

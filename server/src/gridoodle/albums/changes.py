@@ -3,17 +3,23 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from gridoodle.albums.models import Album
 from gridoodle.realtime.channel import notify_album_changed
 
+LOCK_ALBUM = (
+    select(Album)
+    .where(Album.id == bindparam("album_id"))
+    .with_for_update(key_share=True)
+    .execution_options(populate_existing=True)
+)
+
 
 async def lock_album(session: AsyncSession, album_id: UUID) -> Album | None:
     """Take the row lock that orders all changes to the album. Lock several albums in ID order."""
-    statement = select(Album).where(Album.id == album_id).with_for_update(key_share=True)
-    return await session.scalar(statement.execution_options(populate_existing=True))
+    return await session.scalar(LOCK_ALBUM, {"album_id": album_id})
 
 
 async def record_album_change(session: AsyncSession, album: Album) -> None:

@@ -3,7 +3,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass, field
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from gridoodle.albums.expiry import WARNING_AGE, get_expiry_time
@@ -18,6 +18,17 @@ from gridoodle.photos.models import Photo
 from gridoodle.photos.schemas import PhotoResponse
 from gridoodle.users.models import User
 from gridoodle.users.schemas import Person
+
+_album_ids = bindparam("album_ids", type_=ARRAY(Uuid))
+SELECT_MEMBERS = (
+    select(Membership, User)
+    .join(User)
+    .where(Membership.album_id == any_(_album_ids))
+    .order_by(Membership.joined_at, Membership.color_index)
+)
+SELECT_PHOTOS = (
+    select(Photo).where(Photo.album_id == any_(_album_ids), Photo.removed_at.is_(None)).order_by(Photo.cell_index)
+)
 
 
 @dataclass
@@ -42,19 +53,10 @@ async def build_album_responses(
 async def load_album_contents(session: AsyncSession, album_ids: Sequence[UUID]) -> dict[UUID, AlbumContents]:
     """Runs three queries, whatever the number of albums."""
     contents: defaultdict[UUID, AlbumContents] = defaultdict(AlbumContents)
-    member_rows = await session.execute(
-        select(Membership, User)
-        .join(User)
-        .where(Membership.album_id.in_(album_ids))
-        .order_by(Membership.joined_at, Membership.color_index)
-    )
-    for membership, user in member_rows:
+    for membership, user in await session.execute(SELECT_MEMBERS, {"album_ids": album_ids}):
         contents[membership.album_id].members.append((membership, user))
 
-    photo_rows = await session.scalars(
-        select(Photo).where(Photo.album_id.in_(album_ids), Photo.removed_at.is_(None)).order_by(Photo.cell_index)
-    )
-    photos = {photo.id: photo for photo in photo_rows}
+    photos = {photo.id: photo for photo in await session.scalars(SELECT_PHOTOS, {"album_ids": album_ids})}
     for photo in photos.values():
         contents[photo.album_id].photos.append(photo)
 

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, ScalarSelect, Select, Text, cast, func, select, update
+from sqlalchemy import BindParameter, ColumnElement, ScalarSelect, Select, Text, cast, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from gridoodle.albums.changes import record_album_change
@@ -15,7 +15,7 @@ MAX_CATCH_UP_ITEM_COUNT = 500
 MAX_CATCH_UP_BYTES = 1024 * 1024
 
 
-def select_items(album_id: UUID, photo_id: UUID | None) -> Select[UUID, UUID, UUID, int, object]:
+def select_items(album_id: UUID | BindParameter[UUID], photo_id: UUID | None) -> Select[UUID, UUID, UUID, int, object]:
     """Select the wire fields of the items on the album's current photos, or only on `photo_id`."""
     # NOT IN is evaluated once. A join would probe the photos for each item whenever the statistics are stale.
     removed_photo_ids = select(Photo.id).where(Photo.album_id == album_id, Photo.removed_at.is_not(None))

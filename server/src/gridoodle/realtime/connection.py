@@ -37,7 +37,7 @@ MAX_FRAMES_PER_TURN = 16
 class Connection:
     """One authenticated socket: a subscriber of the hub, and a client of the writer."""
 
-    def __init__(self, realtime: Realtime, websocket: WebSocket, actor: Actor, last_sequence: int) -> None:
+    def __init__(self, realtime: Realtime, websocket: WebSocket, actor: Actor, last_sequence: int | None) -> None:
         self.id = uuid4().hex
         self.actor = actor
         self.album_id = str(actor.album_id)

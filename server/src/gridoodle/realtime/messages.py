@@ -37,7 +37,9 @@ class CloseCode(IntEnum):
 class AuthMessage(ApiModel):
     type: Literal["auth"]
     access_token: str
-    last_sequence: NonNegativeInteger
+    last_sequence: NonNegativeInteger | None = Field(
+        description="Null while the client downloads the doodles over HTTP: the first `sync` then has no items."
+    )
 
 
 class LiveStrokeMessage(ApiModel):

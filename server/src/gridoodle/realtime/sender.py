@@ -18,11 +18,12 @@ EMPTY_PRESENCE_TEXT = PresenceEvent(viewers=[]).model_dump_json()
 class Sender:
     """Writes one connection's queue to its socket. Only this task waits for a slow client."""
 
-    def __init__(self, realtime: Realtime, websocket: WebSocket, actor: Actor, last_sequence: int) -> None:
+    def __init__(self, realtime: Realtime, websocket: WebSocket, actor: Actor, last_sequence: int | None) -> None:
         self._guest_photo_id = str(actor.guest_photo_id) if actor.guest_photo_id else None
-        self.queue = SendQueue(cursor=last_sequence, guest_photo_id=self._guest_photo_id)
+        self.queue = SendQueue(cursor=last_sequence or 0, guest_photo_id=self._guest_photo_id)
         # Set while no album change since the latest snapshot can have revoked the user's access.
         self.access_verified = asyncio.Event()
+        self._has_cursor = last_sequence is not None
         self._realtime = realtime
         self._websocket = websocket
         self._actor = actor
@@ -63,7 +64,9 @@ class Sender:
             await self._realtime.hub.listening.wait()
             async with self._realtime.catch_up_semaphore:
                 self.queue.begin_catch_up()
-                event = await load_sync_event(self._realtime.context, self._actor, self.queue.cursor)
+                cursor = self.queue.cursor if self._has_cursor else None
+                event = await load_sync_event(self._realtime.context, self._actor, cursor)
+        self._has_cursor = True
         self.queue.finish_catch_up(sequence=event.sequence, known_user_ids=get_known_user_ids(event))
         self._is_presence_stale = True
 

@@ -21,7 +21,7 @@ async def get_guest_actor(context: AppContext, *, user_id: UUID, photo_id: UUID)
     return Actor(user_id, photo.album_id, photo_id)
 
 
-async def load_sync_event(context: AppContext, actor: Actor, cursor: int) -> SyncEvent:
+async def load_sync_event(context: AppContext, actor: Actor, cursor: int | None) -> SyncEvent:
     """Read what `actor` may see from one snapshot, or raise AlbumNotFoundError or PhotoNotFoundError."""
     album = shared_photo = None
     async with context.session_factory() as session:
@@ -36,6 +36,7 @@ async def load_sync_event(context: AppContext, actor: Actor, cursor: int) -> Syn
             if shared_photo is None:
                 raise PhotoNotFoundError(actor.guest_photo_id)
             sequence = shared_photo.sequence
+        cursor = sequence if cursor is None else cursor
         items: list[DoodleItemResponse] | None = []
         if cursor < sequence:
             items = await list_changed_items(
