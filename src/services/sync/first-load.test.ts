@@ -46,11 +46,12 @@ const countDownloads = (phone) => phone.network.requests.filter(({ path }) => DO
 
 test("the socket authenticates while the download is in progress", async () => {
   const { friend, scope } = await createAlbumWithStroke();
-  friend.network.holdRequests(DOWNLOAD_PATH);
+  const releaseDownload = friend.network.holdRequests(DOWNLOAD_PATH);
 
   friend.sync.openScope(scope);
 
   await waitUntil(() => expect(friend.network.sentMessages).toMatchObject([{ type: "auth", lastSequence: null }]));
+  releaseDownload();
 });
 
 test("changes during a slow download are applied after it", async () => {
