@@ -1,7 +1,7 @@
 from datetime import datetime
 from enum import StrEnum
 
-from sqlalchemy import DateTime, Enum, MetaData, Text, event, func, select
+from sqlalchemy import DateTime, Enum, MetaData, Text, bindparam, event, func, select
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker, create_async_engine
 from sqlalchemy.orm import DeclarativeBase
 
@@ -9,6 +9,8 @@ from gridoodle.database_outages import reject_closed_connection
 
 DRIVER_URL = "postgresql+asyncpg://"
 CONNECT_TIMEOUT_SECONDS = 10
+
+ACQUIRE_TRANSACTION_LOCK = select(func.pg_advisory_xact_lock(func.hashtextextended(bindparam("name", type_=Text), 0)))
 
 SessionFactory = async_sessionmaker[AsyncSession]
 
@@ -54,4 +56,4 @@ def create_session_factory(engine: AsyncEngine) -> SessionFactory:
 
 async def acquire_transaction_lock(session: AsyncSession, name: str) -> None:
     """Wait for the advisory lock `name`, which all processes share and the end of the transaction releases."""
-    await session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(name, 0))))
+    await session.execute(ACQUIRE_TRANSACTION_LOCK, {"name": name})

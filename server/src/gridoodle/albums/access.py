@@ -18,7 +18,7 @@ class Purgeable(Protocol):
 
 
 def select_member_albums(user_id: UUID | BindParameter[UUID]) -> Select[Album]:
-    return select(Album).join(Membership).where(Membership.user_id == user_id, Album.deleted_at.is_(None))
+    return select(Album).join_from(Album, Membership).where(Membership.user_id == user_id, Album.deleted_at.is_(None))
 
 
 # Built once, like the other statements of frequent requests, because building takes longer than running.

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, exists, select
+from sqlalchemy import ColumnElement, Select, bindparam, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from gridoodle.albums.access import select_member_albums
@@ -11,6 +11,14 @@ from gridoodle.albums.models import Album, Membership
 from gridoodle.links.models import DoodleLink, LinkGuest
 from gridoodle.photos.errors import PhotoNotFoundError
 from gridoodle.photos.models import Photo
+
+SELECT_MEMBER_PHOTO = (
+    select_member_albums(bindparam("user_id"))
+    .add_columns(Photo)
+    .join(Photo, Photo.album_id == Album.id)
+    .where(Photo.id == bindparam("photo_id"))
+    .execution_options(populate_existing=True)
+)
 
 
 def select_visible_photos() -> Select[Photo]:
@@ -48,13 +56,7 @@ async def lock_photo_album(session: AsyncSession, photo_id: UUID) -> Album | Non
 async def get_member_photo(
     session: AsyncSession, photo_id: UUID, user_id: UUID, *, include_removed: bool = False
 ) -> tuple[Album, Photo]:
-    statement = (
-        select_member_albums(user_id)
-        .add_columns(Photo)
-        .join(Photo, Photo.album_id == Album.id)
-        .where(Photo.id == photo_id)
-    )
-    row = (await session.execute(statement.execution_options(populate_existing=True))).one_or_none()
+    row = (await session.execute(SELECT_MEMBER_PHOTO, {"user_id": user_id, "photo_id": photo_id})).one_or_none()
     if row is None or (row.Photo.removed_at is not None and not include_removed):
         raise PhotoNotFoundError(photo_id)
     return row.Album, row.Photo

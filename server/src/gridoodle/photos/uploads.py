@@ -12,26 +12,34 @@ from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
 import anyio
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from gridoodle.albums.access import ensure_album_editable, get_member_album
+from gridoodle.albums.access import SELECT_MEMBER_ALBUM, ensure_album_editable
 from gridoodle.albums.changes import lock_album, record_album_change, record_album_edit
-from gridoodle.albums.models import Album
+from gridoodle.albums.errors import AlbumNotFoundError
+from gridoodle.albums.models import Album, Membership
 from gridoodle.context import AppContext
 from gridoodle.database import acquire_transaction_lock
 from gridoodle.errors import IdConflictError
-from gridoodle.photos.access import get_member_photo, lock_photo_album
-from gridoodle.photos.cells import choose_free_cell, list_grid_photos
-from gridoodle.photos.errors import ForeignPhotoError, OriginalsPurgedError
+from gridoodle.photos.access import get_member_photo
+from gridoodle.photos.cells import choose_free_cell
+from gridoodle.photos.errors import ForeignPhotoError, OriginalsPurgedError, PhotoNotFoundError
 from gridoodle.photos.images import normalize_original, normalize_preview, process_image
 from gridoodle.photos.models import Photo
 from gridoodle.photos.schemas import AddPhotoForm, OriginalForm
 from gridoodle.storage.uploads import store_images
+from gridoodle.users.models import User
 from gridoodle.users.service import get_signed_in_user
 
 # An earlier `addedAt` comes from a wrong clock and not from a phone that was offline.
 MAX_OFFLINE_DURATION = timedelta(days=365)
 MAX_LOCK_WAIT_SECONDS = 1
+
+SELECT_ALBUM_AND_MEMBER = SELECT_MEMBER_ALBUM.add_columns(User).join_from(Membership, User)
+SELECT_GRID_AND_DUPLICATE = select(Photo).where(
+    ((Photo.album_id == bindparam("album_id")) & Photo.removed_at.is_(None)) | (Photo.id == bindparam("photo_id"))
+)
 
 _transaction_lock = asyncio.Lock()
 
@@ -82,9 +90,9 @@ async def add_photo(context: AppContext, user_id: UUID, form: AddPhotoForm) -> P
             added_by=user_id,
             cell_index=outcome.index,
             source=form.source,
-            thumbnail_key=keys["thumbnail"],
-            preview_key=keys["preview"],
-            original_key=keys.get("original") if outcome.album.originals_purged_at is None else None,
+            thumbnail_key=keys.pop("thumbnail"),
+            preview_key=keys.pop("preview"),
+            original_key=keys.pop("original", None) if outcome.album.originals_purged_at is None else None,
             width=previews.preview.width,
             height=previews.preview.height,
             added_at=added_at,
@@ -97,16 +105,18 @@ async def add_photo(context: AppContext, user_id: UUID, form: AddPhotoForm) -> P
 async def find_duplicate_or_free_cell(
     session: AsyncSession, user_id: UUID, form: AddPhotoForm, *, added_at: datetime, now: datetime
 ) -> Photo | FreeCell:
-    user = await get_signed_in_user(session, user_id)
-    album = await get_member_album(session, form.album_id, user_id)
-    # Read before the duplicate, so that an earlier attempt that commits meanwhile is not counted as another photo.
-    grid_photos = await list_grid_photos(session, album.id)
-    if duplicate := await session.get(Photo, form.id):
+    row = (await session.execute(SELECT_ALBUM_AND_MEMBER, {"album_id": form.album_id, "user_id": user_id})).first()
+    if row is None:
+        await get_signed_in_user(session, user_id)
+        raise AlbumNotFoundError(form.album_id)
+    album, user = row
+    photos = (await session.scalars(SELECT_GRID_AND_DUPLICATE, {"album_id": album.id, "photo_id": form.id})).all()
+    if duplicate := next((photo for photo in photos if photo.id == form.id), None):
         if (duplicate.added_by, duplicate.album_id) != (user_id, album.id):
             raise IdConflictError(f"id={form.id} is already in use")
         return duplicate
     ensure_album_editable(album, is_premium=user.is_premium(now), edited_at=added_at)
-    return FreeCell(album, choose_free_cell(grid_photos, form.cell_index))
+    return FreeCell(album, choose_free_cell(photos, form.cell_index))
 
 
 async def add_original(context: AppContext, user_id: UUID, photo_id: UUID, form: OriginalForm) -> Photo:
@@ -121,18 +131,21 @@ async def add_original(context: AppContext, user_id: UUID, photo_id: UUID, form:
         store_images(context, f"photos/{photo_id}", images) as keys,
         begin_upload_transaction(context) as session,
     ):
-        await lock_photo_album(session, photo_id)
+        await lock_album(session, photo.album_id)
         album, photo = await get_photo_for_original(session, user_id, photo_id)
         if photo.original_key is None:
-            photo.original_key = keys["original"]
+            photo.original_key = keys.pop("original")
             await record_album_change(session, album)
         return photo
 
 
 async def get_photo_for_original(session: AsyncSession, user_id: UUID, photo_id: UUID) -> tuple[Album, Photo]:
-    await get_signed_in_user(session, user_id)
-    # A removed photo can be restored, and should then have its original.
-    album, photo = await get_member_photo(session, photo_id, user_id, include_removed=True)
+    try:
+        # A removed photo can be restored, and should then have its original.
+        album, photo = await get_member_photo(session, photo_id, user_id, include_removed=True)
+    except PhotoNotFoundError:
+        await get_signed_in_user(session, user_id)
+        raise
     if photo.added_by != user_id:
         raise ForeignPhotoError(f"Only the member who added photo id={photo_id} may upload its original")
     if album.originals_purged_at is not None:

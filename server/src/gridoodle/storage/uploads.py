@@ -12,15 +12,19 @@ from gridoodle.photos.images import EncodedImage
 async def store_images(
     context: AppContext, key_prefix: str, images: Mapping[str, EncodedImage]
 ) -> AsyncIterator[dict[str, str]]:
-    """Store `images` and yield their keys by name. On exit, delete those that the block has committed no row for."""
+    """Store `images` and yield their keys by name. On exit, delete those that the block has committed no row for.
+
+    A block that pops the keys that it commits saves the query for their references.
+    """
     # A key is never reused, so no upload overwrites a cached image or adopts one that the sweep is about to delete.
     keys = {name: f"{key_prefix}/{name}-{secrets.token_hex(8)}.jpg" for name in images}
     for name, image in images.items():
         await context.storage.put_object(keys[name], image.content, "image/jpeg")
+    unclaimed_keys = dict(keys)
     try:
-        yield keys
+        yield unclaimed_keys
     except ApiError:
         # After any other error a commit may still be in progress, so the objects are left to the daily sweep.
         await delete_unreferenced_objects(context, keys.values())
         raise
-    await delete_unreferenced_objects(context, keys.values())
+    await delete_unreferenced_objects(context, unclaimed_keys.values())
