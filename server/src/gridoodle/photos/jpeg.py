@@ -20,13 +20,15 @@ def is_color_segment(payload: bytes) -> bool:
 
 def strip_jpeg_metadata(content: bytes) -> bytes:
     """Drop EXIF, XMP, IPTC, comments and all that follows the first image. A clean file is returned unchanged."""
-    parts = [START_OF_IMAGE]
+    parts: list[bytes | memoryview] = [START_OF_IMAGE]
     match = MARKER_PATTERN.search(content, len(START_OF_IMAGE))
     for _ in range(MAX_SEGMENT_COUNT):
         if match is None:
             raise ValueError("The JPEG data ends before its end-of-image marker")
         if match.group() == END_OF_IMAGE:
-            return b"".join([*parts, END_OF_IMAGE])
+            parts.append(END_OF_IMAGE)
+            # Copying megabytes would hold the GIL, and the app's own files are clean.
+            return content if sum(map(len, parts)) == len(content) else b"".join(parts)
         start, marker = match.start(), match.group()[1]
         end = start + 2 + int.from_bytes(content[start + 2 : start + 4])
         # `concurrent` releases the GIL, which the event loop would otherwise wait for during a scan of megabytes.
@@ -34,5 +36,5 @@ def strip_jpeg_metadata(content: bytes) -> bytes:
         if marker == START_OF_SCAN and match is not None:
             end = match.start()
         if marker not in METADATA_MARKERS or is_color_segment(content[start + 4 : end]):
-            parts.append(content[start:end])
+            parts.append(memoryview(content)[start:end])
     raise ValueError(f"The JPEG data has more than {MAX_SEGMENT_COUNT} segments")
