@@ -5,6 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncEngine
 from gridoodle.backends import Backends
 from gridoodle.clock import Clock
 from gridoodle.database import SessionFactory, create_engine, create_session_factory
+from gridoodle.priority import PriorityGate
 from gridoodle.settings import Settings
 from gridoodle.storage.base import ObjectStorage
 
@@ -17,6 +18,7 @@ class AppContext:
     backends: Backends
     engine: AsyncEngine
     session_factory: SessionFactory
+    writer_gate: PriorityGate
 
     @property
     def clock(self) -> Clock:
@@ -29,4 +31,4 @@ class AppContext:
 
 def create_context(settings: Settings, backends: Backends) -> AppContext:
     engine = create_engine(settings.database_url)
-    return AppContext(settings, backends, engine, create_session_factory(engine))
+    return AppContext(settings, backends, engine, create_session_factory(engine), PriorityGate())

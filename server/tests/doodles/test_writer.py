@@ -10,6 +10,7 @@ from gridoodle.doodles.models import DoodleItem
 from gridoodle.doodles.rules import Actor
 from gridoodle.doodles.writer import MAX_OPTIMISTIC_BATCH_SIZE, DoodleWriter
 from gridoodle.photos.models import Photo
+from gridoodle.priority import PriorityGate
 from gridoodle.realtime.parser import parse_client_message
 from tests.support.database import count_rows, wait_for_blocked_query
 from tests.support.doodles import build_add, build_delete, build_stroke, build_update
@@ -38,7 +39,7 @@ class RecordingClient:
 
 @pytest.fixture
 async def writer(database_url, clock):
-    writer = DoodleWriter(database_url, clock)
+    writer = DoodleWriter(database_url, clock, PriorityGate())
     task = asyncio.create_task(writer.run())
     yield writer
     task.cancel()

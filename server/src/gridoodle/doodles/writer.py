@@ -1,4 +1,5 @@
 import asyncio
+from collections import deque
 from contextlib import closing, suppress
 from typing import NamedTuple, Protocol
 
@@ -14,6 +15,7 @@ from gridoodle.doodles.rules import Actor, apply_operation
 from gridoodle.doodles.schemas import Operation
 from gridoodle.errors import ApiError, InvalidRequestError
 from gridoodle.metrics import WRITER_BATCH_SECONDS, WRITER_BATCH_SIZE, WRITER_FAILURES
+from gridoodle.priority import PriorityGate
 
 MAX_BATCH_SIZE = 500
 # A larger batch is more likely to conflict with another process, and gains little from saving round trips.
@@ -44,21 +46,26 @@ class Submission(NamedTuple):
 class DoodleWriter:
     """Commits whatever is queued as one transaction, so a batch grows with the load and needs no timer."""
 
-    def __init__(self, database_url: str, clock: Clock) -> None:
+    def __init__(self, database_url: str, clock: Clock, gate: PriorityGate) -> None:
         self._connection = DedicatedConnection(database_url, statement_timeout_seconds=BATCH_TIMEOUT_SECONDS)
         self._clock = clock
-        self._queue: asyncio.Queue[Submission] = asyncio.Queue()
+        self._gate = gate
+        self._queue: deque[Submission] = deque()
+        self._has_submissions = asyncio.Event()
 
     def submit(self, client: Client, operation: Operation) -> None:
-        self._queue.put_nowait(Submission(client, operation))
+        self._queue.append(Submission(client, operation))
+        self._has_submissions.set()
 
     async def run(self) -> None:
         with closing(self._connection):
             while True:
-                batch = [await self._queue.get()]
-                while len(batch) < MAX_BATCH_SIZE and not self._queue.empty():
-                    batch.append(self._queue.get_nowait())
-                await self._write_batch(batch)
+                await self._has_submissions.wait()
+                with self._gate.pause_others():
+                    while self._queue:
+                        batch_size = min(len(self._queue), MAX_BATCH_SIZE)
+                        await self._write_batch([self._queue.popleft() for _ in range(batch_size)])
+                self._has_submissions.clear()
 
     async def _write_batch(self, batch: list[Submission]) -> None:
         # A closed client sends these again on its next connection, which a late write could overtake.

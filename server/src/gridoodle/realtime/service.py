@@ -31,7 +31,7 @@ async def run_realtime(context: AppContext) -> AsyncIterator[Realtime]:
     relay = Relay(database_url, process_id)
     hub = Hub(relay)
     listener = Listener(database_url, process_id, hub)
-    writer = DoodleWriter(database_url, context.clock)
+    writer = DoodleWriter(database_url, context.clock, context.writer_gate)
     loops = (listener.run, relay.run, writer.run, hub.run_presence_refresh)
     tasks = [asyncio.create_task(run()) for run in loops]
     try:
