@@ -1,4 +1,5 @@
-from dataclasses import dataclass
+import asyncio
+from dataclasses import dataclass, field
 
 from sqlalchemy.ext.asyncio import AsyncEngine
 
@@ -18,7 +19,8 @@ class AppContext:
     backends: Backends
     engine: AsyncEngine
     session_factory: SessionFactory
-    writer_gate: PriorityGate
+    writer_gate: PriorityGate = field(default_factory=PriorityGate)
+    upload_lock: asyncio.Lock = field(default_factory=asyncio.Lock)
 
     @property
     def clock(self) -> Clock:
@@ -31,4 +33,4 @@ class AppContext:
 
 def create_context(settings: Settings, backends: Backends) -> AppContext:
     engine = create_engine(settings.database_url)
-    return AppContext(settings, backends, engine, create_session_factory(engine), PriorityGate())
+    return AppContext(settings, backends, engine, create_session_factory(engine))

@@ -19,15 +19,15 @@ class CompiledQuery:
 
     def __init__(self, statement: Select[*tuple[Any, ...]]) -> None:
         compiled = statement.compile(dialect=DIALECT)
-        self._sql = compiled.string
-        self._names = compiled.positiontup or []
+        self.sql = compiled.string
+        self.parameter_names = compiled.positiontup or []
         self._constants = {name: bind.value for bind, name in compiled.bind_names.items() if not bind.required}
 
     async def fetch_rows(
         self, connection: asyncpg.Connection, parameters: Mapping[str, object]
     ) -> list[asyncpg.Record]:
         values = {**self._constants, **parameters}
-        return await connection.fetch(self._sql, *[values[name] for name in self._names])
+        return await connection.fetch(self.sql, *[values[name] for name in self.parameter_names])
 
 
 class DedicatedConnection:

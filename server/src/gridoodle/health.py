@@ -27,7 +27,7 @@ async def get_health() -> HealthResponse:
 async def get_readiness(request: Request, context: Context) -> HealthResponse:
     """The object store is not checked, because sync and sign-in work without it."""
     realtime: Realtime = request.app.state.realtime
-    if not realtime.hub.listening.is_set():
+    if not realtime.listener.subscribed.is_set():
         raise DatabaseUnavailableError("This process has no LISTEN connection")
     async with asyncio.timeout(READINESS_TIMEOUT_SECONDS), context.engine.connect() as connection:
         await connection.execute(select(1))

@@ -2,7 +2,7 @@ import asyncio
 import json
 
 import pytest
-from sqlalchemy import delete, select
+from sqlalchemy import delete, select, update
 
 from gridoodle.albums.changes import lock_album, record_album_change
 from gridoodle.albums.members import remove_membership
@@ -100,6 +100,23 @@ async def test_a_conflict_in_one_album_writes_each_item_of_the_batch_once(
 
     assert (await mia_client.receive_outcomes(1), await jun_client.receive_outcomes(1)) == ([1], [2])
     assert [(await factory.reload(row)).doodle_count for row in (photo, other_photo)] == [1, 1]
+
+
+async def test_an_update_does_not_undo_one_that_a_newer_connection_commits_while_it_waits(
+    jun_client, context, jun, album, photo
+):
+    operation, newer_stroke = build_add(photo), build_stroke(width=99)
+    jun_client.submit(operation)
+    await jun_client.receive_outcomes(1)
+
+    async with context.session_factory.begin() as session:
+        await record_album_change(session, await lock_album(session, album.id))
+        await session.execute(update(DoodleItem).values(data=newer_stroke, sequence=2, updated_by=jun.id))
+        jun_client.submit(build_update(operation["id"], build_stroke(width=50)), build_add(photo))
+        await wait_for_blocked_query(context)
+
+    assert await jun_client.receive_outcomes(2) == ["temporarily_unavailable"] * 2
+    assert await list_items(context.session_factory) == [(1, 2, newer_stroke)]
 
 
 async def test_a_member_who_is_removed_between_the_read_and_the_write_is_refused(

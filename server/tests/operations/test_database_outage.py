@@ -33,7 +33,7 @@ def settings(settings, database_proxy):
 
 @pytest.fixture
 async def client(app, live_server):
-    await app.state.realtime.hub.listening.wait()
+    await app.state.realtime.listener.subscribed.wait()
     async with httpx.AsyncClient(base_url=live_server.url, timeout=30, trust_env=False) as client:
         yield client
 
@@ -47,7 +47,7 @@ async def direct_session(database_url):
 
 
 async def wait_until_listener_is_lost(app):
-    while app.state.realtime.hub.listening.is_set():  # noqa: ASYNC110 - An Event cannot signal that it is clear.
+    while app.state.realtime.listener.subscribed.is_set():  # noqa: ASYNC110 - An Event cannot signal that it is clear.
         await asyncio.sleep(0.01)
 
 
@@ -63,7 +63,7 @@ async def test_first_requests_after_a_restart_succeed(app, client, database_prox
     await wait_until_listener_is_lost(app)
 
     database_proxy.is_available = True
-    await app.state.realtime.hub.listening.wait()
+    await app.state.realtime.listener.subscribed.wait()
 
     assert [(await client.get(path, headers=mia.headers)).status_code for path in ("/me", "/ready")] == [200, 200]
 

@@ -41,7 +41,7 @@ async def test_upload_during_an_outage_gets_503_and_is_stored_when_repeated(clie
 
 async def test_albums_and_readiness_are_unaffected_by_an_outage(app, client, factory, proxy, album, mia):
     await factory.create_photo(album, mia)
-    await app.state.realtime.hub.listening.wait()
+    await app.state.realtime.listener.subscribed.wait()
 
     proxy.is_available = False
     proxy.drop_connections()

@@ -158,6 +158,9 @@ export class Connection {
         await store.commit(() => [setCursor(this.scope, null)]);
         return true;
       case CloseCode.unauthenticated:
+        if (tokens.getAccessToken() !== accessToken) {
+          return true;
+        }
         await tokens.refreshAccessToken(accessToken);
         return false;
       default:

@@ -5,9 +5,11 @@ from collections.abc import Sequence
 from datetime import datetime
 
 from asyncpg import Connection
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, exists, func, select, true
+from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, bindparam, func, select, true
+from sqlalchemy.sql.selectable import LateralFromClause
 
 from gridoodle.albums.models import Album, Membership
+from gridoodle.database import Base
 from gridoodle.dedicated_connection import CompiledQuery
 from gridoodle.doodles.models import DoodleItem
 from gridoodle.doodles.rows_parameter import RowsParameter
@@ -26,27 +28,34 @@ LOCK_ALBUMS = CompiledQuery(
     .with_for_update(key_share=True)
 )
 
+
+def _probe_row(model: type[Base], *conditions: ColumnElement[bool]) -> LateralFromClause:
+    """LIMIT forces an index probe for each request. A join planned while the table was small would scan all of it."""
+    return select(model).where(*conditions).correlate_except(model).limit(1).lateral()
+
+
 _requests = RowsParameter("requests", user_id=Uuid, album_id=Uuid, guest_photo_id=Uuid, item_id=Uuid, photo_id=Uuid)
-_is_member = exists().where(Membership.album_id == _requests.c.album_id, Membership.user_id == _requests.c.user_id)
-_is_guest = exists().where(
-    LinkGuest.user_id == _requests.c.user_id,
-    DoodleLink.id == LinkGuest.link_id,
-    DoodleLink.photo_id == _requests.c.guest_photo_id,
-    Photo.id == DoodleLink.photo_id,
-    Photo.removed_at.is_(None),
+_album = _probe_row(Album, Album.id == _requests.c.album_id)
+_user = _probe_row(User, User.id == _requests.c.user_id)
+_item = _probe_row(DoodleItem, DoodleItem.id == _requests.c.item_id)
+_photo = _probe_row(Photo, Photo.id == func.coalesce(_requests.c.photo_id, _item.c.photo_id))
+_membership = _probe_row(Membership, Membership.album_id == _album.c.id, Membership.user_id == _user.c.id)
+_guest_photo = _probe_row(Photo, Photo.id == _requests.c.guest_photo_id)
+_link_user_id = (
+    select(LinkGuest.user_id)
+    .where(LinkGuest.link_id == DoodleLink.id, LinkGuest.user_id == _user.c.id)
+    .correlate_except(LinkGuest)
+    .scalar_subquery()
 )
-_is_premium = select(User.premium_until > bindparam("now")).where(User.id == _requests.c.user_id).scalar_subquery()
-# LIMIT forces an index probe for each request. A plan cached while the table was small would scan all of it.
-_album = select(Album).where(Album.id == _requests.c.album_id, Album.deleted_at.is_(None)).limit(1).lateral()
-_item = select(DoodleItem).where(DoodleItem.id == _requests.c.item_id).limit(1).lateral()
-_photo = select(Photo).where(Photo.id == func.coalesce(_requests.c.photo_id, _item.c.photo_id)).limit(1).lateral()
+_guest_link = _probe_row(DoodleLink, DoodleLink.photo_id == _guest_photo.c.id, _link_user_id.is_not(None))
+_is_guest = _guest_link.c.id.is_not(None) & _guest_photo.c.removed_at.is_(None)
 READ_REQUEST_ROWS = CompiledQuery(
     select(
         _requests.c.user_id,
         _requests.c.album_id,
         _requests.c.guest_photo_id,
-        _is_member | _is_guest,
-        _is_premium,
+        _membership.c.user_id.is_not(None) | _is_guest,
+        _user.c.premium_until > bindparam("now"),
         _album.c.sequence,
         _album.c.originals_purged_at,
         _photo.c.id,
@@ -57,7 +66,16 @@ READ_REQUEST_ROWS = CompiledQuery(
         _item.c.author_id,
         _item.c.z,
         _item.c.data,
-    ).select_from(_requests.table.join(_album, true()).outerjoin(_item, true()).outerjoin(_photo, true()))
+        _item.c.sequence,
+    )
+    .select_from(_requests.table)
+    .join(_album, _album.c.deleted_at.is_(None))
+    .outerjoin(_user, true())
+    .outerjoin(_item, true())
+    .outerjoin(_photo, true())
+    .outerjoin(_membership, true())
+    .outerjoin(_guest_photo, true())
+    .outerjoin(_guest_link, true())
 )
 
 
@@ -79,8 +97,9 @@ async def read_batch_state(connection: Connection, requests: Sequence[Request], 
         state.albums[actor.album_id] = AlbumState(sequence, sequence, originals_purged_at)
         if photo_id:
             state.photos[photo_id] = PhotoState(album_id, doodle_count)
-        item_id, photo_id, author_id, z, data = row[10:]
+        item_id, photo_id, author_id, z, data, item_sequence = row[10:]
         if item_id:
+            state.stored_item_sequences[item_id] = item_sequence
             state.items[item_id] = DoodleItemResponse(
                 id=item_id, photo_id=photo_id, author_id=author_id, z=z, data=data and json.loads(data)
             )

@@ -65,6 +65,7 @@ class BatchState:
     permissions: dict[Actor, Permissions] = field(default_factory=dict)
     photos: dict[UUID, PhotoState] = field(default_factory=dict)
     items: dict[UUID, DoodleItemResponse] = field(default_factory=dict)
+    stored_item_sequences: dict[UUID, int] = field(default_factory=dict)
     changes: list[Change] = field(default_factory=list)
 
 

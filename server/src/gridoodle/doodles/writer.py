@@ -11,7 +11,7 @@ from gridoodle.dedicated_connection import DedicatedConnection
 from gridoodle.doodles.batch_read import Request, lock_albums, read_batch_state
 from gridoodle.doodles.batch_write import StaleBatchError, write_changes
 from gridoodle.doodles.errors import WriteUnavailableError
-from gridoodle.doodles.rules import Actor, apply_operation
+from gridoodle.doodles.rules import Actor, BatchState, apply_operation
 from gridoodle.doodles.schemas import Operation
 from gridoodle.errors import ApiError, InvalidRequestError
 from gridoodle.metrics import WRITER_BATCH_SECONDS, WRITER_BATCH_SIZE, WRITER_FAILURES
@@ -95,24 +95,43 @@ class DoodleWriter:
     async def _commit_batch(self, batch: list[Submission]) -> list[Outcome]:
         """Try without a transaction block, which takes two round trips. After a conflict, lock first, in five."""
         requests = [(client.actor, operation) for client, operation in batch]
+        now = self._clock.now()
         async with self._connection.acquire() as connection:
+            first_state = None
             if len(requests) <= MAX_OPTIMISTIC_BATCH_SIZE:
+                first_state = await read_batch_state(connection, requests, now)
                 # The permanent deletion of a removed photo takes no sequence number, and shows as a key violation.
                 with suppress(StaleBatchError, ForeignKeyViolationError):
-                    return await self._apply_requests(connection, requests)
+                    return await _apply_requests(connection, first_state, requests, overtaken_actors=set())
             await connection.execute("BEGIN")
             await lock_albums(connection, requests)
-            outcomes = await self._apply_requests(connection, requests)
+            state = await read_batch_state(connection, requests, now)
+            overtaken_actors = _find_overtaken_actors(requests, first_state or state, state)
+            outcomes = await _apply_requests(connection, state, requests, overtaken_actors)
             await connection.execute("COMMIT")
             return outcomes
 
-    async def _apply_requests(self, connection: Connection, requests: list[Request]) -> list[Outcome]:
-        state = await read_batch_state(connection, requests, self._clock.now())
-        outcomes: list[Outcome] = []
-        for actor, operation in requests:
-            try:
-                outcomes.append(apply_operation(state, actor, operation))
-            except ApiError as error:
-                outcomes.append(error)
-        await write_changes(connection, state)
-        return outcomes
+
+def _find_overtaken_actors(requests: list[Request], first_state: BatchState, state: BatchState) -> set[Actor]:
+    """An item that changed between the reads was written by a newer connection, whose edit must not be undone."""
+    return {
+        actor
+        for actor, operation in requests
+        if first_state.stored_item_sequences.get(operation.id) != state.stored_item_sequences.get(operation.id)
+    }
+
+
+async def _apply_requests(
+    connection: Connection, state: BatchState, requests: list[Request], overtaken_actors: set[Actor]
+) -> list[Outcome]:
+    outcomes: list[Outcome] = []
+    for actor, operation in requests:
+        if actor in overtaken_actors:
+            outcomes.append(WriteUnavailableError("Another connection changed an item; send the operation again"))
+            continue
+        try:
+            outcomes.append(apply_operation(state, actor, operation))
+        except ApiError as error:
+            outcomes.append(error)
+    await write_changes(connection, state)
+    return outcomes

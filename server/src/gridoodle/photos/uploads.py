@@ -4,7 +4,6 @@ An upload is checked twice: before decoding, to refuse it cheaply, and again und
 is final. No database connection is held in between, while images are processed and stored.
 """
 
-import asyncio
 from collections.abc import AsyncIterator
 from contextlib import AsyncExitStack, asynccontextmanager
 from dataclasses import dataclass
@@ -42,8 +41,6 @@ SELECT_GRID_AND_DUPLICATE = select(Photo).where(
     ((Photo.album_id == bindparam("album_id")) & Photo.removed_at.is_(None)) | (Photo.id == bindparam("photo_id"))
 )
 
-_transaction_lock = asyncio.Lock()
-
 
 @dataclass(frozen=True)
 class FreeCell:
@@ -59,7 +56,7 @@ async def begin_upload_transaction(context: AppContext) -> AsyncIterator[AsyncSe
     """
     async with AsyncExitStack() as stack:
         with anyio.move_on_after(MAX_LOCK_WAIT_SECONDS):
-            await stack.enter_async_context(_transaction_lock)
+            await stack.enter_async_context(context.upload_lock)
         await context.writer_gate.wait_until_open()
         session = await stack.enter_async_context(context.session_factory.begin())
         connection = (await session.connection()).sync_connection

@@ -1,7 +1,4 @@
-"""The NOTIFY channel between server processes.
-
-The first line of a payload names the process that ignores it, if any. Each further line is one notification.
-"""
+"""The NOTIFY channel between server processes. A payload holds one notification on each line."""
 
 from collections.abc import Iterable
 from enum import StrEnum
@@ -41,27 +38,23 @@ class Notification(NamedTuple):
     text: str = ""
 
 
-def encode_payloads(notifications: Iterable[Notification], *, excluded_process_id: str = "") -> list[str]:
+def encode_payloads(notifications: Iterable[Notification]) -> list[str]:
     """Pack `notifications`, in order, into as few payloads as possible. One that is too large loses its `text`."""
-    header = excluded_process_id.encode()
     payloads: list[bytearray] = []
     for notification in notifications:
         line = _encode_line(notification)
-        if len(header) + len(line) > MAX_PAYLOAD_BYTES:
+        if len(line) > MAX_PAYLOAD_BYTES:
             line = _encode_line(notification._replace(text=""))
-        if payloads and len(payloads[-1]) + len(line) <= MAX_PAYLOAD_BYTES:
-            payloads[-1] += line
+        if payloads and len(payloads[-1]) + len(line) < MAX_PAYLOAD_BYTES:
+            payloads[-1] += b"\n" + line
         else:
-            payloads.append(bytearray(header + line))
+            payloads.append(bytearray(line))
     return [payload.decode() for payload in payloads]
 
 
-def decode_payload(payload: str, process_id: str) -> list[Notification]:
-    excluded_process_id, _, lines = payload.partition("\n")
-    if excluded_process_id == process_id:
-        return []
+def decode_payload(payload: str) -> list[Notification]:
     notifications = []
-    for line in lines.split("\n"):
+    for line in payload.split("\n"):
         kind, album_id, sequence, photo_id, user_id, connection_id, text = line.split(" ", 6)
         notifications.append(Notification(kind, album_id, int(sequence), photo_id, user_id, connection_id, text))
     return notifications
@@ -69,7 +62,7 @@ def decode_payload(payload: str, process_id: str) -> list[Notification]:
 
 def _encode_line(notification: Notification) -> bytes:
     kind, album_id, sequence, photo_id, user_id, connection_id, text = notification
-    return f"\n{kind} {album_id} {sequence} {photo_id} {user_id} {connection_id} {text}".encode()
+    return f"{kind} {album_id} {sequence} {photo_id} {user_id} {connection_id} {text}".encode()
 
 
 async def notify_album_changed(session: AsyncSession, *, album_id: UUID, sequence: int) -> None:

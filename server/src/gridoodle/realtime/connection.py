@@ -136,7 +136,7 @@ class Connection:
             connection_id=self.id,
             text=text,
         )
-        self._realtime.hub.publish(notification)
+        self._realtime.relay.publish(notification)
         return notification
 
     def _send_error(self, error: ApiError, operation_id: int | None) -> None:

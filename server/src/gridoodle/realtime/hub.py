@@ -11,11 +11,9 @@ PRESENCE_TIMEOUT_SECONDS = 30
 
 
 class Hub:
-    """Routes notifications to this process's connections."""
+    """Routes the channel's notifications to this process's connections."""
 
     def __init__(self, relay: Relay) -> None:
-        # Set while the LISTEN connection is up.
-        self.listening = asyncio.Event()
         self._relay = relay
         self._rooms: dict[str, Room] = {}
         self._live_batcher = LiveBatcher()
@@ -34,14 +32,7 @@ class Hub:
         if not room.subscribers:
             del self._rooms[subscriber.album_id]
         if subscriber.presence:
-            self.publish(Notification(NotificationKind.LEAVE, subscriber.album_id, connection_id=subscriber.id))
-
-    def publish(self, notification: Notification) -> None:
-        """Send a notification that is not stored to the connections of all processes."""
-        self._relay.publish(notification)
-        # Without LISTEN, this process would not learn that a recipient has lost access.
-        if self.listening.is_set() or notification.kind == NotificationKind.LEAVE:
-            self.dispatch(notification)
+            self._relay.publish(Notification(NotificationKind.LEAVE, subscriber.album_id, connection_id=subscriber.id))
 
     def dispatch(self, notification: Notification) -> None:
         room = self._rooms.get(notification.album_id)
@@ -69,7 +60,6 @@ class Hub:
     def resynchronize(self) -> None:
         for album_id, room in self._rooms.items():
             self._relay.publish(Notification(NotificationKind.PRESENCE_QUERY, album_id))
-            self._announce_presence(room)
             for subscriber in room.subscribers:
                 subscriber.request_catch_up()
 
@@ -91,4 +81,4 @@ class Hub:
     def _announce_presence(self, room: Room) -> None:
         for subscriber in room.subscribers:
             if subscriber.presence:
-                self.publish(subscriber.presence)
+                self._relay.publish(subscriber.presence)

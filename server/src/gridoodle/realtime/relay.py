@@ -15,11 +15,13 @@ logger = structlog.get_logger()
 
 
 class Relay:
-    """Sends live strokes and presence to the other processes in batches. They are never stored, and may be lost."""
+    """Publishes live strokes and presence to every process in batches. They are never stored, and may be lost.
 
-    def __init__(self, database_url: str, process_id: str) -> None:
+    This process also receives its own through the channel, so that none overtakes the removal of a member.
+    """
+
+    def __init__(self, database_url: str) -> None:
         self._connection = DedicatedConnection(database_url, statement_timeout_seconds=FLUSH_TIMEOUT_SECONDS)
-        self._process_id = process_id
         self._pending: list[Notification] = []
         self._has_pending = asyncio.Event()
 
@@ -43,9 +45,8 @@ class Relay:
         notifications, self._pending = self._pending, []
         if not notifications:
             return
-        payloads = encode_payloads(notifications, excluded_process_id=self._process_id)
         try:
             async with asyncio.timeout(FLUSH_TIMEOUT_SECONDS), self._connection.acquire() as connection:
-                await SEND_PAYLOADS_QUERY.fetch_rows(connection, {"payloads": payloads})
+                await SEND_PAYLOADS_QUERY.fetch_rows(connection, {"payloads": encode_payloads(notifications)})
         except Exception as error:
             logger.warning("relay_flush_failed", notification_count=len(notifications), error=repr(error))

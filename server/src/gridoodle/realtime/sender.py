@@ -61,7 +61,7 @@ class Sender:
     async def _catch_up(self) -> bool:
         """Send a `sync` event. Return False if the client must reload over HTTP."""
         async with asyncio.timeout(CATCH_UP_TIMEOUT_SECONDS):
-            await self._realtime.hub.listening.wait()
+            await self._realtime.listener.subscribed.wait()
             async with self._realtime.catch_up_semaphore:
                 self.queue.begin_catch_up()
                 cursor = self.queue.cursor if self._has_cursor else None

@@ -2,7 +2,6 @@ import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from dataclasses import dataclass
-from uuid import uuid4
 
 from gridoodle.context import AppContext
 from gridoodle.doodles.writer import DoodleWriter
@@ -20,6 +19,8 @@ class Realtime:
 
     context: AppContext
     hub: Hub
+    listener: Listener
+    relay: Relay
     writer: DoodleWriter
     catch_up_semaphore: asyncio.Semaphore
 
@@ -27,15 +28,14 @@ class Realtime:
 @asynccontextmanager
 async def run_realtime(context: AppContext) -> AsyncIterator[Realtime]:
     database_url = context.settings.database_url
-    process_id = uuid4().hex
-    relay = Relay(database_url, process_id)
+    relay = Relay(database_url)
     hub = Hub(relay)
-    listener = Listener(database_url, process_id, hub)
+    listener = Listener(database_url, on_notification=hub.dispatch, on_subscribe=hub.resynchronize)
     writer = DoodleWriter(database_url, context.clock, context.writer_gate)
     loops = (listener.run, relay.run, writer.run, hub.run_presence_refresh)
     tasks = [asyncio.create_task(run()) for run in loops]
     try:
-        yield Realtime(context, hub, writer, asyncio.Semaphore(MAX_CONCURRENT_CATCH_UPS))
+        yield Realtime(context, hub, listener, relay, writer, asyncio.Semaphore(MAX_CONCURRENT_CATCH_UPS))
     finally:
         # uvicorn has closed every socket by now, and their clients resend what was not acknowledged.
         for task in tasks:
