@@ -8,12 +8,12 @@ from gridoodle.ai.worker import run_ai_worker
 from gridoodle.backends import Backends
 from gridoodle.context import AppContext, create_context
 from gridoodle.error_handlers import add_error_handlers
-from gridoodle.priority import BodyPriorityMiddleware
 from gridoodle.realtime.service import run_realtime
 from gridoodle.request_limits import RequestLimitMiddleware
 from gridoodle.routes import create_api_router
 from gridoodle.scheduler import run_scheduler
 from gridoodle.settings import Settings
+from gridoodle.upload_priority import UploadPriorityMiddleware
 
 
 @asynccontextmanager
@@ -35,7 +35,7 @@ def create_app(settings: Settings, backends: Backends, *, should_schedule_jobs: 
     app.state.should_schedule_jobs = should_schedule_jobs
     app.include_router(create_api_router())
     app.add_middleware(GZipMiddleware, compresslevel=5)
-    app.add_middleware(BodyPriorityMiddleware, gate=context.writer_gate)
+    app.add_middleware(UploadPriorityMiddleware, gate=context.writer_gate)
     app.add_middleware(RequestLimitMiddleware, context=context)
     add_error_handlers(app)
     return app

@@ -3,12 +3,9 @@
 import asyncio
 from collections.abc import Iterator
 from contextlib import contextmanager
-from functools import partial
 
-from starlette.types import ASGIApp, Message, Receive, Scope, Send
-
-# Also bounds the delay of a writer that is waiting for a paused upload's album lock.
-MAX_PAUSE_SECONDS = 0.01
+# Keeps a writer that is never idle from starving uploads. It has to outlast a burst of strokes, which uploads prolong.
+MAX_PAUSE_SECONDS = 0.1
 
 
 class PriorityGate:
@@ -33,19 +30,3 @@ class PriorityGate:
             await self._opened.wait()
             # The tasks that the block has woken run first.
             await asyncio.sleep(0)
-
-
-class BodyPriorityMiddleware:
-    """Waits for the gate before each part of a request body is parsed."""
-
-    def __init__(self, app: ASGIApp, gate: PriorityGate) -> None:
-        self.app = app
-        self.gate = gate
-
-    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        await self.app(scope, partial(self.receive_when_open, receive) if scope["type"] == "http" else receive, send)
-
-    async def receive_when_open(self, receive: Receive) -> Message:
-        message = await receive()
-        await self.gate.wait_until_open()
-        return message

@@ -12,6 +12,10 @@ MAX_JSON_BYTES = 1024 * 1024
 MAX_UPLOAD_BYTES = 60 * 1024 * 1024
 
 
+def is_upload_request(headers: Headers) -> bool:
+    return headers.get("content-type", "").lower().startswith("multipart/form-data")
+
+
 class RequestLimitMiddleware:
     """Refuses oversized bodies and anonymous uploads unread. FastAPI buffers a body before any dependency runs."""
 
@@ -33,7 +37,7 @@ class RequestLimitMiddleware:
 
     def check_headers(self, headers: Headers) -> int:
         """Return the body size limit for a request with `headers`, or raise the reason to refuse it."""
-        is_upload = headers.get("content-type", "").lower().startswith("multipart/form-data")
+        is_upload = is_upload_request(headers)
         if is_upload:
             _, token = get_authorization_scheme_param(headers.get("authorization"))
             verify_access_token(self.context.settings, token, self.context.clock.now())

@@ -11,9 +11,8 @@ from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
 import anyio
-from sqlalchemy import bindparam, event, select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.util import await_
 
 from gridoodle.albums.access import SELECT_MEMBER_ALBUM, ensure_album_editable
 from gridoodle.albums.changes import lock_album, record_album_change, record_album_edit
@@ -50,18 +49,16 @@ class FreeCell:
 
 @asynccontextmanager
 async def begin_upload_transaction(context: AppContext) -> AsyncIterator[AsyncSession]:
-    """Run one upload's transaction at a time, and let the doodle writer go first after each of its statements.
+    """Run one upload's transaction at a time, and start it while the doodle writer is idle.
 
+    It does not pause afterwards, because the writer may be waiting for its album.
     The lock protects no data. After MAX_LOCK_WAIT_SECONDS, an upload proceeds beside the one that is blocked.
     """
     async with AsyncExitStack() as stack:
         with anyio.move_on_after(MAX_LOCK_WAIT_SECONDS):
             await stack.enter_async_context(context.upload_lock)
         await context.writer_gate.wait_until_open()
-        session = await stack.enter_async_context(context.session_factory.begin())
-        connection = (await session.connection()).sync_connection
-        event.listen(connection, "after_cursor_execute", lambda *_: await_(context.writer_gate.wait_until_open()))
-        yield session
+        yield await stack.enter_async_context(context.session_factory.begin())
 
 
 async def add_photo(context: AppContext, user_id: UUID, form: AddPhotoForm) -> Photo:
