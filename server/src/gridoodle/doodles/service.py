@@ -1,6 +1,7 @@
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import BindParameter, ColumnElement, ScalarSelect, Select, Text, cast, func, select, update
+from sqlalchemy import BindParameter, ColumnElement, ScalarSelect, Select, Text, bindparam, cast, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from gridoodle.albums.changes import record_album_change
@@ -14,15 +15,29 @@ from gridoodle.photos.models import Photo
 MAX_CATCH_UP_ITEM_COUNT = 500
 MAX_CATCH_UP_BYTES = 1024 * 1024
 
+ItemSelect = Select[UUID, UUID, UUID, int, object]
 
-def select_items(album_id: UUID | BindParameter[UUID], photo_id: UUID | None) -> Select[UUID, UUID, UUID, int, object]:
+
+def select_items(album_id: BindParameter[UUID], photo_id: UUID | BindParameter[UUID] | None) -> ItemSelect:
     """Select the wire fields of the items on the album's current photos, or only on `photo_id`."""
     # NOT IN is evaluated once. A join would probe the photos for each item whenever the statistics are stale.
     removed_photo_ids = select(Photo.id).where(Photo.album_id == album_id, Photo.removed_at.is_not(None))
     statement = select(DoodleItem.id, DoodleItem.photo_id, DoodleItem.author_id, DoodleItem.z, DoodleItem.data).where(
         DoodleItem.album_id == album_id, DoodleItem.photo_id.not_in(removed_photo_ids)
     )
-    return statement.where(DoodleItem.photo_id == photo_id) if photo_id else statement
+    return statement if photo_id is None else statement.where(DoodleItem.photo_id == photo_id)
+
+
+@cache
+def select_changed_items(*, is_for_one_photo: bool) -> tuple[Select[int], ItemSelect]:
+    """Return the statements for the sizes and for the items. Cached, because building takes longer than running."""
+    items = (
+        select_items(bindparam("album_id"), bindparam("photo_id") if is_for_one_photo else None)
+        .where(DoodleItem.sequence > bindparam("after_sequence"))
+        .order_by(DoodleItem.sequence)
+        .limit(MAX_CATCH_UP_ITEM_COUNT + 1)
+    )
+    return items.with_only_columns(func.coalesce(func.octet_length(cast(DoodleItem.data, Text)), 0)), items
 
 
 async def list_changed_items(
@@ -32,15 +47,14 @@ async def list_changed_items(
 
     Needs a repeatable-read transaction, so that the items that are returned are those that were measured.
     """
-    statement = select_items(album_id, photo_id).where(DoodleItem.sequence > after_sequence)
-    statement = statement.order_by(DoodleItem.sequence).limit(MAX_CATCH_UP_ITEM_COUNT + 1)
-    sizes = statement.with_only_columns(func.coalesce(func.octet_length(cast(DoodleItem.data, Text)), 0))
-    byte_counts = (await session.scalars(sizes)).all()
+    sizes, items = select_changed_items(is_for_one_photo=photo_id is not None)
+    parameters = {"album_id": album_id, "photo_id": photo_id, "after_sequence": after_sequence}
+    byte_counts = (await session.scalars(sizes, parameters)).all()
     if not byte_counts:
         return []
     if len(byte_counts) > MAX_CATCH_UP_ITEM_COUNT or sum(byte_counts) > MAX_CATCH_UP_BYTES:
         return None
-    rows = (await session.execute(statement)).mappings()
+    rows = (await session.execute(items, parameters)).mappings()
     return [DoodleItemResponse.model_validate(dict(row)) async for row in iterate_cooperatively(rows)]
 
 

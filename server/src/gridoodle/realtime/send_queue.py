@@ -1,4 +1,4 @@
-from collections.abc import Sequence
+from collections.abc import Sequence, Set
 
 from gridoodle.realtime.channel import Notification
 
@@ -17,7 +17,7 @@ class SendQueue:
         # The client has been sent every change up to this sequence number that it may see.
         self.cursor = cursor
         # The people whose name and avatar the client has been sent.
-        self.known_user_ids: set[str] = set()
+        self.known_user_ids: Set[str] = frozenset()
         self._guest_photo_id = guest_photo_id
         self._is_catch_up_requested = True
         # The latest change that was announced without an event.
@@ -45,7 +45,7 @@ class SendQueue:
         self._is_catch_up_requested = False
         self._required_sequence = 0
 
-    def finish_catch_up(self, *, sequence: int, known_user_ids: set[str]) -> None:
+    def finish_catch_up(self, *, sequence: int, known_user_ids: Set[str]) -> None:
         self.cursor = sequence
         self.known_user_ids = known_user_ids
 

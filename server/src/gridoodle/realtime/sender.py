@@ -8,7 +8,6 @@ from gridoodle.realtime.messages import CloseCode, PresenceEvent, Viewer
 from gridoodle.realtime.room import Room
 from gridoodle.realtime.send_queue import SendQueue
 from gridoodle.realtime.service import Realtime
-from gridoodle.realtime.snapshot import describe_shared_photo, get_known_user_ids, load_sync_event
 from gridoodle.realtime.sockets import send_events
 
 CATCH_UP_TIMEOUT_SECONDS = 30
@@ -62,19 +61,19 @@ class Sender:
         """Send a `sync` event. Return False if the client must reload over HTTP."""
         async with asyncio.timeout(CATCH_UP_TIMEOUT_SECONDS):
             await self._realtime.listener.subscribed.wait()
-            async with self._realtime.catch_up_semaphore:
-                self.queue.begin_catch_up()
-                cursor = self.queue.cursor if self._has_cursor else None
-                event = await load_sync_event(self._realtime.context, self._actor, cursor)
+            self.queue.begin_catch_up()
+            cursor = self.queue.cursor if self._has_cursor else None
+            snapshot = await self._realtime.snapshot_reader.read_snapshot(self._actor, cursor)
+        event = snapshot.event
         self._has_cursor = True
-        self.queue.finish_catch_up(sequence=event.sequence, known_user_ids=get_known_user_ids(event))
+        self.queue.finish_catch_up(sequence=event.sequence, known_user_ids=snapshot.known_user_ids)
         self._is_presence_stale = True
 
-        description = describe_shared_photo(event)
+        description = snapshot.describe_shared_photo()
         # A guest is not told about a change elsewhere in the album, not even that there was one.
         if event.album or event.items or event.is_reset or description != self._shared_photo_description:
             self._shared_photo_description = description
-            await send_events(self._websocket, [event.model_dump_json()])
+            await send_events(self._websocket, [snapshot.text])
         return not event.is_reset
 
     def _take_presence_events(self, room: Room) -> list[str]:

@@ -8,9 +8,7 @@ from gridoodle.doodles.writer import DoodleWriter
 from gridoodle.realtime.hub import Hub
 from gridoodle.realtime.listener import Listener
 from gridoodle.realtime.relay import Relay
-
-# Leaves pooled connections for requests when every socket catches up at once.
-MAX_CONCURRENT_CATCH_UPS = 4
+from gridoodle.realtime.snapshot_reader import SnapshotReader
 
 
 @dataclass(frozen=True)
@@ -22,7 +20,7 @@ class Realtime:
     listener: Listener
     relay: Relay
     writer: DoodleWriter
-    catch_up_semaphore: asyncio.Semaphore
+    snapshot_reader: SnapshotReader
 
 
 @asynccontextmanager
@@ -35,7 +33,7 @@ async def run_realtime(context: AppContext) -> AsyncIterator[Realtime]:
     loops = (listener.run, relay.run, writer.run, hub.run_presence_refresh)
     tasks = [asyncio.create_task(run()) for run in loops]
     try:
-        yield Realtime(context, hub, listener, relay, writer, asyncio.Semaphore(MAX_CONCURRENT_CATCH_UPS))
+        yield Realtime(context, hub, listener, relay, writer, SnapshotReader(context))
     finally:
         # uvicorn has closed every socket by now, and their clients resend what was not acknowledged.
         for task in tasks:

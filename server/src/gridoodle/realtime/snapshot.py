@@ -1,5 +1,7 @@
 """The reads behind a `sync` event."""
 
+from dataclasses import dataclass
+from functools import cached_property
 from uuid import UUID
 
 from gridoodle.albums.access import get_member_album
@@ -15,13 +17,43 @@ from gridoodle.realtime.messages import SyncEvent
 from gridoodle.users.models import User
 
 
+@dataclass(frozen=True)
+class Snapshot:
+    """A `sync` event, with what is derived from it once for all connections that share it."""
+
+    event: SyncEvent
+
+    @cached_property
+    def text(self) -> str:
+        return self.event.model_dump_json()
+
+    @cached_property
+    def known_user_ids(self) -> frozenset[str]:
+        album, shared_photo = self.event.album, self.event.shared_photo
+        people = [*album.members, *album.other_authors] if album else []
+        if shared_photo:
+            people = [shared_photo.shared_by, *shared_photo.authors]
+        return frozenset(str(person.id) for person in people)
+
+    def has_member(self, user_id: UUID) -> bool:
+        return self.event.album is not None and any(member.id == user_id for member in self.event.album.members)
+
+    def describe_shared_photo(self) -> str | None:
+        """Return a value that differs between snapshots only if the guest's photo changed in more than its items."""
+        if self.event.shared_photo is None:
+            return None
+        return self.event.shared_photo.model_dump_json(
+            exclude={"sequence": True, "photo": {"thumbnail_url", "preview_url", "doodle_count"}}
+        )
+
+
 async def get_guest_actor(context: AppContext, *, user_id: UUID, photo_id: UUID) -> Actor:
     async with context.session_factory() as session:
         photo = await get_accessible_photo(session, photo_id, user_id)
     return Actor(user_id, photo.album_id, photo_id)
 
 
-async def load_sync_event(context: AppContext, actor: Actor, cursor: int | None) -> SyncEvent:
+async def load_snapshot(context: AppContext, actor: Actor, cursor: int | None) -> Snapshot:
     """Read what `actor` may see from one snapshot, or raise AlbumNotFoundError or PhotoNotFoundError."""
     album = shared_photo = None
     async with context.session_factory() as session:
@@ -43,20 +75,5 @@ async def load_sync_event(context: AppContext, actor: Actor, cursor: int | None)
                 session, album_id=actor.album_id, photo_id=actor.guest_photo_id, after_sequence=cursor
             )
     is_reset = items is None or cursor > sequence
-    return SyncEvent(sequence=sequence, is_reset=is_reset, album=album, shared_photo=shared_photo, items=items or [])
-
-
-def get_known_user_ids(event: SyncEvent) -> set[str]:
-    people = [*event.album.members, *event.album.other_authors] if event.album else []
-    if event.shared_photo:
-        people = [event.shared_photo.shared_by, *event.shared_photo.authors]
-    return {str(person.id) for person in people}
-
-
-def describe_shared_photo(event: SyncEvent) -> str | None:
-    """Return a value that differs between two events only if the guest's photo changed in more than its items."""
-    if event.shared_photo is None:
-        return None
-    return event.shared_photo.model_dump_json(
-        exclude={"sequence": True, "photo": {"thumbnail_url", "preview_url", "doodle_count"}}
-    )
+    event = SyncEvent(sequence=sequence, is_reset=is_reset, album=album, shared_photo=shared_photo, items=items or [])
+    return Snapshot(event)
