@@ -33,6 +33,9 @@ async def test_each_part_of_a_live_stroke_arrives_once_and_in_order(mia_socket, 
         await mia_socket.send(*(build_live_stroke(photo, offset=offset + index) for index in range(3)))
         await jun_socket.receive("stroke.live")
 
+    # Live points may follow a later change, so only the last part marks the end.
+    while jun_socket.events[-1].get("offset") != 29:
+        await jun_socket.receive("stroke.live")
     await jun_socket.wait_for_item(await mia_socket.add_item(build_add(photo)))
 
     assert [event["offset"] for event in jun_socket.get_events("stroke.live")] == list(range(30))
