@@ -1,5 +1,6 @@
 import asyncio
 import json
+from uuid import uuid4
 
 import pytest
 from sqlalchemy import delete, select, update
@@ -7,7 +8,7 @@ from sqlalchemy import delete, select, update
 from gridoodle.albums.changes import lock_album, record_album_change
 from gridoodle.albums.members import remove_membership
 from gridoodle.doodles.models import DoodleItem
-from gridoodle.doodles.rules import Actor
+from gridoodle.doodles.rules import Actor, Origin, Request
 from gridoodle.doodles.writer import MAX_OPTIMISTIC_BATCH_SIZE, DoodleWriter
 from gridoodle.photos.models import Photo
 from gridoodle.priority import PriorityGate
@@ -20,14 +21,16 @@ class RecordingClient:
     is_closed = False
 
     def __init__(self, writer, actor):
-        self.actor = actor
+        self._actor = actor
+        self._origin = Origin(uuid4().hex, first_sequence=0)
         self._writer = writer
         self._outcomes = asyncio.Queue()
 
     def submit(self, *operations):
         """Operations that are submitted without an `await` between them form one batch."""
         for operation in operations:
-            self._writer.submit(self, parse_client_message(json.dumps(operation)).root)
+            message = parse_client_message(json.dumps(operation)).root
+            self._writer.submit(self, Request(self._actor, self._origin, message))
 
     def report_outcome(self, _operation_id, outcome):
         self._outcomes.put_nowait(getattr(outcome, "code", outcome))
@@ -111,12 +114,26 @@ async def test_an_update_does_not_undo_one_that_a_newer_connection_commits_while
 
     async with context.session_factory.begin() as session:
         await record_album_change(session, await lock_album(session, album.id))
-        await session.execute(update(DoodleItem).values(data=newer_stroke, sequence=2, updated_by=jun.id))
+        values = {"data": newer_stroke, "sequence": 2, "updated_by": jun.id, "update_connection_id": "newer"}
+        await session.execute(update(DoodleItem).values(values))
         jun_client.submit(build_update(operation["id"], build_stroke(width=50)), build_add(photo))
         await wait_for_blocked_query(context)
 
     assert await jun_client.receive_outcomes(2) == ["temporarily_unavailable"] * 2
     assert await list_items(context.session_factory) == [(1, 2, newer_stroke)]
+
+
+async def test_an_update_does_not_undo_one_that_another_connection_made_earlier_in_the_batch(
+    writer, jun_client, session_factory, jun, album, photo
+):
+    newer_client = RecordingClient(writer, Actor(jun.id, album.id, None))
+    operation, newer_stroke = build_add(photo), build_stroke(width=99)
+
+    newer_client.submit(operation, build_update(operation["id"], newer_stroke))
+    jun_client.submit(build_update(operation["id"], build_stroke(width=50)))
+
+    assert await jun_client.receive_outcomes(1) == ["temporarily_unavailable"]
+    assert await list_items(session_factory) == [(1, 2, newer_stroke)]
 
 
 async def test_a_member_who_is_removed_between_the_read_and_the_write_is_refused(

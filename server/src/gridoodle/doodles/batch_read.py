@@ -13,13 +13,11 @@ from gridoodle.database import Base
 from gridoodle.dedicated_connection import CompiledQuery
 from gridoodle.doodles.models import DoodleItem
 from gridoodle.doodles.rows_parameter import RowsParameter
-from gridoodle.doodles.rules import Actor, AlbumState, BatchState, Permissions, PhotoState
-from gridoodle.doodles.schemas import AddOperation, DoodleItemResponse, Operation
+from gridoodle.doodles.rules import Actor, AlbumState, BatchState, Permissions, PhotoState, Request, StoredUpdate
+from gridoodle.doodles.schemas import AddOperation, DoodleItemResponse
 from gridoodle.links.models import DoodleLink, LinkGuest
 from gridoodle.photos.models import Photo
 from gridoodle.users.models import User
-
-Request = tuple[Actor, Operation]
 
 LOCK_ALBUMS = CompiledQuery(
     select(Album.id)
@@ -67,6 +65,7 @@ READ_REQUEST_ROWS = CompiledQuery(
         _item.c.z,
         _item.c.data,
         _item.c.sequence,
+        _item.c.update_connection_id,
     )
     .select_from(_requests.table)
     .join(_album, _album.c.deleted_at.is_(None))
@@ -80,7 +79,7 @@ READ_REQUEST_ROWS = CompiledQuery(
 
 
 async def lock_albums(connection: Connection, requests: Sequence[Request]) -> None:
-    await LOCK_ALBUMS.fetch_rows(connection, {"album_ids": list({actor.album_id for actor, _ in requests})})
+    await LOCK_ALBUMS.fetch_rows(connection, {"album_ids": list({request.actor.album_id for request in requests})})
 
 
 async def read_batch_state(connection: Connection, requests: Sequence[Request], now: datetime) -> BatchState:
@@ -88,7 +87,7 @@ async def read_batch_state(connection: Connection, requests: Sequence[Request], 
     state = BatchState(now)
     request_rows = [
         (*actor, operation.id, operation.photo_id if isinstance(operation, AddOperation) else None)
-        for actor, operation in requests
+        for actor, _, operation in requests
     ]
     for row in await READ_REQUEST_ROWS.fetch_rows(connection, {"now": now, **_requests.bind(request_rows)}):
         actor = Actor(*row[:3])
@@ -97,9 +96,10 @@ async def read_batch_state(connection: Connection, requests: Sequence[Request], 
         state.albums[actor.album_id] = AlbumState(sequence, sequence, originals_purged_at)
         if photo_id:
             state.photos[photo_id] = PhotoState(album_id, doodle_count)
-        item_id, photo_id, author_id, z, data, item_sequence = row[10:]
+        item_id, photo_id, author_id, z, data, item_sequence, update_connection_id = row[10:]
+        if update_connection_id:
+            state.updates[item_id] = StoredUpdate(update_connection_id, item_sequence)
         if item_id:
-            state.stored_item_sequences[item_id] = item_sequence
             state.items[item_id] = DoodleItemResponse(
                 id=item_id, photo_id=photo_id, author_id=author_id, z=z, data=data and json.loads(data)
             )

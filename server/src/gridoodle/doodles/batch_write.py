@@ -23,10 +23,9 @@ class StaleBatchError(Exception):
 _now = bindparam("now", type_=DateTime(timezone=True))
 _albums = RowsParameter("batch_albums", id=Uuid, stored_sequence=BigInteger, sequence=BigInteger)
 _photos = RowsParameter("batch_photos", id=Uuid, doodle_count=BigInteger)
-_added = RowsParameter(
-    "added", id=Uuid, author_id=Uuid, data=Text, sequence=BigInteger, album_id=Uuid, photo_id=Uuid, z=BigInteger
-)
-_changed = RowsParameter("changed", id=Uuid, author_id=Uuid, data=Text, sequence=BigInteger)
+_item_columns = {"id": Uuid, "author_id": Uuid, "data": Text, "sequence": BigInteger, "update_connection_id": Text}
+_added = RowsParameter("added", **_item_columns, album_id=Uuid, photo_id=Uuid, z=BigInteger)
+_changed = RowsParameter("changed", **_item_columns)
 
 # After waiting for a lock, PostgreSQL compares the sequence of the row's latest version.
 _unchanged_albums = (
@@ -48,7 +47,12 @@ WRITE_AND_NOTIFY = CompiledQuery(
         insert(DoodleItem).from_select(list(_added_columns), select(*_added_columns.values()).where(_is_current)).cte(),
         update(DoodleItem)
         .where(_is_current, _changed.match_key(DoodleItem.id))
-        .values(updated_by=_changed.c.author_id, data=cast(_changed.c.data, JSON), sequence=_changed.c.sequence)
+        .values(
+            updated_by=_changed.c.author_id,
+            data=cast(_changed.c.data, JSON),
+            sequence=_changed.c.sequence,
+            update_connection_id=_changed.c.update_connection_id,
+        )
         .cte(),
         update(Photo).where(_is_current, _photos.match_key(Photo.id)).values(doodle_count=_photos.c.doodle_count).cte(),
         update(Album)
@@ -82,8 +86,9 @@ def _bind_items(changes: list[Change]) -> dict[str, list[object]]:
     added_ids = {change.item.id for change in changes if isinstance(change.operation, AddOperation)}
     added_rows: dict[UUID, tuple[object, ...]] = {}
     changed_rows: dict[UUID, tuple[object, ...]] = {}
-    for _, album_id, sequence, item in changes:
-        row = (item.id, item.author_id, item.data.model_dump_json() if item.data else None, sequence)
+    for _, album_id, sequence, item, update_connection_id in changes:
+        data = item.data.model_dump_json() if item.data else None
+        row = (item.id, item.author_id, data, sequence, update_connection_id)
         if item.id in added_ids:
             added_rows[item.id] = (*row, album_id, item.photo_id, item.z)
         else:

@@ -14,6 +14,7 @@ from gridoodle.doodles.errors import (
     DoodleTypeChangedError,
     ForeignDoodleError,
     TooManyDoodlesError,
+    WriteUnavailableError,
 )
 from gridoodle.doodles.schemas import AddOperation, DoodleItemResponse, Operation, UpdateOperation
 from gridoodle.errors import IdConflictError
@@ -31,6 +32,24 @@ class Actor(NamedTuple):
     guest_photo_id: UUID | None
 
 
+class Origin(NamedTuple):
+    """The socket that sent an operation, and the album's sequence number in its first snapshot."""
+
+    connection_id: str
+    first_sequence: int
+
+
+class Request(NamedTuple):
+    actor: Actor
+    origin: Origin
+    operation: Operation
+
+
+class StoredUpdate(NamedTuple):
+    connection_id: str
+    sequence: int
+
+
 class Permissions(NamedTuple):
     has_access: bool
     is_premium: bool
@@ -41,6 +60,7 @@ class Change(NamedTuple):
     album_id: UUID
     sequence: int
     item: DoodleItemResponse
+    update_connection_id: str | None
 
 
 @dataclass
@@ -65,12 +85,14 @@ class BatchState:
     permissions: dict[Actor, Permissions] = field(default_factory=dict)
     photos: dict[UUID, PhotoState] = field(default_factory=dict)
     items: dict[UUID, DoodleItemResponse] = field(default_factory=dict)
-    stored_item_sequences: dict[UUID, int] = field(default_factory=dict)
+    # By item ID, for the items whose latest change is an update.
+    updates: dict[UUID, StoredUpdate] = field(default_factory=dict)
     changes: list[Change] = field(default_factory=list)
 
 
-def apply_operation(state: BatchState, actor: Actor, operation: Operation) -> int:
-    """Apply `operation` and return the album's sequence number after it. An ApiError leaves `state` unchanged."""
+def apply_operation(state: BatchState, request: Request) -> int:
+    """Apply the operation and return the album's sequence number after it. An ApiError leaves `state` unchanged."""
+    actor, origin, operation = request
     album = state.albums.get(actor.album_id)
     if album is None or not state.permissions[actor].has_access:
         raise PhotoNotFoundError(actor.guest_photo_id) if actor.guest_photo_id else AlbumNotFoundError(actor.album_id)
@@ -89,10 +111,16 @@ def apply_operation(state: BatchState, actor: Actor, operation: Operation) -> in
     if not is_premium and item.data and requires_premium(item.data, previous_item.data if previous_item else None):
         raise PremiumRequiredError(f"This item of type={item.data.type!r} needs Premium")
 
+    is_update = isinstance(operation, UpdateOperation)
+    if is_update:
+        _ensure_not_overtaken(state.updates.get(item.id), origin)
+        state.updates[item.id] = StoredUpdate(origin.connection_id, album.sequence + 1)
+
     album.sequence += 1
     state.photos[item.photo_id].doodle_count += (item.data is not None) - (previous_item is not None)
     state.items[item.id] = item
-    state.changes.append(Change(operation, actor.album_id, album.sequence, item))
+    update_connection_id = origin.connection_id if is_update else None
+    state.changes.append(Change(operation, actor.album_id, album.sequence, item, update_connection_id))
     return album.sequence
 
 
@@ -102,6 +130,15 @@ def requires_premium(data: DoodleData, previous_data: DoodleData | None) -> bool
         is_color_kept = isinstance(previous_data, StrokeData | TextData) and previous_data.color == data.color
         return data.color not in FREE_COLORS and not is_color_kept
     return previous_data is None or previous_data.model_copy(update={"transform": data.transform}) != data
+
+
+def _ensure_not_overtaken(update: StoredUpdate | None, origin: Origin) -> None:
+    """A socket that the phone has replaced can still deliver an update, which would undo the newer socket's.
+
+    Only a socket that is in use reacts to the error. It reconnects, and its update is then accepted.
+    """
+    if update and update.connection_id != origin.connection_id and update.sequence > origin.first_sequence:
+        raise WriteUnavailableError("Another connection updated the item; reconnect and send the operation again")
 
 
 def _build_added_item(state: BatchState, actor: Actor, operation: AddOperation) -> DoodleItemResponse | None:

@@ -1,6 +1,7 @@
 import asyncio
 from collections import deque
 from contextlib import closing, suppress
+from datetime import datetime
 from typing import NamedTuple, Protocol
 
 import structlog
@@ -8,11 +9,10 @@ from asyncpg import Connection, ForeignKeyViolationError, IntegrityConstraintVio
 
 from gridoodle.clock import Clock
 from gridoodle.dedicated_connection import DedicatedConnection
-from gridoodle.doodles.batch_read import Request, lock_albums, read_batch_state
+from gridoodle.doodles.batch_read import lock_albums, read_batch_state
 from gridoodle.doodles.batch_write import StaleBatchError, write_changes
 from gridoodle.doodles.errors import WriteUnavailableError
-from gridoodle.doodles.rules import Actor, BatchState, apply_operation
-from gridoodle.doodles.schemas import Operation
+from gridoodle.doodles.rules import Origin, Request, apply_operation
 from gridoodle.errors import ApiError, InvalidRequestError
 from gridoodle.metrics import WRITER_BATCH_SECONDS, WRITER_BATCH_SIZE, WRITER_FAILURES
 from gridoodle.priority import PriorityGate
@@ -29,8 +29,6 @@ Outcome = int | ApiError
 
 
 class Client(Protocol):
-    actor: Actor
-
     @property
     def is_closed(self) -> bool: ...
 
@@ -40,7 +38,7 @@ class Client(Protocol):
 
 class Submission(NamedTuple):
     client: Client
-    operation: Operation
+    request: Request
 
 
 class DoodleWriter:
@@ -53,8 +51,8 @@ class DoodleWriter:
         self._queue: deque[Submission] = deque()
         self._has_submissions = asyncio.Event()
 
-    def submit(self, client: Client, operation: Operation) -> None:
-        self._queue.append(Submission(client, operation))
+    def submit(self, client: Client, request: Request) -> None:
+        self._queue.append(Submission(client, request))
         self._has_submissions.set()
 
     async def run(self) -> None:
@@ -86,52 +84,40 @@ class DoodleWriter:
                 return
             logger.exception("doodle_write_failed", operation_count=len(batch))
             if isinstance(error, IntegrityConstraintViolationError):
-                outcomes = [InvalidRequestError(f"The database rejected the doodle with id={batch[0].operation.id}")]
+                item_id = batch[0].request.operation.id
+                outcomes = [InvalidRequestError(f"The database rejected the doodle with id={item_id}")]
             else:
                 outcomes = [WriteUnavailableError("The operation could not be stored; send it again")] * len(batch)
-        for (client, operation), outcome in zip(batch, outcomes, strict=True):
-            client.report_outcome(operation.operation_id, outcome)
+        for (client, request), outcome in zip(batch, outcomes, strict=True):
+            client.report_outcome(request.operation.operation_id, outcome)
 
     async def _commit_batch(self, batch: list[Submission]) -> list[Outcome]:
         """Try without a transaction block, which takes two round trips. After a conflict, lock first, in five."""
-        requests = [(client.actor, operation) for client, operation in batch]
+        requests = [request for _, request in batch]
         now = self._clock.now()
         async with self._connection.acquire() as connection:
-            first_state = None
             if len(requests) <= MAX_OPTIMISTIC_BATCH_SIZE:
-                first_state = await read_batch_state(connection, requests, now)
                 # The permanent deletion of a removed photo takes no sequence number, and shows as a key violation.
                 with suppress(StaleBatchError, ForeignKeyViolationError):
-                    return await _apply_requests(connection, first_state, requests, overtaken_actors=set())
+                    return await _apply_requests(connection, requests, now)
             await connection.execute("BEGIN")
             await lock_albums(connection, requests)
-            state = await read_batch_state(connection, requests, now)
-            overtaken_actors = _find_overtaken_actors(requests, first_state or state, state)
-            outcomes = await _apply_requests(connection, state, requests, overtaken_actors)
+            outcomes = await _apply_requests(connection, requests, now)
             await connection.execute("COMMIT")
             return outcomes
 
 
-def _find_overtaken_actors(requests: list[Request], first_state: BatchState, state: BatchState) -> set[Actor]:
-    """An item that changed between the reads was written by a newer connection, whose edit must not be undone."""
-    return {
-        actor
-        for actor, operation in requests
-        if first_state.stored_item_sequences.get(operation.id) != state.stored_item_sequences.get(operation.id)
-    }
-
-
-async def _apply_requests(
-    connection: Connection, state: BatchState, requests: list[Request], overtaken_actors: set[Actor]
-) -> list[Outcome]:
+async def _apply_requests(connection: Connection, requests: list[Request], now: datetime) -> list[Outcome]:
+    state = await read_batch_state(connection, requests, now)
     outcomes: list[Outcome] = []
-    for actor, operation in requests:
-        if actor in overtaken_actors:
-            outcomes.append(WriteUnavailableError("Another connection changed an item; send the operation again"))
-            continue
+    # After a retryable error, the same connection's later operations must not overtake the one that failed.
+    retryable_errors: dict[Origin, WriteUnavailableError] = {}
+    for request in requests:
         try:
-            outcomes.append(apply_operation(state, actor, operation))
+            outcomes.append(retryable_errors.get(request.origin) or apply_operation(state, request))
         except ApiError as error:
             outcomes.append(error)
+            if isinstance(error, WriteUnavailableError):
+                retryable_errors[request.origin] = error
     await write_changes(connection, state)
     return outcomes

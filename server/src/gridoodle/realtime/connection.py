@@ -6,7 +6,7 @@ from aiolimiter import AsyncLimiter
 from fastapi import WebSocket
 
 from gridoodle.doodles.errors import WriteUnavailableError
-from gridoodle.doodles.rules import Actor
+from gridoodle.doodles.rules import Actor, Origin, Request
 from gridoodle.doodles.schemas import BaseOperation
 from gridoodle.doodles.writer import Outcome
 from gridoodle.errors import ApiError
@@ -116,7 +116,8 @@ class Connection:
                 self._publish(NotificationKind.LIVE, message.photo_id, serialize_stroke_event(message, self._user_id))
             case BaseOperation():
                 await self._operation_semaphore.acquire()
-                self._realtime.writer.submit(self, message)
+                origin = Origin(self.id, self._sender.first_sequence)
+                self._realtime.writer.submit(self, Request(self.actor, origin, message))
             case PresenceMessage():
                 self.presence = self._publish(NotificationKind.PRESENCE, message.photo_id or self.actor.guest_photo_id)
             case PingMessage():

@@ -22,6 +22,9 @@ class Sender:
         self.queue = SendQueue(cursor=last_sequence or 0, guest_photo_id=self._guest_photo_id)
         # Set while no album change since the latest snapshot can have revoked the user's access.
         self.access_verified = asyncio.Event()
+        # The album's sequence number in the first snapshot, once `access_verified` has been set.
+        self.first_sequence = 0
+        self._has_snapshot = False
         self._has_cursor = last_sequence is not None
         self._realtime = realtime
         self._websocket = websocket
@@ -65,7 +68,9 @@ class Sender:
             cursor = self.queue.cursor if self._has_cursor else None
             snapshot = await self._realtime.snapshot_reader.read_snapshot(self._actor, cursor)
         event = snapshot.event
-        self._has_cursor = True
+        if not self._has_snapshot:
+            self.first_sequence = event.sequence
+        self._has_snapshot = self._has_cursor = True
         self.queue.finish_catch_up(sequence=event.sequence, known_user_ids=snapshot.known_user_ids)
         self._is_presence_stale = True
 
