@@ -1,6 +1,11 @@
 import asyncio
+from uuid import uuid4
+
+import pytest
+from sqlalchemy import select
 
 from gridoodle.albums.changes import lock_album
+from gridoodle.photos.upload_transaction import begin_upload_transaction
 from gridoodle.priority import PriorityGate
 from tests.support.api import upload_photo
 from tests.support.database import wait_for_blocked_query
@@ -31,24 +36,62 @@ async def test_a_block_that_waits_for_its_waiter_does_not_deadlock():
     assert pending == set()
 
 
-async def test_a_json_request_is_not_paused(client, context, mia, album, monkeypatch):
-    monkeypatch.setattr(context.writer_gate, "_max_pause_seconds", 3600)
+async def test_only_the_holder_of_a_needed_album_continues():
+    gate, needed_album_id = PriorityGate(max_pause_seconds=60), uuid4()
 
-    with context.writer_gate.pause_others():
+    with gate.pause_others():
+        tasks = [asyncio.create_task(gate.wait_until_open(album_id)) for album_id in (uuid4(), needed_album_id)]
+        await asyncio.sleep(0)
+        gate.set_needed_albums({needed_album_id})
+        await asyncio.wait_for(tasks[1], 30)
+        is_other_done = tasks[0].done()
+    await tasks[0]
+
+    assert not is_other_done
+
+
+@pytest.fixture
+def gate(context, monkeypatch):
+    monkeypatch.setattr(context.writer_gate, "_max_pause_seconds", 3600)
+    return context.writer_gate
+
+
+async def test_the_body_of_an_upload_is_not_parsed_during_a_pause(client, gate, mia):
+    with gate.pause_others():
+        # Without its fields, the upload is refused as soon as it is parsed.
+        upload = asyncio.create_task(client.post("/photos", files={"preview": b""}, headers=mia.headers))
+        done, _ = await asyncio.wait([upload], timeout=0.2)
+
+    assert (done, (await upload).status_code) == (set(), 422)
+
+
+async def test_the_transaction_of_an_upload_does_not_begin_during_a_pause(context, gate):
+    async def run_transaction():
+        async with begin_upload_transaction(context) as session:
+            return await session.scalar(select(1))
+
+    with gate.pause_others():
+        transaction = asyncio.create_task(run_transaction())
+        done, _ = await asyncio.wait([transaction], timeout=0.2)
+
+    assert (done, await transaction) == (set(), 1)
+
+
+async def test_a_json_request_is_not_paused(client, gate, mia, album):
+    with gate.pause_others():
         async with asyncio.timeout(30):
             response = await client.patch(f"/albums/{album.id}", json={"title": "Porto"}, headers=mia.headers)
 
     assert response.status_code == 200
 
 
-async def test_an_upload_that_holds_its_album_lock_is_not_paused(client, context, mia, album, monkeypatch):
-    monkeypatch.setattr(context.writer_gate, "_max_pause_seconds", 3600)
+async def test_an_upload_releases_its_album_lock_during_a_long_pause(client, context, gate, mia, album):
     async with context.session_factory() as session:
         await lock_album(session, album.id)
         upload = asyncio.create_task(upload_photo(client, mia, album))
         await wait_for_blocked_query(context)
 
-        with context.writer_gate.pause_others():
+        with gate.pause_others():
             await session.rollback()
             response = await asyncio.wait_for(upload, 30)
 

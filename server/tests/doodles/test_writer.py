@@ -18,7 +18,7 @@ from tests.support.doodles import build_add, build_delete, build_stroke, build_u
 
 
 class RecordingClient:
-    is_closed = False
+    is_closing = False
 
     def __init__(self, writer, actor):
         self._actor = actor

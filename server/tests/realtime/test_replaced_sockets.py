@@ -1,6 +1,9 @@
 """A socket that the phone has replaced can still deliver operations, such as when its network returns."""
 
+from contextlib import suppress
+
 import pytest
+from websockets.exceptions import ConnectionClosed
 
 from tests.support.doodles import build_add, build_delete, build_stroke, build_update
 
@@ -48,3 +51,22 @@ async def test_a_socket_can_update_an_item_that_a_newer_one_has_only_added(mia_s
     item_id = await (await sockets.connect(mia, album)).add_item(build_add(photo))
 
     assert await mia_socket.submit(build_update(item_id, OLDER_STROKE)) == "ack"
+
+
+async def test_an_operation_before_the_refused_update_is_acknowledged(mia_socket, photo, item_id):
+    operation = build_add(photo)
+
+    await mia_socket.send(operation, build_update(item_id, OLDER_STROKE))
+    await mia_socket.receive_close_code()
+
+    assert mia_socket.get_events("ack")[-1]["operationId"] == operation["operationId"]
+
+
+async def test_an_operation_after_the_refused_update_is_not_applied(mia_socket, sockets, jun, album, photo, item_id):
+    await mia_socket.send(build_add(photo), build_update(item_id, OLDER_STROKE))
+    await mia_socket.receive("error")
+    with suppress(ConnectionClosed):
+        await mia_socket.send(build_delete(item_id))
+    await mia_socket.receive_close_code()
+
+    assert item_id in (await sockets.connect(jun, album)).get_item_ids()

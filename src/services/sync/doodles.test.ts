@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { createTextData } from "@tests/support/doodle-data";
+import { createStrokeData, createTextData } from "@tests/support/doodle-data";
 import { createSignedInPhone, FREE_STROKE } from "@tests/support/phone";
 import { setUpTestServer } from "@tests/support/server";
 import { createSharedAlbum } from "@tests/support/shared-album";
@@ -271,4 +271,22 @@ test("foregrounding replaces a socket that no longer responds", async () => {
   friend.services.lifecycle.enterForeground();
 
   await waitUntil(() => expect(friend.getItemIds(photoId)).toEqual([itemId]));
+});
+
+test("an item that one user moves on two phones in turn ends at the last position", async () => {
+  const firstPhone = await createSignedInPhone(server);
+  const album = await firstPhone.createAlbum({ photoCount: 1 });
+  const photoId = album.photos[0].id;
+  const secondPhone = await createSignedInPhone(server, { subject: firstPhone.login.subject });
+  await secondPhone.sync.refreshRecentAlbums();
+  await Promise.all([firstPhone.openAlbum(album.id), secondPhone.openAlbum(album.id)]);
+  const itemId = await firstPhone.drawStroke(photoId);
+  await waitUntil(() => expect(secondPhone.getItemIds(photoId)).toEqual([itemId]));
+  const lastData = createStrokeData([[200, 200]], "#FFFFFF");
+
+  await secondPhone.sync.updateDoodle({ photoId, itemId, data: createStrokeData([[100, 100]], "#FFFFFF") });
+  await secondPhone.waitUntilDrained();
+  await firstPhone.sync.updateDoodle({ photoId, itemId, data: lastData });
+
+  await waitUntil(() => expect(secondPhone.getItems(photoId)).toMatchObject([{ data: lastData }]));
 });

@@ -27,6 +27,6 @@ class DoodleItem(Base):
     z: Mapped[int] = mapped_column(BigInteger)
     # The album sequence number of the latest change to this row.
     sequence: Mapped[int] = mapped_column(BigInteger)
-    # The socket whose update is the latest change, if that was an update. It exposes a late update from an older one.
+    # The socket whose update is the latest change, if that was an update. It detects a late update from an older one.
     update_connection_id: Mapped[str | None]
     created_at: Mapped[datetime]

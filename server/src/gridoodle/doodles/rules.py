@@ -113,7 +113,7 @@ def apply_operation(state: BatchState, request: Request) -> int:
 
     is_update = isinstance(operation, UpdateOperation)
     if is_update:
-        _ensure_not_overtaken(state.updates.get(item.id), origin)
+        _ensure_no_conflicting_update(state, origin, item.id)
         state.updates[item.id] = StoredUpdate(origin.connection_id, album.sequence + 1)
 
     album.sequence += 1
@@ -132,13 +132,16 @@ def requires_premium(data: DoodleData, previous_data: DoodleData | None) -> bool
     return previous_data is None or previous_data.model_copy(update={"transform": data.transform}) != data
 
 
-def _ensure_not_overtaken(update: StoredUpdate | None, origin: Origin) -> None:
+def _ensure_no_conflicting_update(state: BatchState, origin: Origin, item_id: UUID) -> None:
     """A socket that the phone has replaced can still deliver an update, which would undo the newer socket's.
 
     Only a socket that is in use reacts to the error. It reconnects, and its update is then accepted.
     """
+    update = state.updates.get(item_id)
     if update and update.connection_id != origin.connection_id and update.sequence > origin.first_sequence:
-        raise WriteUnavailableError("Another connection updated the item; reconnect and send the operation again")
+        raise WriteUnavailableError(
+            f"Another socket updated the doodle with id={item_id} after this one connected; reconnect and resend"
+        )
 
 
 def _build_added_item(state: BatchState, actor: Actor, operation: AddOperation) -> DoodleItemResponse | None:

@@ -30,7 +30,7 @@ Outcome = int | ApiError
 
 class Client(Protocol):
     @property
-    def is_closed(self) -> bool: ...
+    def is_closing(self) -> bool: ...
 
     def report_outcome(self, operation_id: int, outcome: Outcome) -> None:
         """A client closes on WriteUnavailableError, so that its later operations cannot overtake the failed one."""
@@ -66,8 +66,8 @@ class DoodleWriter:
                 self._has_submissions.clear()
 
     async def _write_batch(self, batch: list[Submission]) -> None:
-        # A closed client sends these again on its next connection, which a late write could overtake.
-        batch = [submission for submission in batch if not submission.client.is_closed]
+        # A closing client sends these again on its next connection, which a late write could overtake.
+        batch = [submission for submission in batch if not submission.client.is_closing]
         if not batch:
             return
         outcomes: list[Outcome]
@@ -94,6 +94,7 @@ class DoodleWriter:
     async def _commit_batch(self, batch: list[Submission]) -> list[Outcome]:
         """Try without a transaction block, which takes two round trips. After a conflict, lock first, in five."""
         requests = [request for _, request in batch]
+        self._gate.set_needed_albums({request.actor.album_id for request in requests})
         now = self._clock.now()
         async with self._connection.acquire() as connection:
             if len(requests) <= MAX_OPTIMISTIC_BATCH_SIZE:

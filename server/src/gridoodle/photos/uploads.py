@@ -4,13 +4,10 @@ An upload is checked twice: before decoding, to refuse it cheaply, and again und
 is final. No database connection is held in between, while images are processed and stored.
 """
 
-from collections.abc import AsyncIterator
-from contextlib import AsyncExitStack, asynccontextmanager
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
-import anyio
 from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -27,13 +24,13 @@ from gridoodle.photos.errors import ForeignPhotoError, OriginalsPurgedError, Pho
 from gridoodle.photos.images import normalize_original, normalize_preview, process_image
 from gridoodle.photos.models import Photo
 from gridoodle.photos.schemas import AddPhotoForm, OriginalForm
+from gridoodle.photos.upload_transaction import begin_upload_transaction
 from gridoodle.storage.uploads import store_images
 from gridoodle.users.models import User
 from gridoodle.users.service import get_signed_in_user
 
 # An earlier `addedAt` comes from a wrong clock and not from a phone that was offline.
 MAX_OFFLINE_DURATION = timedelta(days=365)
-MAX_LOCK_WAIT_SECONDS = 1
 
 SELECT_ALBUM_AND_MEMBER = SELECT_MEMBER_ALBUM.add_columns(User).join_from(Membership, User)
 SELECT_GRID_AND_DUPLICATE = select(Photo).where(
@@ -45,20 +42,6 @@ SELECT_GRID_AND_DUPLICATE = select(Photo).where(
 class FreeCell:
     album: Album
     index: int
-
-
-@asynccontextmanager
-async def begin_upload_transaction(context: AppContext) -> AsyncIterator[AsyncSession]:
-    """Run one upload's transaction at a time, and start it while the doodle writer is idle.
-
-    It does not pause afterwards, because the writer may be waiting for its album.
-    The lock protects no data. After MAX_LOCK_WAIT_SECONDS, an upload proceeds beside the one that is blocked.
-    """
-    async with AsyncExitStack() as stack:
-        with anyio.move_on_after(MAX_LOCK_WAIT_SECONDS):
-            await stack.enter_async_context(context.upload_lock)
-        await context.writer_gate.wait_until_open()
-        yield await stack.enter_async_context(context.session_factory.begin())
 
 
 async def add_photo(context: AppContext, user_id: UUID, form: AddPhotoForm) -> Photo:
@@ -76,7 +59,10 @@ async def add_photo(context: AppContext, user_id: UUID, form: AddPhotoForm) -> P
     if form.original is not None:
         images["original"] = await process_image(normalize_original, form.original.file)
 
-    async with store_images(context, f"photos/{form.id}", images) as keys, begin_upload_transaction(context) as session:
+    async with (
+        store_images(context, f"photos/{form.id}", images) as keys,
+        begin_upload_transaction(context, locked_album_id=form.album_id) as session,
+    ):
         await lock_album(session, form.album_id)
         # The album's lock does not cover the same photo ID sent to another album.
         await acquire_transaction_lock(session, f"photo:{form.id}")
@@ -128,7 +114,7 @@ async def add_original(context: AppContext, user_id: UUID, photo_id: UUID, form:
     images = {"original": await process_image(normalize_original, form.original.file)}
     async with (
         store_images(context, f"photos/{photo_id}", images) as keys,
-        begin_upload_transaction(context) as session,
+        begin_upload_transaction(context, locked_album_id=photo.album_id) as session,
     ):
         await lock_album(session, photo.album_id)
         album, photo = await get_photo_for_original(session, user_id, photo_id)

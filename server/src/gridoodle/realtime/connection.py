@@ -32,6 +32,7 @@ RATE_LIMIT_UNITS = 2500
 RATE_LIMIT_SECONDS = 5
 MAX_UNCOMMITTED_OPERATIONS = 64
 MAX_FRAMES_PER_TURN = 16
+DRAIN_TIMEOUT_SECONDS = 2
 
 
 class Connection:
@@ -51,8 +52,8 @@ class Connection:
         self._close_code: asyncio.Future[CloseCode] = asyncio.get_running_loop().create_future()
 
     @property
-    def is_closed(self) -> bool:
-        return self._close_code.done()
+    def is_closing(self) -> bool:
+        return self._close_code.done() or self._sender.is_draining
 
     async def serve(self, *, token_lifetime_seconds: float) -> None:
         """Exchange messages until either side ends the connection."""
@@ -144,9 +145,11 @@ class Connection:
         is_retryable = isinstance(error, WriteUnavailableError)
         event = ErrorEvent(operation_id=operation_id, code=error.code, message=str(error), is_retryable=is_retryable)
         self._sender.queue.add_reply(event.model_dump_json())
+        if is_retryable and not self._sender.is_draining:
+            # Without their acks, the client would resend committed updates, possibly over another phone's.
+            self._sender.is_draining = True
+            asyncio.get_running_loop().call_later(DRAIN_TIMEOUT_SECONDS, self._close, CloseCode.TRY_AGAIN_LATER)
         self._wake_sender()
-        if is_retryable:
-            self._close(CloseCode.TRY_AGAIN_LATER)
 
     def _wake_sender(self) -> None:
         self._sender.wake()
@@ -159,5 +162,5 @@ class Connection:
             self._close(get_close_code(error) if error else task.result())
 
     def _close(self, code: CloseCode) -> None:
-        if not self.is_closed:
+        if not self._close_code.done():
             self._close_code.set_result(code)

@@ -34,6 +34,10 @@ class SendQueue:
         return self._character_count > LIMIT_CHARACTERS
 
     @property
+    def has_acks(self) -> bool:
+        return bool(self._acks)
+
+    @property
     def needs_catch_up(self) -> bool:
         return self._is_catch_up_requested or self._required_sequence > self.cursor
 

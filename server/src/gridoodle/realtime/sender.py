@@ -24,6 +24,8 @@ class Sender:
         self.access_verified = asyncio.Event()
         # The album's sequence number in the first snapshot, once `access_verified` has been set.
         self.first_sequence = 0
+        # Once set, `run` ends when it has sent the queued acks.
+        self.is_draining = False
         self._has_snapshot = False
         self._has_cursor = last_sequence is not None
         self._realtime = realtime
@@ -58,6 +60,8 @@ class Sender:
                 events += self._take_presence_events(room)
             if events:
                 await send_events(self._websocket, events)
+            if self.is_draining and not self.queue.has_acks:
+                return CloseCode.TRY_AGAIN_LATER
             await self._has_work.wait()
 
     async def _catch_up(self) -> bool:
