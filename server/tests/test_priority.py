@@ -5,10 +5,12 @@ import pytest
 from sqlalchemy import select
 
 from gridoodle.albums.changes import lock_album
+from gridoodle.photos import upload_transaction
 from gridoodle.photos.upload_transaction import begin_upload_transaction
 from gridoodle.priority import PriorityGate
 from tests.support.api import upload_photo
 from tests.support.database import wait_for_blocked_query
+from tests.support.doodles import build_add
 
 
 async def test_a_waiter_continues_after_the_priority_block():
@@ -75,6 +77,36 @@ async def test_the_transaction_of_an_upload_does_not_begin_during_a_pause(contex
         done, _ = await asyncio.wait([transaction], timeout=0.2)
 
     assert (done, await transaction) == (set(), 1)
+
+
+async def test_a_statement_of_an_upload_does_not_return_during_a_pause(context, gate, monkeypatch):
+    monkeypatch.setattr(upload_transaction, "MAX_PAUSE_AGE_SECONDS", 3600)
+
+    async with begin_upload_transaction(context) as session:
+        with gate.pause_others():
+            statement = asyncio.create_task(session.scalar(select(1)))
+            done, _ = await asyncio.wait([statement], timeout=0.2)
+        result = await statement
+
+    assert (done, result) == (set(), 1)
+
+
+async def test_an_upload_is_not_paused_while_the_writer_waits_for_its_album(
+    client, context, gate, sockets, factory, mia, album, monkeypatch
+):
+    monkeypatch.setattr(upload_transaction, "MAX_PAUSE_AGE_SECONDS", 3600)
+    photo = await factory.create_photo(album, mia)
+    socket = await sockets.connect(mia, album)
+    async with context.session_factory() as session:
+        await lock_album(session, album.id)
+        upload = asyncio.create_task(upload_photo(client, mia, album))
+        await wait_for_blocked_query(context)
+        await socket.send(build_add(photo))
+        await wait_for_blocked_query(context, query_count=2)
+
+    reply = await socket.receive("ack", "error")
+
+    assert (reply["type"], (await upload).status_code) == ("ack", 201)
 
 
 async def test_a_json_request_is_not_paused(client, gate, mia, album):

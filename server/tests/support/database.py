@@ -13,14 +13,14 @@ async def count_rows(context, model):
         return await session.scalar(select(func.count()).select_from(model))
 
 
-async def wait_for_blocked_query(context):
-    """Return once another connection to the test database is waiting for a lock."""
+async def wait_for_blocked_query(context, *, query_count=1):
+    """Return once `query_count` other connections to the test database are waiting for a lock."""
     query = text(
         "SELECT count(*) FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'"
     )
     async with asyncio.timeout(30):
         while True:
             async with context.session_factory() as session:
-                if await session.scalar(query):
+                if await session.scalar(query) >= query_count:
                     return
             await asyncio.sleep(0.01)
