@@ -33,7 +33,7 @@ class Client(Protocol):
     def is_closing(self) -> bool: ...
 
     def report_outcome(self, operation_id: int, outcome: Outcome) -> None:
-        """A client closes on WriteUnavailableError, so that its later operations cannot overtake the failed one."""
+        """A client closes on WriteUnavailableError, so that no later operation commits before the failed one."""
 
 
 class Submission(NamedTuple):
@@ -66,7 +66,7 @@ class DoodleWriter:
                 self._has_submissions.clear()
 
     async def _write_batch(self, batch: list[Submission]) -> None:
-        # A closing client sends these again on its next connection, which a late write could overtake.
+        # A closing client sends these again on its next connection, whose edits a late write could overwrite.
         batch = [submission for submission in batch if not submission.client.is_closing]
         if not batch:
             return
@@ -111,7 +111,7 @@ class DoodleWriter:
 async def _apply_requests(connection: Connection, requests: list[Request], now: datetime) -> list[Outcome]:
     state = await read_batch_state(connection, requests, now)
     outcomes: list[Outcome] = []
-    # After a retryable error, the same connection's later operations must not overtake the one that failed.
+    # After a retryable error, the same connection's later operations must not commit before the one that failed.
     retryable_errors: dict[Origin, WriteUnavailableError] = {}
     for request in requests:
         try:
