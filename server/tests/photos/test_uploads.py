@@ -7,13 +7,9 @@ import pytest
 
 from gridoodle.albums.changes import lock_album
 from gridoodle.storage.base import StorageUnavailableError
-from tests.support.api import get_album, get_error, list_object_keys, upload_photo
+from tests.support.api import get_album, get_error, list_object_keys, upload_original, upload_photo
 from tests.support.database import wait_for_blocked_query
 from tests.support.images import create_jpeg, decode_image
-
-
-async def upload_original(client, user, photo_id, content):
-    return await client.put(f"/photos/{photo_id}/original", files={"original": content}, headers=user.headers)
 
 
 async def test_upload_returns_urls_of_its_three_images(client, album, jun):

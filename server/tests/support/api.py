@@ -68,3 +68,7 @@ async def upload_poster_image(client, user, poster, content=None):
 
 async def list_object_keys(storage):
     return {stored_object.key async for stored_object in storage.list_objects()}
+
+
+async def upload_original(client, user, photo_id, content):
+    return await client.put(f"/photos/{photo_id}/original", files={"original": content}, headers=user.headers)

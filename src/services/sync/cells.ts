@@ -44,6 +44,6 @@ export function movePhoto(photos: readonly PhotoView[], photoId: string, cellInd
   );
 }
 
-function sortByCellIndex(photos: PhotoView[]): PhotoView[] {
+export function sortByCellIndex<T extends { cellIndex: number }>(photos: T[]): T[] {
   return photos.sort((a, b) => a.cellIndex - b.cellIndex);
 }

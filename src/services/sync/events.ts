@@ -1,11 +1,11 @@
-import type { AddOperation, DeleteOperation, SyncEvent, UpdateOperation } from "@/services/api/generated";
+import type { AddOperation, DeleteOperation, PhotoEvent, SyncEvent, UpdateOperation } from "@/services/api/generated";
 import type { Album, DoodleItem, ServerEvent } from "@/services/api/types";
 
+import { sortByCellIndex } from "./cells";
 import {
   editOutbox,
   keepDoodlesOfPhotos,
   putAlbums,
-  putCurrentAlbums,
   putDoodles,
   putSharedPhoto,
   setCursor,
@@ -14,7 +14,7 @@ import {
 import type { Change } from "./local-store";
 import { groupBy } from "./maps";
 import type { DoodleKind, OutboxEntry } from "./operations";
-import type { Scope } from "./scope";
+import { parseScope, type Scope } from "./scope";
 import type { SyncState } from "./state";
 
 export function toDoodleMessage(entry: OutboxEntry<DoodleKind>): AddOperation | UpdateOperation | DeleteOperation {
@@ -42,6 +42,8 @@ export function getEventChanges(
   const changes: Change[] = [];
   const acknowledgedIds: number[] = [];
   const refusals: { operationId: number; code: string }[] = [];
+  const storedAlbum = state.albums.get(parseScope(scope).id);
+  let album = storedAlbum;
   let items: DoodleItem[] = [];
   let cursor: number | null | undefined;
 
@@ -56,8 +58,15 @@ export function getEventChanges(
     if (event.type === "sync") {
       items.push(...event.items);
       flushItems();
-      changes.push(...getSnapshotChanges(state, scope, event, albumAtConnect));
+      changes.push(...getSnapshotChanges(scope, event));
+      // A snapshot is newer than `albumAtConnect` even with a lower sequence number, as after the server was restored.
+      if (event.album && (album === albumAtConnect || event.sequence >= (album?.sequence ?? 0))) {
+        album = event.album;
+      }
       cursor = event.isReset ? null : event.sequence;
+    } else if (event.type === "photo") {
+      album &&= applyPhotoEvent(album, event);
+      cursor = event.sequence;
     } else if ("item" in event) {
       items.push(event.item);
       cursor = event.sequence;
@@ -69,6 +78,9 @@ export function getEventChanges(
   }
 
   flushItems();
+  if (album && album !== storedAlbum) {
+    changes.push(putAlbums([album]));
+  }
   if (cursor !== undefined) {
     changes.push(setCursor(scope, cursor));
   }
@@ -82,17 +94,19 @@ export function getEventChanges(
   return changes;
 }
 
-function getSnapshotChanges(
-  state: SyncState,
-  scope: Scope,
-  { album, sharedPhoto }: SyncEvent,
-  albumAtConnect: Album | undefined,
-): Change[] {
+function getSnapshotChanges(scope: Scope, { album, sharedPhoto }: SyncEvent): Change[] {
   if (album) {
-    // A snapshot is newer than `albumAtConnect` even with a lower sequence number, as after the server was restored.
-    const isNewer = state.albums.get(album.id) === albumAtConnect;
     const photoIds = album.photos.map(({ id }) => id);
-    return [isNewer ? putAlbums([album]) : putCurrentAlbums(state, [album]), keepDoodlesOfPhotos(scope, photoIds)];
+    return [keepDoodlesOfPhotos(scope, photoIds)];
   }
   return sharedPhoto ? [putSharedPhoto(sharedPhoto)] : [];
+}
+
+function applyPhotoEvent(album: Album, { sequence, photo, summary }: PhotoEvent): Album {
+  // A response has already delivered this change, and possibly a later one such as the photo's removal.
+  if (album.sequence >= sequence) {
+    return album;
+  }
+  const photos = sortByCellIndex([...album.photos.filter(({ id }) => id !== photo.id), photo]);
+  return { ...album, ...summary, sequence, photos };
 }

@@ -65,11 +65,9 @@ export async function sendRequest(
     case "restorePhoto":
       return storeAlbum(restorePhoto({ client, path: { photoId: entry.photoId } }));
     case "addPhoto":
-      await uploadPreview(context, entry, onProgress);
-      return storeAlbum(getAlbum({ client, path: { albumId: requireAlbumId(entry) } }));
+      return storeUploadedPhoto(context, requireAlbumId(entry), await uploadPreview(context, entry, onProgress));
     case "uploadOriginal":
-      await uploadOriginal(context, entry);
-      return storeAlbum(getAlbum({ client, path: { albumId: requireAlbumId(entry) } }));
+      return storeUploadedPhoto(context, requireAlbumId(entry), await uploadOriginal(context, entry));
     case "uploadExport":
       await uploadExport(context, entry, onProgress);
       return () => [];
@@ -86,6 +84,13 @@ function requireAlbumId({ id, albumId }: OutboxEntry): string {
 async function storeAlbum(request: Promise<{ data: Album }>): Promise<GetChanges> {
   const { data } = await request;
   return (state) => [putCurrentAlbums(state, [data])];
+}
+
+/** An open socket usually delivers the photo before the upload's response does. Otherwise the album is fetched. */
+async function storeUploadedPhoto({ api, store }: SyncContext, albumId: string, photo: Photo): Promise<GetChanges> {
+  const storedPhotos = store.getState().albums.get(albumId)?.photos ?? [];
+  const isStored = storedPhotos.some(({ id, originalKey }) => id === photo.id && originalKey === photo.originalKey);
+  return isStored ? () => [] : storeAlbum(getAlbum({ client: api, path: { albumId } }));
 }
 
 async function dropAlbum(albumId: string, request: Promise<unknown>): Promise<GetChanges> {
@@ -105,7 +110,7 @@ async function uploadPreview(
   { uploadFile, images }: SyncContext,
   entry: OutboxEntry<"addPhoto">,
   onProgress: OnProgress,
-): Promise<void> {
+): Promise<Photo> {
   onProgress(0);
   const photo = await uploadFile<Photo>({
     method: "POST",
@@ -123,13 +128,14 @@ async function uploadPreview(
   });
   await images.adoptImage(entry.preview, { key: photo.previewKey, url: photo.previewUrl });
   await images.adoptImage(entry.thumbnail, { key: photo.thumbnailKey, url: photo.thumbnailUrl });
+  return photo;
 }
 
 /** The server also accepts the original of a removed photo, which anyone's Undo can bring back. */
 async function uploadOriginal(
   { uploadFile, images }: SyncContext,
   entry: OutboxEntry<"uploadOriginal">,
-): Promise<void> {
+): Promise<Photo> {
   const photo = await uploadFile<Photo>({
     method: "PUT",
     url: `/photos/${entry.photoId}/original`,
@@ -141,6 +147,7 @@ async function uploadOriginal(
   if (original && "url" in original) {
     await images.adoptImage(entry.original, original);
   }
+  return photo;
 }
 
 async function uploadExport(

@@ -28,8 +28,12 @@ async def record_album_change(session: AsyncSession, album: Album) -> None:
     await notify_album_changed(session, album_id=album.id, sequence=album.sequence)
 
 
-async def record_album_edit(session: AsyncSession, album: Album, now: datetime) -> None:
-    """Record a change that counts as an edit, which restarts the cleanup period."""
+def restart_cleanup_period(album: Album, now: datetime) -> None:
     album.last_edit_at = now
     album.purge_warned_at = None
+
+
+async def record_album_edit(session: AsyncSession, album: Album, now: datetime) -> None:
+    """Record a change that counts as an edit."""
+    restart_cleanup_period(album, now)
     await record_album_change(session, album)

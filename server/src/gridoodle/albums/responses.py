@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from gridoodle.albums.expiry import WARNING_AGE, get_expiry_time
 from gridoodle.albums.invite_codes import create_invite_url
 from gridoodle.albums.models import Album, Membership
-from gridoodle.albums.schemas import AlbumResponse, AlbumState, Member, Role
+from gridoodle.albums.schemas import AlbumResponse, AlbumState, AlbumSummary, Member, Role
 from gridoodle.context import AppContext
 from gridoodle.cooperative import iterate_cooperatively
 from gridoodle.photos.authors import SELECT_NON_MEMBER_AUTHORS
@@ -79,25 +79,30 @@ def serialize_member(album: Album, membership: Membership, user: User) -> Member
     )
 
 
+def summarize_album(album: Album, *, photo_count: int, has_premium_member: bool) -> AlbumSummary:
+    is_exempt = has_premium_member or album.originals_purged_at is not None
+    return AlbumSummary(
+        photo_count=photo_count,
+        layout=get_layout_size(photo_count),
+        state=get_album_state(album, photo_count),
+        last_edit_at=album.last_edit_at,
+        warning_due_at=None if is_exempt else album.last_edit_at + WARNING_AGE,
+        expires_at=None if has_premium_member else get_expiry_time(album),
+    )
+
+
 async def serialize_album(context: AppContext, album: Album, contents: AlbumContents) -> AlbumResponse:
     now = context.clock.now()
     has_premium_member = any(user.is_premium(now) for _, user in contents.members)
-    photo_count = len(contents.photos)
-    is_exempt = has_premium_member or album.originals_purged_at is not None
     return AlbumResponse(
+        **dict(summarize_album(album, photo_count=len(contents.photos), has_premium_member=has_premium_member)),
         id=album.id,
         title=album.title,
         invite_code=album.invite_code,
         invite_url=create_invite_url(context.settings.public_url, album.invite_code),
         owner_id=album.owner_id,
-        photo_count=photo_count,
-        layout=get_layout_size(photo_count),
-        state=get_album_state(album, photo_count),
         sequence=album.sequence,
-        last_edit_at=album.last_edit_at,
         created_at=album.created_at,
-        warning_due_at=None if is_exempt else album.last_edit_at + WARNING_AGE,
-        expires_at=None if has_premium_member else get_expiry_time(album),
         members=[serialize_member(album, membership, user) for membership, user in contents.members],
         other_authors=[Person.from_user(user) for user in contents.other_authors.values()],
         photos=[

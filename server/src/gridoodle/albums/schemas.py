@@ -26,20 +26,25 @@ class Member(Person):
     joined_at: datetime
 
 
-class AlbumResponse(ApiModel):
+class AlbumSummary(ApiModel):
+    """The fields of an album that change when a photo is added."""
+
+    photo_count: int
+    layout: LayoutSize
+    state: AlbumState
+    last_edit_at: datetime
+    warning_due_at: datetime | None = Field(description="When members are warned. Null if cleanup does not apply.")
+    expires_at: datetime | None = Field(description="When the originals are removed. Set once members are warned.")
+
+
+class AlbumResponse(AlbumSummary):
     id: UUID
     title: str
     invite_code: str
     invite_url: str
     owner_id: UUID
-    photo_count: int
-    layout: LayoutSize
-    state: AlbumState
     sequence: int
-    last_edit_at: datetime
     created_at: datetime
-    warning_due_at: datetime | None = Field(description="When members are warned. Null if cleanup does not apply.")
-    expires_at: datetime | None = Field(description="When the originals are removed. Set once members are warned.")
     members: list[Member] = Field(description="In order of joining.")
     other_authors: list[Person] = Field(description="Link guests and former members with photos or doodles.")
     photos: list[PhotoResponse] = Field(description="In cell order.")

@@ -7,9 +7,8 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, exists, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import InstrumentedAttribute
 
-from gridoodle.albums.expiry import PURGE_AGE, WARNING_AGE, WARNING_PERIOD
+from gridoodle.albums.expiry import PURGE_AGE, WARNING_AGE, WARNING_PERIOD, has_premium_member_after
 from gridoodle.albums.models import Album, Membership
 from gridoodle.batches import BULK_OPTIONS, equals_any
 from gridoodle.cleanup.albums import process_albums, record_album_changes
@@ -17,7 +16,6 @@ from gridoodle.context import AppContext
 from gridoodle.notifications.models import Notification
 from gridoodle.notifications.queue import NotificationDraft, queue_mails, queue_pushes
 from gridoodle.photos.models import Photo
-from gridoodle.users.models import User
 
 WARNING_TITLE = f"An album's original photos expire in {WARNING_PERIOD.days} days"
 
@@ -42,10 +40,6 @@ async def expire_originals(context: AppContext) -> None:
         ~has_warning_unsent_at(now - WARNING_PERIOD),
     )
     await process_albums(context, is_purge_due, partial(purge_originals, now=now))
-
-
-def has_premium_member_after(instant: datetime | InstrumentedAttribute[datetime | None]) -> ColumnElement[bool]:
-    return exists().where(Membership.album_id == Album.id, User.id == Membership.user_id, User.premium_until > instant)
 
 
 def has_warning_unsent_at(instant: datetime) -> ColumnElement[bool]:

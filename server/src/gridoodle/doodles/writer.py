@@ -94,7 +94,6 @@ class DoodleWriter:
     async def _commit_batch(self, batch: list[Submission]) -> list[Outcome]:
         """Try without a transaction block, which takes two round trips. After a conflict, lock first, in five."""
         requests = [request for _, request in batch]
-        self._gate.set_needed_albums({request.actor.album_id for request in requests})
         now = self._clock.now()
         async with self._connection.acquire() as connection:
             if len(requests) <= MAX_OPTIMISTIC_BATCH_SIZE:

@@ -7,6 +7,8 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from gridoodle.database import Base
 
+CENTERED_CROP_OFFSET = 0.5
+
 
 class PhotoSource(StrEnum):
     CAMERA = "camera"
@@ -30,7 +32,7 @@ class Photo(Base):
     width: Mapped[int]
     height: Mapped[int]
     # Position of the square crop along the long edge: 0 is the top or left, 1 the bottom or right.
-    crop_offset: Mapped[float] = mapped_column(default=0.5)
+    crop_offset: Mapped[float] = mapped_column(default=CENTERED_CROP_OFFSET)
     doodle_count: Mapped[int] = mapped_column(default=0)
     added_at: Mapped[datetime]
     removed_at: Mapped[datetime | None]

@@ -6,7 +6,7 @@ from uuid import UUID
 
 from pydantic import AfterValidator, Field, RootModel
 
-from gridoodle.albums.schemas import AlbumResponse
+from gridoodle.albums.schemas import AlbumResponse, AlbumSummary
 from gridoodle.doodles.data import Color, StrokeWidth, validate_points
 from gridoodle.doodles.points import MAX_POINT_COUNT
 from gridoodle.doodles.schemas import (
@@ -17,6 +17,7 @@ from gridoodle.doodles.schemas import (
     UpdateOperation,
 )
 from gridoodle.links.schemas import SharedPhoto
+from gridoodle.photos.schemas import PhotoResponse
 from gridoodle.schemas import ApiModel
 
 MAX_MESSAGE_BYTES = 256 * 1024
@@ -102,6 +103,15 @@ class DoodleEvent(ApiModel):
     item: DoodleItemResponse
 
 
+class PhotoEvent(ApiModel):
+    """A committed upload of a photo or of its original. `photo` is the complete new state."""
+
+    type: Literal["photo"] = "photo"
+    sequence: int
+    photo: PhotoResponse
+    summary: AlbumSummary | None = Field(description="Null for an original, which changes none of these fields.")
+
+
 class AckEvent(ApiModel):
     """The operation is committed, and its result has already been sent on this connection."""
 
@@ -157,7 +167,15 @@ class PongEvent(ApiModel):
 
 
 ServerEvent = (
-    SyncEvent | DoodleEvent | AckEvent | ErrorEvent | LiveStrokeEvent | CancelStrokeEvent | PresenceEvent | PongEvent
+    SyncEvent
+    | DoodleEvent
+    | PhotoEvent
+    | AckEvent
+    | ErrorEvent
+    | LiveStrokeEvent
+    | CancelStrokeEvent
+    | PresenceEvent
+    | PongEvent
 )
 
 

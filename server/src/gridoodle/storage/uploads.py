@@ -14,7 +14,7 @@ async def store_images(
 ) -> AsyncIterator[dict[str, str]]:
     """Store `images` and yield their keys by name. On exit, delete those that the block has committed no row for.
 
-    A block that pops the keys that it commits saves the query for their references.
+    A block that removes the keys that it commits saves the query for their references.
     """
     # A key is never reused, so no upload overwrites a cached image or adopts one that the sweep is about to delete.
     keys = {name: f"{key_prefix}/{name}-{secrets.token_hex(8)}.jpg" for name in images}

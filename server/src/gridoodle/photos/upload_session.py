@@ -1,6 +1,5 @@
 from collections.abc import AsyncIterator
 from contextlib import AsyncExitStack, asynccontextmanager
-from uuid import UUID
 
 import anyio
 from sqlalchemy import event
@@ -10,17 +9,15 @@ from sqlalchemy.util import await_
 from gridoodle.context import AppContext
 
 MAX_LOCK_WAIT_SECONDS = 1
-# A transaction does not pause beyond this age, because another process's writer may be waiting for its album.
+# A session does not pause beyond this age, because the other uploads wait for it and what it has read goes stale.
 MAX_PAUSE_AGE_SECONDS = 0.025
 
 
 @asynccontextmanager
-async def begin_upload_transaction(
-    context: AppContext, *, locked_album_id: UUID | None = None
-) -> AsyncIterator[AsyncSession]:
-    """Run one upload's transaction at a time, and let the doodle writer go first after each of its statements.
+async def open_upload_session(context: AppContext) -> AsyncIterator[AsyncSession]:
+    """Run one upload's statements at a time, and let the doodle writer go first after each of them.
 
-    `locked_album_id` is the album that the block locks.
+    Each statement commits by itself, so no row is locked during a pause.
     `upload_lock` protects no data. After MAX_LOCK_WAIT_SECONDS, an upload proceeds beside the one that is blocked.
     """
     async with AsyncExitStack() as stack:
@@ -31,9 +28,9 @@ async def begin_upload_transaction(
 
         async def pause_for_writer() -> None:
             with anyio.CancelScope(deadline=pause_deadline):
-                await context.writer_gate.wait_until_open(locked_album_id)
+                await context.writer_gate.wait_until_open()
 
-        session = await stack.enter_async_context(context.session_factory.begin())
-        connection = (await session.connection()).sync_connection
-        event.listen(connection, "after_cursor_execute", lambda *_: await_(pause_for_writer()))
+        session = await stack.enter_async_context(context.session_factory())
+        connection = await session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
+        event.listen(connection.sync_connection, "after_cursor_execute", lambda *_: await_(pause_for_writer()))
         yield session
