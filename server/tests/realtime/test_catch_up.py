@@ -56,6 +56,17 @@ async def test_a_renamed_album_reaches_a_connected_member(client, jun_socket, mi
     assert (await jun_socket.receive("sync"))["album"]["title"] == "Porto"
 
 
+async def test_a_doodle_withdraws_the_expiry_from_a_connected_member(sockets, factory, clock, mia, jun):
+    album = await factory.create_album(mia, members=[jun], purge_warned_at=clock.now())
+    photo = await factory.create_photo(album, mia)
+    socket = await sockets.connect(jun, album)
+
+    item_id = await (await sockets.connect(mia, album)).add_item(build_add(photo))
+    await socket.wait_for_item(item_id)
+
+    assert [event["album"]["expiresAt"] is None for event in socket.get_events("sync")] == [False, True]
+
+
 async def test_a_restored_photo_brings_back_doodles_from_before_and_during_its_removal(
     client, mia_socket, sockets, mia, jun, album, photo
 ):

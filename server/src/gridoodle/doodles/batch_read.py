@@ -56,6 +56,7 @@ READ_REQUEST_ROWS = CompiledQuery(
         _user.c.premium_until > bindparam("now"),
         _album.c.sequence,
         _album.c.originals_purged_at,
+        _album.c.purge_warned_at.is_not(None),
         _photo.c.id,
         _photo.c.album_id,
         _photo.c.doodle_count,
@@ -91,12 +92,13 @@ async def read_batch_state(connection: Connection, requests: Sequence[Request], 
     ]
     for row in await READ_REQUEST_ROWS.fetch_rows(connection, {"now": now, **_requests.bind(request_rows)}):
         actor = Actor(*row[:3])
-        has_access, is_premium, sequence, originals_purged_at, photo_id, album_id, doodle_count = row[3:10]
+        has_access, is_premium, sequence, originals_purged_at, has_purge_warning = row[3:8]
         state.permissions[actor] = Permissions(has_access, bool(is_premium))
-        state.albums[actor.album_id] = AlbumState(sequence, sequence, originals_purged_at)
+        state.albums[actor.album_id] = AlbumState(sequence, sequence, originals_purged_at, has_purge_warning)
+        photo_id, album_id, doodle_count = row[8:11]
         if photo_id:
             state.photos[photo_id] = PhotoState(album_id, doodle_count)
-        item_id, photo_id, author_id, z, data, item_sequence, update_connection_id = row[10:]
+        item_id, photo_id, author_id, z, data, item_sequence, update_connection_id = row[11:]
         if update_connection_id:
             state.updates[item_id] = StoredUpdate(update_connection_id, item_sequence)
         if item_id:

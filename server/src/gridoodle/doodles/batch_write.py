@@ -9,7 +9,7 @@ from gridoodle.albums.models import Album
 from gridoodle.dedicated_connection import CompiledQuery
 from gridoodle.doodles.models import DoodleItem
 from gridoodle.doodles.rows_parameter import RowsParameter
-from gridoodle.doodles.rules import BatchState, Change
+from gridoodle.doodles.rules import AlbumState, BatchState, Change
 from gridoodle.doodles.schemas import AddOperation
 from gridoodle.photos.models import Photo
 from gridoodle.realtime.channel import SEND_PAYLOADS, Notification, NotificationKind, encode_payloads
@@ -72,7 +72,7 @@ async def write_changes(connection: Connection, state: BatchState) -> None:
     parameters = {
         "now": state.now,
         "album_count": len(albums),
-        "payloads": encode_payloads(map(_build_notification, state.changes)),
+        "payloads": encode_payloads(_build_notification(change, albums[change.album_id]) for change in state.changes),
         **_albums.bind([(album_id, album.stored_sequence, album.sequence) for album_id, album in albums.items()]),
         **_photos.bind([(photo_id, photo.doodle_count) for photo_id, photo in photos.items()]),
         **_bind_items(state.changes),
@@ -96,7 +96,7 @@ def _bind_items(changes: list[Change]) -> dict[str, list[object]]:
     return _added.bind(list(added_rows.values())) | _changed.bind(list(changed_rows.values()))
 
 
-def _build_notification(change: Change) -> Notification:
+def _build_notification(change: Change, album: AlbumState) -> Notification:
     event = DoodleEvent(type=change.operation.type, sequence=change.sequence, item=change.item)
     return Notification(
         NotificationKind.CHANGE,
@@ -104,5 +104,6 @@ def _build_notification(change: Change) -> Notification:
         sequence=change.sequence,
         photo_id=str(change.item.photo_id),
         user_id=str(change.item.author_id),
-        text=event.model_dump_json(),
+        # The edit withdraws the album's expiry, which only a catch-up reports.
+        text="" if album.has_purge_warning else event.model_dump_json(),
     )

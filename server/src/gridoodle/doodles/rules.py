@@ -68,6 +68,7 @@ class AlbumState:
     stored_sequence: int
     sequence: int
     originals_purged_at: datetime | None
+    has_purge_warning: bool
 
 
 @dataclass
