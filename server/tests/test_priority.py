@@ -83,7 +83,7 @@ async def test_a_json_request_is_not_paused(client, gate, mia, album):
     assert response.status_code == 200
 
 
-async def test_the_session_of_an_upload_ends_during_a_long_pause(context, gate):
+async def test_a_statement_of_an_upload_returns_after_the_maximum_pause_age(context, gate):
     async with open_upload_session(context) as session:
         with gate.pause_others():
             result = await asyncio.wait_for(session.scalar(select(1)), 30)

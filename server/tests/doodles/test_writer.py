@@ -150,7 +150,7 @@ async def test_a_member_who_is_removed_between_the_read_and_the_write_is_refused
 
 async def test_a_photo_that_is_deleted_between_the_read_and_the_write_is_not_found(jun_client, context, album, photo):
     async with context.session_factory.begin() as session:
-        await lock_album(session, album.id)
+        await record_album_change(session, await lock_album(session, album.id))
         await session.execute(delete(Photo).where(Photo.id == photo.id))
         jun_client.submit(build_add(photo))
         await wait_for_blocked_query(context)

@@ -2,13 +2,17 @@
 
 import asyncio
 from contextlib import asynccontextmanager
+from functools import partial
 from uuid import uuid4
 
 from sqlalchemy import delete
 
 from gridoodle.albums.changes import lock_album, record_album_change
 from gridoodle.albums.models import Membership
+from gridoodle.cleanup.deletion import RETENTION_PERIOD, purge_removed_content
+from gridoodle.photos import upload_session
 from gridoodle.photos.models import Photo
+from gridoodle.photos.upload_write import StaleAlbumError, run_upload_write
 from tests.support.api import get_album, get_error, list_object_keys, upload_original, upload_photo
 from tests.support.database import wait_for_blocked_query
 from tests.support.images import create_jpeg
@@ -88,3 +92,33 @@ async def test_an_id_that_another_album_has_taken_is_refused(client, context, st
     assert get_error(await blocked_upload) == (409, "id_conflict")
     assert (await get_album(client, mia, album))["sequence"] == 0
     assert await list_object_keys(storage) == {photo["previewKey"], photo["thumbnailKey"]}
+
+
+async def test_a_permanently_deleted_photo_gets_no_original(client, context, clock, storage, factory, album, mia):
+    photo = await factory.create_photo(album, mia, original_key=None, removed_at=clock.now() - RETENTION_PERIOD)
+    async with context.session_factory() as session:
+        await lock_album(session, album.id)
+        purge = asyncio.create_task(purge_removed_content(context))
+        await wait_for_blocked_query(context)
+        upload = asyncio.create_task(upload_original(client, mia, photo.id, create_jpeg()))
+        await wait_for_blocked_query(context, query_count=2)
+    await purge
+
+    assert get_error(await upload) == (404, "photo_not_found")
+    assert await list_object_keys(storage) == set()
+
+
+async def test_a_retry_precedes_the_next_upload(context, album, monkeypatch):
+    monkeypatch.setattr(upload_session, "MAX_LOCK_WAIT_SECONDS", 3600)
+    attempts = []
+
+    async def record_attempt(name, _session):
+        attempts.append(name)
+        if attempts == ["first"]:
+            raise StaleAlbumError
+
+    await asyncio.gather(
+        *(run_upload_write(context, album.id, partial(record_attempt, name)) for name in ("first", "second"))
+    )
+
+    assert attempts == ["first", "first", "second"]

@@ -11,7 +11,7 @@ const server = setUpTestServer();
 
 const getStoredAlbum = (phone, albumId) => phone.sync.getState().albums.get(albumId);
 // A signed URL depends on the second in which it was created.
-const omitUrls = (album) => ({
+const clearUrls = (album) => ({
   ...album,
   photos: album.photos.map((photo) => ({ ...photo, thumbnailUrl: "", previewUrl: "", originalUrl: "" })),
 });
@@ -33,7 +33,7 @@ test("a friend's photo and its original make the stored album equal to the serve
   friend.network.setOnline(false);
   await friend.restart();
 
-  expect(omitUrls(getStoredAlbum(friend, album.id))).toEqual(omitUrls(data));
+  expect(clearUrls(getStoredAlbum(friend, album.id))).toEqual(clearUrls(data));
 });
 
 test("the uploader does not fetch an album that its socket has updated", async () => {
@@ -54,7 +54,7 @@ test("the uploader does not fetch an album that its socket has updated", async (
   expect(owner.sync.getAlbum(album.id).photos[1]).toMatchObject({ original: { url: expect.any(String) } });
 });
 
-test("the uploader fetches the album if its socket is silent", async () => {
+test("the uploader fetches the album if its socket drops messages", async () => {
   const { owner, album } = await createSharedAlbum(server);
   await owner.openAlbum(album.id);
   owner.network.shouldDropMessages = () => true;
@@ -65,7 +65,7 @@ test("the uploader fetches the album if its socket is silent", async () => {
   expect(owner.sync.getAlbum(album.id).photos[1]).toMatchObject({ original: { url: expect.any(String) } });
 });
 
-test("a photo event does not bring back a photo that a newer response has removed", () => {
+test("a photo event does not restore a photo that a newer response has removed", () => {
   const album = { id: "album", sequence: 2, photos: [] };
 
   expect(applyEvents(album, [{ type: "photo", sequence: 1, photo: { id: "a" }, summary: null }])).toBe(album);

@@ -65,9 +65,9 @@ export async function sendRequest(
     case "restorePhoto":
       return storeAlbum(restorePhoto({ client, path: { photoId: entry.photoId } }));
     case "addPhoto":
-      return storeUploadedPhoto(context, requireAlbumId(entry), await uploadPreview(context, entry, onProgress));
+      return fetchAlbumIfOutdated(context, requireAlbumId(entry), await uploadPreview(context, entry, onProgress));
     case "uploadOriginal":
-      return storeUploadedPhoto(context, requireAlbumId(entry), await uploadOriginal(context, entry));
+      return fetchAlbumIfOutdated(context, requireAlbumId(entry), await uploadOriginal(context, entry));
     case "uploadExport":
       await uploadExport(context, entry, onProgress);
       return () => [];
@@ -86,8 +86,8 @@ async function storeAlbum(request: Promise<{ data: Album }>): Promise<GetChanges
   return (state) => [putCurrentAlbums(state, [data])];
 }
 
-/** An open socket usually delivers the photo before the upload's response does. Otherwise the album is fetched. */
-async function storeUploadedPhoto({ api, store }: SyncContext, albumId: string, photo: Photo): Promise<GetChanges> {
+/** An open socket usually delivers the photo before the upload's response does. */
+async function fetchAlbumIfOutdated({ api, store }: SyncContext, albumId: string, photo: Photo): Promise<GetChanges> {
   const storedPhotos = store.getState().albums.get(albumId)?.photos ?? [];
   const isStored = storedPhotos.some(({ id, originalKey }) => id === photo.id && originalKey === photo.originalKey);
   return isStored ? () => [] : storeAlbum(getAlbum({ client: api, path: { albumId } }));

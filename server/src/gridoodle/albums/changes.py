@@ -1,4 +1,7 @@
-"""The steps that every write to an album shares: lock it, change it, record the change."""
+"""The steps of a write to an album: lock it, change it, record the change.
+
+Doodles and uploads read without the lock and compare the sequence number instead, so every change must take one.
+"""
 
 from datetime import datetime
 from uuid import UUID

@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from gridoodle.albums.models import Album
 from gridoodle.batches import equals_any
-from gridoodle.cleanup.albums import process_albums
+from gridoodle.cleanup.albums import process_albums, record_album_changes
 from gridoodle.context import AppContext
 from gridoodle.exports.models import Export
 from gridoodle.photos.models import Photo
@@ -23,6 +23,7 @@ async def purge_removed_content(context: AppContext) -> None:
     is_expired_photo = Photo.removed_at <= cutoff
 
     async def delete_expired_photos(session: AsyncSession, albums: Sequence[Album]) -> list[str | None]:
+        await record_album_changes(session, albums)
         is_in_albums = equals_any(Photo.album_id, [album.id for album in albums])
         return await delete_photos(session, and_(is_in_albums, is_expired_photo))
 

@@ -5,7 +5,7 @@ from datetime import datetime
 from typing import NamedTuple, Protocol
 
 import structlog
-from asyncpg import Connection, ForeignKeyViolationError, IntegrityConstraintViolationError
+from asyncpg import Connection, IntegrityConstraintViolationError
 
 from gridoodle.clock import Clock
 from gridoodle.dedicated_connection import DedicatedConnection
@@ -97,8 +97,7 @@ class DoodleWriter:
         now = self._clock.now()
         async with self._connection.acquire() as connection:
             if len(requests) <= MAX_OPTIMISTIC_BATCH_SIZE:
-                # The permanent deletion of a removed photo takes no sequence number, and shows as a key violation.
-                with suppress(StaleBatchError, ForeignKeyViolationError):
+                with suppress(StaleBatchError):
                     return await _apply_requests(connection, requests, now)
             await connection.execute("BEGIN")
             await lock_albums(connection, requests)

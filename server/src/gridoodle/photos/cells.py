@@ -1,4 +1,4 @@
-"""The grid's layouts, and the assignment of photos to cells. Every change needs the album's lock."""
+"""The grid's layouts, and the assignment of photos to cells, which is valid until the album next changes."""
 
 from collections.abc import Sequence
 from typing import Literal, get_args

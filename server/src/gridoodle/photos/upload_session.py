@@ -14,23 +14,28 @@ MAX_PAUSE_AGE_SECONDS = 0.025
 
 
 @asynccontextmanager
-async def open_upload_session(context: AppContext) -> AsyncIterator[AsyncSession]:
-    """Run one upload's statements at a time, and let the doodle writer go first after each of them.
+async def acquire_upload_lock(context: AppContext) -> AsyncIterator[None]:
+    """Run one upload's statements at a time.
 
-    Each statement commits by itself, so no row is locked during a pause.
     `upload_lock` protects no data. After MAX_LOCK_WAIT_SECONDS, an upload proceeds beside the one that is blocked.
     """
     async with AsyncExitStack() as stack:
         with anyio.move_on_after(MAX_LOCK_WAIT_SECONDS):
             await stack.enter_async_context(context.upload_lock)
-        await context.writer_gate.wait_until_open()
-        pause_deadline = anyio.current_time() + MAX_PAUSE_AGE_SECONDS
+        yield
 
-        async def pause_for_writer() -> None:
-            with anyio.CancelScope(deadline=pause_deadline):
-                await context.writer_gate.wait_until_open()
 
-        session = await stack.enter_async_context(context.session_factory())
+@asynccontextmanager
+async def open_upload_session(context: AppContext) -> AsyncIterator[AsyncSession]:
+    """Let the doodle writer go first after each statement. Each commits by itself, so a pause holds no row lock."""
+    await context.writer_gate.wait_until_open()
+    pause_deadline = anyio.current_time() + MAX_PAUSE_AGE_SECONDS
+
+    async def pause_for_writer() -> None:
+        with anyio.CancelScope(deadline=pause_deadline):
+            await context.writer_gate.wait_until_open()
+
+    async with context.session_factory() as session:
         connection = await session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
         event.listen(connection.sync_connection, "after_cursor_execute", lambda *_: await_(pause_for_writer()))
         yield session

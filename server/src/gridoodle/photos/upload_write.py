@@ -1,4 +1,4 @@
-"""Writes and announces an upload in one statement, so that the doodles of its album hardly wait for the lock."""
+"""Writes and announces an upload in one statement, because the doodles of its album wait for the lock."""
 
 from collections.abc import Awaitable, Callable
 from contextlib import suppress
@@ -16,7 +16,7 @@ from gridoodle.context import AppContext
 from gridoodle.errors import IdConflictError
 from gridoodle.photos.models import Photo
 from gridoodle.photos.schemas import PhotoResponse
-from gridoodle.photos.upload_session import open_upload_session
+from gridoodle.photos.upload_session import acquire_upload_lock, open_upload_session
 from gridoodle.realtime.channel import SEND_PAYLOADS, Notification, NotificationKind, encode_payloads
 from gridoodle.realtime.messages import PhotoEvent
 from gridoodle.storage.base import ObjectStorage
@@ -26,27 +26,30 @@ class StaleAlbumError(Exception):
     """Another transaction changed the album after it was read. Nothing was written."""
 
 
-_album_values = {
+_album_parameters = {
     column.key: bindparam(f"new_album_{column.key}", type_=column.type)
     for column in (Album.sequence, Album.last_edit_at, Album.purge_warned_at)
 }
-_photo_values = {column.key: bindparam(f"new_photo_{column.key}", type_=column.type) for column in Photo.__table__.c}
+# Every column is bound, so the defaults of the model do not apply.
+_photo_parameters = {
+    column.key: bindparam(f"new_photo_{column.key}", type_=column.type) for column in Photo.__table__.c
+}
 # After waiting for a lock, PostgreSQL compares the sequence of the row's latest version.
 _changed_album = (
     update(Album)
-    .where(Album.id == _photo_values["album_id"], Album.sequence == _album_values["sequence"] - 1)
-    .values(_album_values)
+    .where(Album.id == _photo_parameters["album_id"], Album.sequence == _album_parameters["sequence"] - 1)
+    .values(_album_parameters)
     .returning(Album.id)
     .cte()
 )
 _is_current = exists(_changed_album.select())
 INSERT_PHOTO = SEND_PAYLOADS.where(_is_current).add_cte(
-    insert(Photo).from_select(list(_photo_values), select(*_photo_values.values()).where(_is_current)).cte()
+    insert(Photo).from_select(list(_photo_parameters), select(*_photo_parameters.values()).where(_is_current)).cte()
 )
 UPDATE_ORIGINAL = SEND_PAYLOADS.where(_is_current).add_cte(
     update(Photo)
-    .where(_is_current, Photo.id == _photo_values["id"])
-    .values(original_key=_photo_values["original_key"])
+    .where(_is_current, Photo.id == _photo_parameters["id"])
+    .values(original_key=_photo_parameters["original_key"])
     .cte()
 )
 
@@ -55,12 +58,14 @@ async def run_upload_write(
     context: AppContext, album_id: UUID, read_and_write: Callable[[AsyncSession], Awaitable[Photo]]
 ) -> Photo:
     """Try `read_and_write` without a lock. After a conflict, run it again under the album's lock."""
-    with suppress(StaleAlbumError):
-        async with open_upload_session(context) as session:
+    # Held for both attempts, because the second would otherwise make the next upload to the album stale too.
+    async with acquire_upload_lock(context):
+        with suppress(StaleAlbumError):
+            async with open_upload_session(context) as session:
+                return await read_and_write(session)
+        async with context.session_factory.begin() as session:
+            await lock_album(session, album_id)
             return await read_and_write(session)
-    async with context.session_factory.begin() as session:
-        await lock_album(session, album_id)
-        return await read_and_write(session)
 
 
 async def write_photo_change(
@@ -80,7 +85,7 @@ async def write_photo_change(
     session.expunge_all()
     album.sequence += 1
     event = PhotoEvent(sequence=album.sequence, photo=PhotoResponse.from_photo(photo, storage), summary=summary)
-    # Without a `photo_id`, no link guest receives the event. A removed photo is shown to nobody.
+    # Without `photo_id`, no link guest receives it. For a removed photo, the empty `text` causes a catch-up.
     notification = Notification(
         NotificationKind.CHANGE,
         album_id=str(album.id),
@@ -89,8 +94,8 @@ async def write_photo_change(
         text=event.model_dump_json() if photo.removed_at is None else "",
     )
     parameters = {
-        **{parameter.key: getattr(album, name) for name, parameter in _album_values.items()},
-        **{parameter.key: getattr(photo, name) for name, parameter in _photo_values.items()},
+        **{parameter.key: getattr(album, name) for name, parameter in _album_parameters.items()},
+        **{parameter.key: getattr(photo, name) for name, parameter in _photo_parameters.items()},
         "payloads": encode_payloads([notification]),
     }
     try:

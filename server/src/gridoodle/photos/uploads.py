@@ -25,7 +25,7 @@ from gridoodle.photos.errors import ForeignPhotoError, OriginalsPurgedError, Pho
 from gridoodle.photos.images import normalize_original, normalize_preview, process_image
 from gridoodle.photos.models import CENTERED_CROP_OFFSET, Photo
 from gridoodle.photos.schemas import AddPhotoForm, OriginalForm
-from gridoodle.photos.upload_session import open_upload_session
+from gridoodle.photos.upload_session import acquire_upload_lock, open_upload_session
 from gridoodle.photos.upload_write import INSERT_PHOTO, UPDATE_ORIGINAL, run_upload_write, write_photo_change
 from gridoodle.storage.uploads import store_images
 from gridoodle.users.models import User
@@ -43,9 +43,9 @@ SELECT_GRID_AND_DUPLICATE = select(Photo).where(
 
 
 @dataclass(frozen=True)
-class FreeCell:
+class InsertPlan:
     album: Album
-    index: int
+    cell_index: int
     photo_count: int
     has_premium_member: bool
 
@@ -55,8 +55,8 @@ async def add_photo(context: AppContext, user_id: UUID, form: AddPhotoForm) -> P
     now = context.clock.now()
     is_plausible_time = form.added_at is not None and now - MAX_OFFLINE_DURATION < form.added_at < now
     added_at = form.added_at.astimezone(UTC) if form.added_at is not None and is_plausible_time else now
-    async with open_upload_session(context) as session:
-        outcome = await find_duplicate_or_free_cell(session, user_id, form, added_at=added_at, now=now)
+    async with acquire_upload_lock(context), open_upload_session(context) as session:
+        outcome = await find_duplicate_or_plan_insert(session, user_id, form, added_at=added_at, now=now)
     if isinstance(outcome, Photo):
         return outcome
 
@@ -66,15 +66,15 @@ async def add_photo(context: AppContext, user_id: UUID, form: AddPhotoForm) -> P
         images["original"] = await process_image(normalize_original, form.original.file)
 
     async def insert_photo(session: AsyncSession) -> Photo:
-        cell = await find_duplicate_or_free_cell(session, user_id, form, added_at=added_at, now=now)
-        if isinstance(cell, Photo):
-            return cell
-        album = cell.album
+        outcome = await find_duplicate_or_plan_insert(session, user_id, form, added_at=added_at, now=now)
+        if isinstance(outcome, Photo):
+            return outcome
+        album = outcome.album
         photo = Photo(
             id=form.id,
             album_id=album.id,
             added_by=user_id,
-            cell_index=cell.index,
+            cell_index=outcome.cell_index,
             source=form.source,
             thumbnail_key=keys["thumbnail"],
             preview_key=keys["preview"],
@@ -86,7 +86,9 @@ async def add_photo(context: AppContext, user_id: UUID, form: AddPhotoForm) -> P
             added_at=added_at,
         )
         restart_cleanup_period(album, now)
-        summary = summarize_album(album, photo_count=cell.photo_count + 1, has_premium_member=cell.has_premium_member)
+        summary = summarize_album(
+            album, photo_count=outcome.photo_count + 1, has_premium_member=outcome.has_premium_member
+        )
         await write_photo_change(
             session, INSERT_PHOTO, storage=context.storage, album=album, photo=photo, summary=summary
         )
@@ -99,9 +101,9 @@ async def add_photo(context: AppContext, user_id: UUID, form: AddPhotoForm) -> P
         return await run_upload_write(context, form.album_id, insert_photo)
 
 
-async def find_duplicate_or_free_cell(
+async def find_duplicate_or_plan_insert(
     session: AsyncSession, user_id: UUID, form: AddPhotoForm, *, added_at: datetime, now: datetime
-) -> Photo | FreeCell:
+) -> Photo | InsertPlan:
     parameters = {"album_id": form.album_id, "user_id": user_id, "now": now}
     row = (await session.execute(SELECT_ALBUM_AND_MEMBER, parameters)).first()
     if row is None:
@@ -114,12 +116,12 @@ async def find_duplicate_or_free_cell(
             raise IdConflictError(f"id={form.id} is already in use")
         return duplicate
     ensure_album_editable(album, is_premium=user.is_premium(now), edited_at=added_at)
-    return FreeCell(album, choose_free_cell(photos, form.cell_index), len(photos), has_premium_member)
+    return InsertPlan(album, choose_free_cell(photos, form.cell_index), len(photos), has_premium_member)
 
 
 async def add_original(context: AppContext, user_id: UUID, photo_id: UUID, form: OriginalForm) -> Photo:
     """Store the first original that arrives. A later one changes nothing."""
-    async with open_upload_session(context) as session:
+    async with acquire_upload_lock(context), open_upload_session(context) as session:
         _, photo = await get_photo_for_original(session, user_id, photo_id)
     if photo.original_key is not None:
         return photo
