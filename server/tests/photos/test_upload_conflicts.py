@@ -13,7 +13,7 @@ from gridoodle.cleanup.deletion import RETENTION_PERIOD, purge_removed_content
 from gridoodle.photos import upload_session
 from gridoodle.photos.models import Photo
 from gridoodle.photos.upload_write import StaleAlbumError, run_upload_write
-from tests.support.api import get_album, get_error, list_object_keys, upload_original, upload_photo
+from tests.support.api import get_album, get_error, get_uploaded_photo, list_object_keys, upload_original, upload_photo
 from tests.support.database import wait_for_blocked_query
 from tests.support.images import create_jpeg
 
@@ -32,7 +32,7 @@ async def change_album_before_write(context, album, request):
 async def test_a_photo_takes_the_next_sequence_number(client, context, storage, album, mia):
     async with change_album_before_write(context, album, upload_photo(client, mia, album)) as (upload, _):
         pass
-    photo = (await upload).json()
+    photo = get_uploaded_photo(await upload)
 
     album_after = await get_album(client, mia, album)
     assert (album_after["sequence"], album_after["photos"]) == (2, [photo])
@@ -45,7 +45,7 @@ async def test_an_original_takes_the_next_sequence_number(client, context, stora
 
     async with change_album_before_write(context, album, request) as (upload, _):
         pass
-    response = (await upload).json()
+    response = get_uploaded_photo(await upload)
 
     album_after = await get_album(client, mia, album)
     assert (album_after["sequence"], album_after["photos"]) == (2, [response])

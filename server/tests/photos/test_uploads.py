@@ -7,7 +7,7 @@ import pytest
 
 from gridoodle.albums.changes import lock_album
 from gridoodle.storage.base import StorageUnavailableError
-from tests.support.api import get_album, get_error, list_object_keys, upload_original, upload_photo
+from tests.support.api import get_album, get_error, get_uploaded_photo, list_object_keys, upload_original, upload_photo
 from tests.support.database import wait_for_blocked_query
 from tests.support.images import create_jpeg, decode_image
 
@@ -54,7 +54,7 @@ async def test_resent_16th_photo_succeeds_and_changes_nothing(client, factory, a
 
     response = await upload_photo(client, mia, album, id=photo["id"])
 
-    assert (response.status_code, response.json()) == (201, photo)
+    assert (response.status_code, response.json()) == (201, photo | {"change": None})
     album_after = await get_album(client, mia, album)
     assert (album_after["photoCount"], album_after["sequence"]) == (16, 1)
 
@@ -73,7 +73,7 @@ async def test_concurrent_uploads_with_one_id_store_one_photo(client, storage, a
     responses = await asyncio.gather(*(upload_photo(client, mia, album, id=photo_id) for _ in range(5)))
 
     [photo] = (await get_album(client, mia, album))["photos"]
-    assert [response.json() for response in responses] == [photo] * 5
+    assert [get_uploaded_photo(response) for response in responses] == [photo] * 5
     assert await list_object_keys(storage) == {photo["previewKey"], photo["thumbnailKey"]}
 
 

@@ -2,17 +2,25 @@ from datetime import timedelta
 
 import pytest
 
-from tests.support.api import get_album, upload_original, upload_photo
+from tests.support.api import get_album, get_uploaded_photo, upload_original, upload_photo
 from tests.support.doodles import build_add
 from tests.support.images import create_jpeg
 
 
 async def test_a_new_photo_arrives_without_a_catch_up(client, jun_socket, mia, album):
-    photo = (await upload_photo(client, mia, album)).json()
+    photo = get_uploaded_photo(await upload_photo(client, mia, album))
 
     event = await jun_socket.receive("photo", "sync")
 
     assert (event["type"], event["sequence"], event["photo"]) == ("photo", 1, photo)
+
+
+async def test_the_response_has_the_same_change_as_the_event(client, jun_socket, mia, album):
+    change = (await upload_photo(client, mia, album)).json()["change"]
+
+    event = await jun_socket.receive("photo")
+
+    assert change == {"sequence": event["sequence"], "summary": event["summary"]}
 
 
 @pytest.mark.parametrize("is_premium", [False, True])
@@ -39,16 +47,17 @@ async def test_an_original_arrives_without_a_summary(client, sockets, factory, m
 
     response = await upload_original(client, mia, photo.id, create_jpeg())
 
-    expected_event = {"type": "photo", "sequence": 1, "photo": response.json(), "summary": None}
+    expected_event = {"type": "photo", "sequence": 1, "photo": get_uploaded_photo(response), "summary": None}
     assert await socket.receive("photo", "sync") == expected_event
 
 
-async def test_the_original_of_a_removed_photo_is_not_sent(client, clock, sockets, factory, mia, jun, album):
+async def test_the_original_of_a_removed_photo_is_no_change_to_apply(client, clock, sockets, factory, mia, jun, album):
     photo = await factory.create_photo(album, mia, original_key=None, removed_at=clock.now())
     socket = await sockets.connect(jun, album)
 
-    await upload_original(client, mia, photo.id, create_jpeg())
+    response = await upload_original(client, mia, photo.id, create_jpeg())
 
+    assert response.json()["change"] is None
     event = await socket.receive("photo", "sync")
     assert (event["type"], event["sequence"], event["album"]["photos"]) == ("sync", 1, [])
 
@@ -69,6 +78,6 @@ async def test_a_guest_receives_neither_another_photo_nor_an_original(client, so
 async def test_a_photo_whose_urls_exceed_a_notification_arrives_in_a_catch_up(client, storage, jun_socket, mia, album):
     storage.public_url += "/" + "a" * 4000
 
-    photo = (await upload_photo(client, mia, album)).json()
+    photo = get_uploaded_photo(await upload_photo(client, mia, album))
 
     assert (await jun_socket.receive("sync"))["album"]["photos"][1] == photo

@@ -72,3 +72,8 @@ async def list_object_keys(storage):
 
 async def upload_original(client, user, photo_id, content):
     return await client.put(f"/photos/{photo_id}/original", files={"original": content}, headers=user.headers)
+
+
+def get_uploaded_photo(response):
+    """Return an upload's photo as an album lists it."""
+    return {name: value for name, value in response.json().items() if name != "change"}

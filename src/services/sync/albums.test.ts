@@ -4,7 +4,7 @@ import { createSharedAlbum } from "@tests/support/shared-album";
 import { waitUntil } from "@tests/support/wait-until";
 
 import { getErrorMessage } from "@/services/api/error-messages";
-import { removeMember } from "@/services/api/generated";
+import { removeMember, renameAlbum } from "@/services/api/generated";
 
 import { getAlbumScope } from "./scope";
 
@@ -92,11 +92,13 @@ test("a removed member loses the open album", async () => {
 test("a late response to an upload does not bring a deleted album back", async () => {
   const phone = await createSignedInPhone(server);
   const { id: albumId } = await phone.createAlbum();
-  let albumReadCount = 0;
   phone.network.interceptRequest = async ({ method, path }, send) => {
+    // A change that the phone has not stored makes it read the album after the original's upload.
+    if (method === "PUT") {
+      await renameAlbum({ client: phone.account.api, path: { albumId }, body: { title: "Porto" } });
+    }
     const response = await send();
-    // The second read follows the original's upload.
-    if (method === "GET" && path === `/albums/${albumId}` && ++albumReadCount === 2) {
+    if (method === "GET" && path === `/albums/${albumId}`) {
       await phone.sync.deleteAlbum(albumId);
       await phone.waitUntilDrained();
     }

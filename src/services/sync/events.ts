@@ -1,7 +1,6 @@
-import type { AddOperation, DeleteOperation, PhotoEvent, SyncEvent, UpdateOperation } from "@/services/api/generated";
+import type { AddOperation, DeleteOperation, SyncEvent, UpdateOperation } from "@/services/api/generated";
 import type { Album, DoodleItem, ServerEvent } from "@/services/api/types";
 
-import { sortByCellIndex } from "./cells";
 import {
   editOutbox,
   keepDoodlesOfPhotos,
@@ -14,6 +13,7 @@ import {
 import type { Change } from "./local-store";
 import { groupBy } from "./maps";
 import type { DoodleKind, OutboxEntry } from "./operations";
+import { applyPhotoChange } from "./photo-change";
 import { parseScope, type Scope } from "./scope";
 import type { SyncState } from "./state";
 
@@ -65,7 +65,7 @@ export function getEventChanges(
       }
       cursor = event.isReset ? null : event.sequence;
     } else if (event.type === "photo") {
-      album &&= applyPhotoEvent(album, event);
+      album &&= applyPhotoChange(album, event.photo, event);
       cursor = event.sequence;
     } else if ("item" in event) {
       items.push(event.item);
@@ -100,13 +100,4 @@ function getSnapshotChanges(scope: Scope, { album, sharedPhoto }: SyncEvent): Ch
     return [keepDoodlesOfPhotos(scope, photoIds)];
   }
   return sharedPhoto ? [putSharedPhoto(sharedPhoto)] : [];
-}
-
-function applyPhotoEvent(album: Album, { sequence, photo, summary }: PhotoEvent): Album {
-  // A response has already delivered this change, and possibly a later one such as the photo's removal.
-  if (album.sequence >= sequence) {
-    return album;
-  }
-  const photos = sortByCellIndex([...album.photos.filter(({ id }) => id !== photo.id), photo]);
-  return { ...album, ...summary, sequence, photos };
 }

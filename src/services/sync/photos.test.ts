@@ -152,6 +152,7 @@ test("a refused photo whose ID the server knows reaches another album after one 
     if (request.path === "/photos") {
       friend.network.resetInterceptor();
       await removeMember({ client: owner.account.api, path });
+      throw new TypeError("fetch failed");
     }
     return response;
   };

@@ -11,14 +11,16 @@ import {
   restorePhoto,
   swapPhotos,
   updatePhoto,
+  type UploadResponse,
 } from "@/services/api/generated";
-import type { Album, Photo } from "@/services/api/types";
+import type { Album } from "@/services/api/types";
 
 import { toPhotoView } from "./album-view";
-import { dropScope, putCurrentAlbums } from "./changes";
+import { dropScope, putAlbums, putCurrentAlbums } from "./changes";
 import type { SyncContext } from "./context";
 import type { Change } from "./local-store";
 import { getPendingImages, type OutboxEntry, type RequestKind } from "./operations";
+import { applyPhotoChange } from "./photo-change";
 import { getAlbumScope } from "./scope";
 import type { SyncState } from "./state";
 
@@ -65,9 +67,9 @@ export async function sendRequest(
     case "restorePhoto":
       return storeAlbum(restorePhoto({ client, path: { photoId: entry.photoId } }));
     case "addPhoto":
-      return fetchAlbumIfOutdated(context, requireAlbumId(entry), await uploadPreview(context, entry, onProgress));
+      return storeUpload(context, requireAlbumId(entry), await uploadPreview(context, entry, onProgress));
     case "uploadOriginal":
-      return fetchAlbumIfOutdated(context, requireAlbumId(entry), await uploadOriginal(context, entry));
+      return storeUpload(context, requireAlbumId(entry), await uploadOriginal(context, entry));
     case "uploadExport":
       await uploadExport(context, entry, onProgress);
       return () => [];
@@ -86,11 +88,20 @@ async function storeAlbum(request: Promise<{ data: Album }>): Promise<GetChanges
   return (state) => [putCurrentAlbums(state, [data])];
 }
 
-/** An open socket usually delivers the photo before the upload's response does. */
-async function fetchAlbumIfOutdated({ api, store }: SyncContext, albumId: string, photo: Photo): Promise<GetChanges> {
-  const storedPhotos = store.getState().albums.get(albumId)?.photos ?? [];
-  const isStored = storedPhotos.some(({ id, originalKey }) => id === photo.id && originalKey === photo.originalKey);
-  return isStored ? () => [] : storeAlbum(getAlbum({ client: api, path: { albumId } }));
+/** The album is fetched only if the stored one may lack an earlier change. */
+async function storeUpload(
+  { api, store }: SyncContext,
+  albumId: string,
+  { change, ...photo }: UploadResponse,
+): Promise<GetChanges> {
+  const storedSequence = store.getState().albums.get(albumId)?.sequence ?? -1;
+  if (change === null || storedSequence < change.sequence - 1) {
+    return storeAlbum(getAlbum({ client: api, path: { albumId } }));
+  }
+  return ({ albums }) => {
+    const album = albums.get(albumId);
+    return album ? [putAlbums([applyPhotoChange(album, photo, change)])] : [];
+  };
 }
 
 async function dropAlbum(albumId: string, request: Promise<unknown>): Promise<GetChanges> {
@@ -110,9 +121,9 @@ async function uploadPreview(
   { uploadFile, images }: SyncContext,
   entry: OutboxEntry<"addPhoto">,
   onProgress: OnProgress,
-): Promise<Photo> {
+): Promise<UploadResponse> {
   onProgress(0);
-  const photo = await uploadFile<Photo>({
+  const photo = await uploadFile<UploadResponse>({
     method: "POST",
     url: "/photos",
     fields: {
@@ -135,8 +146,8 @@ async function uploadPreview(
 async function uploadOriginal(
   { uploadFile, images }: SyncContext,
   entry: OutboxEntry<"uploadOriginal">,
-): Promise<Photo> {
-  const photo = await uploadFile<Photo>({
+): Promise<UploadResponse> {
+  const photo = await uploadFile<UploadResponse>({
     method: "PUT",
     url: `/photos/${entry.photoId}/original`,
     fields: {},

@@ -8,20 +8,21 @@ from gridoodle.auth.dependencies import CurrentUser, CurrentUserId
 from gridoodle.dependencies import AlbumId, Context, Now, PhotoId, Session, Storage
 from gridoodle.photos import service, uploads
 from gridoodle.photos.schemas import AddPhotoForm, OriginalForm, PhotoResponse, SwapPhotosRequest, UpdatePhotoRequest
+from gridoodle.photos.upload_schemas import UploadResponse
 
 router = APIRouter(tags=["photos"])
 
 
 @router.post("/photos", status_code=201)
-async def add_photo(form: Annotated[AddPhotoForm, File()], user_id: CurrentUserId, context: Context) -> PhotoResponse:
-    return PhotoResponse.from_photo(await uploads.add_photo(context, user_id, form), context.storage)
+async def add_photo(form: Annotated[AddPhotoForm, File()], user_id: CurrentUserId, context: Context) -> UploadResponse:
+    return await uploads.add_photo(context, user_id, form)
 
 
 @router.put("/photos/{photoId}/original")
 async def upload_original(
     photo_id: PhotoId, form: Annotated[OriginalForm, File()], user_id: CurrentUserId, context: Context
-) -> PhotoResponse:
-    return PhotoResponse.from_photo(await uploads.add_original(context, user_id, photo_id, form), context.storage)
+) -> UploadResponse:
+    return await uploads.add_original(context, user_id, photo_id, form)
 
 
 @router.patch("/photos/{photoId}")

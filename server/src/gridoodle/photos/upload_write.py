@@ -16,6 +16,7 @@ from gridoodle.context import AppContext
 from gridoodle.errors import IdConflictError
 from gridoodle.photos.models import Photo
 from gridoodle.photos.schemas import PhotoResponse
+from gridoodle.photos.upload_schemas import PhotoChange, UploadResponse
 from gridoodle.photos.upload_session import acquire_upload_lock, open_upload_session
 from gridoodle.realtime.channel import SEND_PAYLOADS, Notification, NotificationKind, encode_payloads
 from gridoodle.realtime.messages import PhotoEvent
@@ -55,8 +56,8 @@ UPDATE_ORIGINAL = SEND_PAYLOADS.where(_is_current).add_cte(
 
 
 async def run_upload_write(
-    context: AppContext, album_id: UUID, read_and_write: Callable[[AsyncSession], Awaitable[Photo]]
-) -> Photo:
+    context: AppContext, album_id: UUID, read_and_write: Callable[[AsyncSession], Awaitable[UploadResponse]]
+) -> UploadResponse:
     """Try `read_and_write` without a lock. After a conflict, run it again under the album's lock."""
     # Held for both attempts, because the second would otherwise make the next upload to the album stale too.
     async with acquire_upload_lock(context):
@@ -76,7 +77,7 @@ async def write_photo_change(
     album: Album,
     photo: Photo,
     summary: AlbumSummary | None = None,
-) -> None:
+) -> UploadResponse:
     """Give the change the sequence number after `album.sequence`, or raise StaleAlbumError if that is taken.
 
     `statement` is INSERT_PHOTO or UPDATE_ORIGINAL. It takes the new values from `album` and `photo`.
@@ -84,14 +85,13 @@ async def write_photo_change(
     # The session would otherwise flush their changes without the comparison.
     session.expunge_all()
     album.sequence += 1
-    event = PhotoEvent(sequence=album.sequence, photo=PhotoResponse.from_photo(photo, storage), summary=summary)
-    # Without `photo_id`, no link guest receives it. For a removed photo, the empty `text` causes a catch-up.
+    response = PhotoResponse.from_photo(photo, storage)
+    # No client shows a removed photo, so it has no change to apply, and the empty `text` causes a catch-up.
+    change = PhotoChange(sequence=album.sequence, summary=summary) if photo.removed_at is None else None
+    text = PhotoEvent(**dict(change), photo=response).model_dump_json() if change else ""
+    # Without `photo_id`, no link guest receives the event.
     notification = Notification(
-        NotificationKind.CHANGE,
-        album_id=str(album.id),
-        sequence=album.sequence,
-        user_id=str(photo.added_by),
-        text=event.model_dump_json() if photo.removed_at is None else "",
+        NotificationKind.CHANGE, album_id=str(album.id), sequence=album.sequence, user_id=str(photo.added_by), text=text
     )
     parameters = {
         **{parameter.key: getattr(album, name) for name, parameter in _album_parameters.items()},
@@ -107,3 +107,4 @@ async def write_photo_change(
         raise
     if result.first() is None:
         raise StaleAlbumError(f"Album id={album.id} changed after sequence={album.sequence - 1} was read")
+    return UploadResponse(**dict(response), change=change)

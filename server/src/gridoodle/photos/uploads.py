@@ -25,6 +25,7 @@ from gridoodle.photos.errors import ForeignPhotoError, OriginalsPurgedError, Pho
 from gridoodle.photos.images import normalize_original, normalize_preview, process_image
 from gridoodle.photos.models import CENTERED_CROP_OFFSET, Photo
 from gridoodle.photos.schemas import AddPhotoForm, OriginalForm
+from gridoodle.photos.upload_schemas import UploadResponse
 from gridoodle.photos.upload_session import acquire_upload_lock, open_upload_session
 from gridoodle.photos.upload_write import INSERT_PHOTO, UPDATE_ORIGINAL, run_upload_write, write_photo_change
 from gridoodle.storage.uploads import store_images
@@ -50,7 +51,7 @@ class InsertPlan:
     has_premium_member: bool
 
 
-async def add_photo(context: AppContext, user_id: UUID, form: AddPhotoForm) -> Photo:
+async def add_photo(context: AppContext, user_id: UUID, form: AddPhotoForm) -> UploadResponse:
     """Idempotent for the member who added the photo with `form.id`."""
     now = context.clock.now()
     is_plausible_time = form.added_at is not None and now - MAX_OFFLINE_DURATION < form.added_at < now
@@ -58,17 +59,17 @@ async def add_photo(context: AppContext, user_id: UUID, form: AddPhotoForm) -> P
     async with acquire_upload_lock(context), open_upload_session(context) as session:
         outcome = await find_duplicate_or_plan_insert(session, user_id, form, added_at=added_at, now=now)
     if isinstance(outcome, Photo):
-        return outcome
+        return UploadResponse.from_photo(outcome, context.storage)
 
     previews = await process_image(normalize_preview, form.preview.file)
     images = {"thumbnail": previews.thumbnail, "preview": previews.preview}
     if form.original is not None:
         images["original"] = await process_image(normalize_original, form.original.file)
 
-    async def insert_photo(session: AsyncSession) -> Photo:
+    async def insert_photo(session: AsyncSession) -> UploadResponse:
         outcome = await find_duplicate_or_plan_insert(session, user_id, form, added_at=added_at, now=now)
         if isinstance(outcome, Photo):
-            return outcome
+            return UploadResponse.from_photo(outcome, context.storage)
         album = outcome.album
         photo = Photo(
             id=form.id,
@@ -89,13 +90,13 @@ async def add_photo(context: AppContext, user_id: UUID, form: AddPhotoForm) -> P
         summary = summarize_album(
             album, photo_count=outcome.photo_count + 1, has_premium_member=outcome.has_premium_member
         )
-        await write_photo_change(
+        response = await write_photo_change(
             session, INSERT_PHOTO, storage=context.storage, album=album, photo=photo, summary=summary
         )
         del keys["thumbnail"], keys["preview"]
         if photo.original_key is not None:
             del keys["original"]
-        return photo
+        return response
 
     async with store_images(context, f"photos/{form.id}", images) as keys:
         return await run_upload_write(context, form.album_id, insert_photo)
@@ -119,22 +120,23 @@ async def find_duplicate_or_plan_insert(
     return InsertPlan(album, choose_free_cell(photos, form.cell_index), len(photos), has_premium_member)
 
 
-async def add_original(context: AppContext, user_id: UUID, photo_id: UUID, form: OriginalForm) -> Photo:
+async def add_original(context: AppContext, user_id: UUID, photo_id: UUID, form: OriginalForm) -> UploadResponse:
     """Store the first original that arrives. A later one changes nothing."""
     async with acquire_upload_lock(context), open_upload_session(context) as session:
         _, photo = await get_photo_for_original(session, user_id, photo_id)
     if photo.original_key is not None:
-        return photo
+        return UploadResponse.from_photo(photo, context.storage)
 
     images = {"original": await process_image(normalize_original, form.original.file)}
 
-    async def update_original(session: AsyncSession) -> Photo:
+    async def update_original(session: AsyncSession) -> UploadResponse:
         album, photo = await get_photo_for_original(session, user_id, photo_id)
-        if photo.original_key is None:
-            photo.original_key = keys["original"]
-            await write_photo_change(session, UPDATE_ORIGINAL, storage=context.storage, album=album, photo=photo)
-            del keys["original"]
-        return photo
+        if photo.original_key is not None:
+            return UploadResponse.from_photo(photo, context.storage)
+        photo.original_key = keys["original"]
+        response = await write_photo_change(session, UPDATE_ORIGINAL, storage=context.storage, album=album, photo=photo)
+        del keys["original"]
+        return response
 
     async with store_images(context, f"photos/{photo_id}", images) as keys:
         return await run_upload_write(context, photo.album_id, update_original)

@@ -6,7 +6,7 @@ from uuid import UUID
 
 from pydantic import AfterValidator, Field, RootModel
 
-from gridoodle.albums.schemas import AlbumResponse, AlbumSummary
+from gridoodle.albums.schemas import AlbumResponse
 from gridoodle.doodles.data import Color, StrokeWidth, validate_points
 from gridoodle.doodles.points import MAX_POINT_COUNT
 from gridoodle.doodles.schemas import (
@@ -18,6 +18,7 @@ from gridoodle.doodles.schemas import (
 )
 from gridoodle.links.schemas import SharedPhoto
 from gridoodle.photos.schemas import PhotoResponse
+from gridoodle.photos.upload_schemas import PhotoChange
 from gridoodle.schemas import ApiModel
 
 MAX_MESSAGE_BYTES = 256 * 1024
@@ -103,13 +104,11 @@ class DoodleEvent(ApiModel):
     item: DoodleItemResponse
 
 
-class PhotoEvent(ApiModel):
+class PhotoEvent(PhotoChange):
     """A committed upload of a photo or of its original. `photo` is the complete new state."""
 
     type: Literal["photo"] = "photo"
-    sequence: int
     photo: PhotoResponse
-    summary: AlbumSummary | None = Field(description="Null for an original, which changes none of these fields.")
 
 
 class AckEvent(ApiModel):

@@ -1,3 +1,4 @@
+import { createSignedInPhone } from "@tests/support/phone";
 import { setUpTestServer } from "@tests/support/server";
 import { createSharedAlbum } from "@tests/support/shared-album";
 import { waitUntil } from "@tests/support/wait-until";
@@ -36,33 +37,28 @@ test("a friend's photo and its original make the stored album equal to the serve
   expect(clearUrls(getStoredAlbum(friend, album.id))).toEqual(clearUrls(data));
 });
 
-test("the uploader does not fetch an album that its socket has updated", async () => {
-  const { owner, album } = await createSharedAlbum(server);
-  await owner.openAlbum(album.id);
-  owner.network.requests.length = 0;
-  owner.network.interceptRequest = async (_request, send) => {
-    const { sequence } = getStoredAlbum(owner, album.id);
-    const response = await send();
-    await waitUntil(() => expect(getStoredAlbum(owner, album.id).sequence).toBeGreaterThan(sequence));
-    return response;
-  };
+test("the responses to an upload make the stored album equal to the server's without a fetch", async () => {
+  const phone = await createSignedInPhone(server);
+  const { id: albumId } = await phone.createAlbum({ photoCount: 1 });
+  phone.network.requests.length = 0;
 
-  await owner.addPhoto(album.id);
-  await owner.waitUntilDrained();
+  await phone.addPhoto(albumId);
+  await phone.waitUntilDrained();
 
-  expect(owner.network.requests.map(({ method }) => method)).toEqual(["POST", "PUT"]);
-  expect(owner.sync.getAlbum(album.id).photos[1]).toMatchObject({ original: { url: expect.any(String) } });
+  expect(phone.network.requests.map(({ method }) => method)).toEqual(["POST", "PUT"]);
+  const { data } = await getAlbum({ client: phone.account.api, path: { albumId } });
+  expect(clearUrls(getStoredAlbum(phone, albumId))).toEqual(clearUrls(data));
 });
 
-test("the uploader fetches the album if its socket drops messages", async () => {
-  const { owner, album } = await createSharedAlbum(server);
-  await owner.openAlbum(album.id);
-  owner.network.shouldDropMessages = () => true;
-
-  await owner.addPhoto(album.id);
+test("the uploader fetches an album that has changed since it was stored", async () => {
+  const { owner, friend, album } = await createSharedAlbum(server, 0);
+  const ownerPhotoId = await owner.addPhoto(album.id);
   await owner.waitUntilDrained();
 
-  expect(owner.sync.getAlbum(album.id).photos[1]).toMatchObject({ original: { url: expect.any(String) } });
+  const friendPhotoId = await friend.addPhoto(album.id);
+  await friend.waitUntilDrained();
+
+  expect(friend.sync.getAlbum(album.id).photos.map(({ id }) => id)).toEqual([ownerPhotoId, friendPhotoId]);
 });
 
 test("a photo event does not restore a photo that a newer response has removed", () => {
