@@ -50,6 +50,24 @@ test("the responses to an upload make the stored album equal to the server's wit
   expect(clearUrls(getStoredAlbum(phone, albumId))).toEqual(clearUrls(data));
 });
 
+test("the uploader does not fetch an album that its socket has updated", async () => {
+  const { owner, album } = await createSharedAlbum(server);
+  await owner.openAlbum(album.id);
+  owner.network.requests.length = 0;
+  owner.network.interceptRequest = async (_request, send) => {
+    const { sequence } = getStoredAlbum(owner, album.id);
+    const response = await send();
+    await waitUntil(() => expect(getStoredAlbum(owner, album.id).sequence).toBeGreaterThan(sequence));
+    return response;
+  };
+
+  await owner.addPhoto(album.id);
+  await owner.waitUntilDrained();
+
+  expect(owner.network.requests.map(({ method }) => method)).toEqual(["POST", "PUT"]);
+  expect(owner.sync.getAlbum(album.id).photos[1]).toMatchObject({ original: { url: expect.any(String) } });
+});
+
 test("the uploader fetches an album that has changed since it was stored", async () => {
   const { owner, friend, album } = await createSharedAlbum(server, 0);
   const ownerPhotoId = await owner.addPhoto(album.id);

@@ -88,7 +88,7 @@ async function storeAlbum(request: Promise<{ data: Album }>): Promise<GetChanges
   return (state) => [putCurrentAlbums(state, [data])];
 }
 
-/** The album is fetched only if the stored one may lack an earlier change. */
+/** The album is fetched only if there is no `change`, or the stored album may lack an earlier one. */
 async function storeUpload(
   { api, store }: SyncContext,
   albumId: string,
@@ -100,7 +100,7 @@ async function storeUpload(
   }
   return ({ albums }) => {
     const album = albums.get(albumId);
-    return album ? [putAlbums([applyPhotoChange(album, photo, change)])] : [];
+    return album && album.sequence < change.sequence ? [putAlbums([applyPhotoChange(album, photo, change)])] : [];
   };
 }
 
@@ -123,7 +123,7 @@ async function uploadPreview(
   onProgress: OnProgress,
 ): Promise<UploadResponse> {
   onProgress(0);
-  const photo = await uploadFile<UploadResponse>({
+  const response = await uploadFile<UploadResponse>({
     method: "POST",
     url: "/photos",
     fields: {
@@ -137,9 +137,9 @@ async function uploadPreview(
     path: entry.preview.path,
     onProgress,
   });
-  await images.adoptImage(entry.preview, { key: photo.previewKey, url: photo.previewUrl });
-  await images.adoptImage(entry.thumbnail, { key: photo.thumbnailKey, url: photo.thumbnailUrl });
-  return photo;
+  await images.adoptImage(entry.preview, { key: response.previewKey, url: response.previewUrl });
+  await images.adoptImage(entry.thumbnail, { key: response.thumbnailKey, url: response.thumbnailUrl });
+  return response;
 }
 
 /** The server also accepts the original of a removed photo, which anyone's Undo can bring back. */
@@ -147,18 +147,18 @@ async function uploadOriginal(
   { uploadFile, images }: SyncContext,
   entry: OutboxEntry<"uploadOriginal">,
 ): Promise<UploadResponse> {
-  const photo = await uploadFile<UploadResponse>({
+  const response = await uploadFile<UploadResponse>({
     method: "PUT",
     url: `/photos/${entry.photoId}/original`,
     fields: {},
     fileFieldName: "original",
     path: entry.original.path,
   });
-  const { original } = toPhotoView(photo);
+  const { original } = toPhotoView(response);
   if (original && "url" in original) {
     await images.adoptImage(entry.original, original);
   }
-  return photo;
+  return response;
 }
 
 async function uploadExport(

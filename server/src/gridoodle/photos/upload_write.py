@@ -85,10 +85,10 @@ async def write_photo_change(
     # The session would otherwise flush their changes without the comparison.
     session.expunge_all()
     album.sequence += 1
-    response = PhotoResponse.from_photo(photo, storage)
+    photo_response = PhotoResponse.from_photo(photo, storage)
     # No client shows a removed photo, so it has no change to apply, and the empty `text` causes a catch-up.
     change = PhotoChange(sequence=album.sequence, summary=summary) if photo.removed_at is None else None
-    text = PhotoEvent(**dict(change), photo=response).model_dump_json() if change else ""
+    text = PhotoEvent(**dict(change), photo=photo_response).model_dump_json() if change else ""
     # Without `photo_id`, no link guest receives the event.
     notification = Notification(
         NotificationKind.CHANGE, album_id=str(album.id), sequence=album.sequence, user_id=str(photo.added_by), text=text
@@ -107,4 +107,4 @@ async def write_photo_change(
         raise
     if result.first() is None:
         raise StaleAlbumError(f"Album id={album.id} changed after sequence={album.sequence - 1} was read")
-    return UploadResponse(**dict(response), change=change)
+    return UploadResponse(**dict(photo_response), change=change)
