@@ -4,11 +4,13 @@ import pytest
 from sqlalchemy import select
 
 from gridoodle.albums.changes import lock_album
+from gridoodle.doodles import writer
 from gridoodle.photos import upload_session
 from gridoodle.photos.upload_session import open_upload_session
 from gridoodle.priority import PriorityGate
 from tests.support.api import upload_photo
 from tests.support.database import wait_for_blocked_query
+from tests.support.doodles import build_add
 
 
 async def test_a_waiter_continues_after_the_priority_block():
@@ -73,6 +75,34 @@ async def test_a_statement_of_an_upload_does_not_return_during_a_pause(context, 
         result = await statement
 
     assert (done, result) == (set(), 1)
+
+
+async def test_the_pause_lasts_while_the_last_batch_is_delivered(gate, sockets, factory, mia, album, monkeypatch):
+    monkeypatch.setattr(writer, "IDLE_DELAY_SECONDS", 3600)
+    photo = await factory.create_photo(album, mia)
+    socket = await sockets.connect(mia, album)
+
+    await socket.add_item(build_add(photo))
+
+    with pytest.raises(TimeoutError):
+        await asyncio.wait_for(gate.wait_until_open(), 0.2)
+
+
+async def test_a_doodle_does_not_wait_for_the_idle_delay(sockets, factory, mia, album, monkeypatch):
+    monkeypatch.setattr(writer, "IDLE_DELAY_SECONDS", 3600)
+    photo = await factory.create_photo(album, mia)
+    socket = await sockets.connect(mia, album)
+
+    assert [await socket.submit(build_add(photo)) for _ in range(2)] == ["ack", "ack"]
+
+
+async def test_the_pause_ends_once_the_writer_is_idle(client, gate, sockets, factory, mia, album):
+    photo = await factory.create_photo(album, mia)
+    await (await sockets.connect(mia, album)).add_item(build_add(photo))
+
+    response = await asyncio.wait_for(upload_photo(client, mia, album), 30)
+
+    assert response.status_code == 201
 
 
 async def test_a_json_request_is_not_paused(client, gate, mia, album):

@@ -26,9 +26,5 @@ class PriorityGate:
             self._opened.set()
 
     async def wait_until_open(self) -> None:
-        if self._opened.is_set():
-            return
         while not self._opened.is_set():
             await self._opened.wait()
-        # The tasks that the block has woken run first.
-        await asyncio.sleep(0)

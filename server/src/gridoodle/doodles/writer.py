@@ -21,6 +21,8 @@ MAX_BATCH_SIZE = 500
 # A larger batch is more likely to conflict with another process, and gains little from saving round trips.
 MAX_OPTIMISTIC_BATCH_SIZE = 64
 BATCH_TIMEOUT_SECONDS = 15
+# The writer keeps its priority for this long after its last batch, while that batch's notification is delivered.
+IDLE_DELAY_SECONDS = 0.002
 
 logger = structlog.get_logger()
 
@@ -60,10 +62,17 @@ class DoodleWriter:
             while True:
                 await self._has_submissions.wait()
                 with self._gate.pause_others():
-                    while self._queue:
-                        batch_size = min(len(self._queue), MAX_BATCH_SIZE)
-                        await self._write_batch([self._queue.popleft() for _ in range(batch_size)])
+                    await self._write_until_idle()
+
+    async def _write_until_idle(self) -> None:
+        while self._queue:
+            batch_size = min(len(self._queue), MAX_BATCH_SIZE)
+            await self._write_batch([self._queue.popleft() for _ in range(batch_size)])
+            if not self._queue:
                 self._has_submissions.clear()
+                with suppress(TimeoutError):
+                    async with asyncio.timeout(IDLE_DELAY_SECONDS):
+                        await self._has_submissions.wait()
 
     async def _write_batch(self, batch: list[Submission]) -> None:
         # A closing client sends these again on its next connection, whose edits a late write could overwrite.
