@@ -77,7 +77,7 @@ async def test_a_statement_of_an_upload_does_not_return_during_a_pause(context, 
     assert (done, result) == (set(), 1)
 
 
-async def test_the_pause_lasts_while_the_last_batch_is_delivered(gate, sockets, factory, mia, album, monkeypatch):
+async def test_the_pause_lasts_for_the_idle_delay(gate, sockets, factory, mia, album, monkeypatch):
     monkeypatch.setattr(writer, "IDLE_DELAY_SECONDS", 3600)
     photo = await factory.create_photo(album, mia)
     socket = await sockets.connect(mia, album)

@@ -50,14 +50,16 @@ test("the responses to an upload make the stored album equal to the server's wit
   expect(clearUrls(getStoredAlbum(phone, albumId))).toEqual(clearUrls(data));
 });
 
-test("the uploader does not fetch an album that its socket has updated", async () => {
+test("the uploader neither fetches nor rewrites an album that its socket has updated", async () => {
   const { owner, album } = await createSharedAlbum(server);
   await owner.openAlbum(album.id);
   owner.network.requests.length = 0;
+  let albumsAfterEvent;
   owner.network.interceptRequest = async (_request, send) => {
     const { sequence } = getStoredAlbum(owner, album.id);
     const response = await send();
     await waitUntil(() => expect(getStoredAlbum(owner, album.id).sequence).toBeGreaterThan(sequence));
+    albumsAfterEvent = owner.sync.getState().albums;
     return response;
   };
 
@@ -65,6 +67,7 @@ test("the uploader does not fetch an album that its socket has updated", async (
   await owner.waitUntilDrained();
 
   expect(owner.network.requests.map(({ method }) => method)).toEqual(["POST", "PUT"]);
+  expect(owner.sync.getState().albums).toBe(albumsAfterEvent);
   expect(owner.sync.getAlbum(album.id).photos[1]).toMatchObject({ original: { url: expect.any(String) } });
 });
 
